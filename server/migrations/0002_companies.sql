@@ -1,0 +1,35 @@
+CREATE TABLE uploads (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    owner_id uuid NOT NULL REFERENCES users,
+    blurhash text NOT NULL,
+    created_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX ON uploads (owner_id);
+ALTER TABLE users ADD FOREIGN KEY (avatar_upload_id) REFERENCES uploads;
+
+-- currency is NULL until the company has been set up.
+CREATE TABLE companies (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    owner_id uuid NOT NULL UNIQUE REFERENCES users,
+    name text NOT NULL,
+    about text NOT NULL DEFAULT '',
+    logo_upload_id uuid REFERENCES uploads,
+    cover_upload_id uuid REFERENCES uploads,
+    contact_email text,
+    currency text,
+    rating_avg double precision NOT NULL DEFAULT 0,
+    rating_count integer NOT NULL DEFAULT 0,
+    follower_count integer NOT NULL DEFAULT 0 CHECK (follower_count >= 0),
+    created_at timestamptz NOT NULL DEFAULT now(),
+    deleted_at timestamptz
+);
+CREATE INDEX ON companies (logo_upload_id) WHERE logo_upload_id IS NOT NULL;
+CREATE INDEX ON companies (cover_upload_id) WHERE cover_upload_id IS NOT NULL;
+
+CREATE TABLE follows (
+    user_id uuid NOT NULL REFERENCES users,
+    company_id uuid NOT NULL REFERENCES companies,
+    created_at timestamptz NOT NULL DEFAULT now(),
+    PRIMARY KEY (user_id, company_id)
+);
+CREATE INDEX ON follows (company_id);

@@ -1,0 +1,38 @@
+CREATE TYPE session_status AS ENUM ('scheduled', 'cancelled', 'completed');
+
+CREATE TABLE sessions (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    activity_id uuid NOT NULL REFERENCES activities,
+    company_id uuid NOT NULL REFERENCES companies,
+    starts_at timestamptz NOT NULL,
+    duration_min integer NOT NULL CHECK (duration_min > 0),
+    capacity integer NOT NULL CHECK (capacity BETWEEN 1 AND 200),
+    booked integer NOT NULL DEFAULT 0,
+    status session_status NOT NULL DEFAULT 'scheduled',
+    cancellation_reason text,
+    created_at timestamptz NOT NULL DEFAULT now(),
+    CHECK (booked BETWEEN 0 AND capacity)
+) WITH (fillfactor = 90);
+CREATE INDEX ON sessions (activity_id, starts_at) WHERE status = 'scheduled';
+CREATE INDEX ON sessions (company_id, starts_at, id);
+CREATE INDEX ON sessions (starts_at) WHERE status = 'scheduled';
+
+CREATE TYPE booking_status AS ENUM ('confirmed', 'cancelled', 'completed');
+
+CREATE TABLE bookings (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    session_id uuid NOT NULL REFERENCES sessions,
+    user_id uuid NOT NULL REFERENCES users,
+    -- Copied from the session, so that a company's newest bookings are one index scan.
+    company_id uuid NOT NULL,
+    participants integer NOT NULL CHECK (participants > 0),
+    price_per_person numeric NOT NULL,
+    currency text NOT NULL,
+    status booking_status NOT NULL DEFAULT 'confirmed',
+    idempotency_key text,
+    created_at timestamptz NOT NULL DEFAULT now(),
+    UNIQUE (user_id, idempotency_key)
+);
+CREATE UNIQUE INDEX bookings_one_active_per_user ON bookings (session_id, user_id)
+    WHERE status <> 'cancelled';
+CREATE INDEX ON bookings (company_id, created_at);
