@@ -1,0 +1,36 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const SUITES = {
+  unit: {
+    testMatch: ['<rootDir>/{src,dev}/**/*.test.js'],
+  },
+  acceptance: {
+    testMatch: ['<rootDir>/test/acceptance/**/*.test.js'],
+  },
+};
+
+function defineProject(suite, platform) {
+  return {
+    displayName: `${suite}-${platform}`,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+    resolver: 'react-native-worklets/jest/resolver',
+    // The React Native build of axios needs XMLHttpRequest, which Jest does not provide.
+    moduleNameMapper: { '^axios$': require.resolve('axios') },
+    // These packages are published as ES modules or JSX only.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@rnmapbox|@notifee|@shopify/flash-list|'),
+    ),
+    setupFiles: ['<rootDir>/test/support/mockNativeModules.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsole.js'],
+    ...SUITES[suite],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: Object.keys(SUITES).flatMap((suite) => [
+    defineProject(suite, 'ios'),
+    defineProject(suite, 'android'),
+  ]),
+};
