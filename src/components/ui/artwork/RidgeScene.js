@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { colors } from '../../../theme';
+import { IconCircle } from '../IconCircle';
+import { Pine } from './shapes';
+
+/**
+ * The landscape drawn in place of a missing photo, with an optional icon at its centre.
+ * `style` gives it its size.
+ *
+ * @param {{ icon?: string, iconSize?: number, style?: import('react-native').ViewStyle }} props
+ */
+export function RidgeScene({ icon, iconSize = 40, style }) {
+  return (
+    <View aria-hidden style={[styles.sky, style]}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 390 280"
+        preserveAspectRatio="xMidYMid slice"
+        style={StyleSheet.absoluteFill}
+      >
+        <Circle cx={272} cy={92} r={44} fill={colors.accent} />
+        <Path
+          d="M0 150 48 104 76 126 128 56 184 128 216 106 280 156 334 108 390 152V280H0Z"
+          fill={colors.ridgeFar}
+        />
+        <Path d="M128 56 152 87 138 82 130 96 120 82 104 88Z" fill={colors.surface} />
+        <Path d="M0 184 56 154 120 190 196 142 264 188 324 162 390 194V280H0Z" fill={colors.ridgeMiddle} />
+        <Path d="M0 218C70 192 130 192 200 210 270 228 330 226 390 202V280H0Z" fill={colors.ridgeNear} />
+        <Path d="M0 250C90 232 170 234 250 248 310 258 350 256 390 246V280H0Z" fill={colors.surfaceInverse} />
+        <Pine x={34} y={244} height={66} />
+        <Pine x={84} y={240} height={44} />
+        <Pine x={304} y={254} height={48} />
+        <Pine x={356} y={252} height={62} />
+      </Svg>
+      {icon && <IconCircle icon={icon} tone="surface" size={iconSize} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sky: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.accentMuted,
+  },
+});
