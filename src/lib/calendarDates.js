@@ -1,4 +1,11 @@
-import { addDays, differenceInCalendarDays, endOfMonth, format, parseISO, startOfISOWeek } from 'date-fns';
+import {
+  addDays,
+  differenceInCalendarDays,
+  endOfMonth,
+  format,
+  parseISO,
+  startOfISOWeek,
+} from 'date-fns';
 
 // Arithmetic on `YYYY-MM-DD` strings. A local date-time string is accepted wherever a date is.
 

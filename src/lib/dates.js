@@ -1,6 +1,12 @@
 import { differenceInMinutes } from 'date-fns';
 
-import { countDaysBetween, getDatePart, getTimePart, getToday, toDateString } from './calendarDates';
+import {
+  countDaysBetween,
+  getDatePart,
+  getTimePart,
+  getToday,
+  toDateString,
+} from './calendarDates';
 import { getClockOptions, getDateFormatter, getDeviceTimeZone } from './locale';
 
 // A `date` is `YYYY-MM-DD` and a `localDateTime` is `YYYY-MM-DDTHH:mm`, already in the activity's
@@ -87,7 +93,9 @@ export function formatLocalDateTime(localDateTime) {
 /** "Today", "Tomorrow", "In 3 days" or "3 days ago". */
 export function formatDaysFromToday(date, today = getToday()) {
   const dayCount = countDaysBetween(today, date);
-  return NEARBY_DAY_NAMES[dayCount] ?? (dayCount > 0 ? `In ${dayCount} days` : `${-dayCount} days ago`);
+  return (
+    NEARBY_DAY_NAMES[dayCount] ?? (dayCount > 0 ? `In ${dayCount} days` : `${-dayCount} days ago`)
+  );
 }
 
 /** "08:12" for an instant of today, otherwise "17 Jul, 08:12". */

@@ -4,7 +4,8 @@ import { getNumberFormatter } from './locale';
 
 /** The number of decimals that `currency` allows: 2 for EUR, 0 for JPY. */
 export function getCurrencyDecimals(currency) {
-  return getNumberFormatter({ style: 'currency', currency }).resolvedOptions().maximumFractionDigits;
+  return getNumberFormatter({ style: 'currency', currency }).resolvedOptions()
+    .maximumFractionDigits;
 }
 
 /** "€45", "€8.50", or "Free" for zero. */

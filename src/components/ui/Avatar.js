@@ -25,7 +25,9 @@ export function Avatar({ name, url, size = 44, tone = 'muted' }) {
       <Text variant="rowTitle" color={foreground} allowFontScaling={false} style={initials}>
         {getInitials(name)}
       </Text>
-      {url ? <Image alt="" source={url} recyclingKey={url} style={StyleSheet.absoluteFill} /> : null}
+      {url ? (
+        <Image alt="" source={url} recyclingKey={url} style={StyleSheet.absoluteFill} />
+      ) : null}
     </View>
   );
 }

@@ -17,7 +17,14 @@ import { Touchable } from './Touchable';
  *   tone?: import('../../theme/colors').ToneName,
  * }} props
  */
-export function Chip({ label, icon, selected = false, tone = 'surface', role = 'radio', ...props }) {
+export function Chip({
+  label,
+  icon,
+  selected = false,
+  tone = 'surface',
+  role = 'radio',
+  ...props
+}) {
   const { background, foreground } = tones[selected ? 'dark' : tone];
   const pill = (
     <View style={[styles.pill, { backgroundColor: colors[background] }]}>

@@ -28,7 +28,12 @@ export function Column({ gap, align, justify, fill, style, ...viewProps }) {
  */
 export function Row({ gap = 'sm', align = 'center', wrap, style, ...flexProps }) {
   return (
-    <Column gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} {...flexProps} />
+    <Column
+      gap={gap}
+      align={align}
+      style={[styles.row, wrap && styles.wrap, style]}
+      {...flexProps}
+    />
   );
 }
 

@@ -6,7 +6,11 @@ import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const DEFAULT_ICONS = { success: 'check-circle', warning: 'alert-triangle', danger: 'alert-circle' };
+const DEFAULT_ICONS = {
+  success: 'check-circle',
+  warning: 'alert-triangle',
+  danger: 'alert-circle',
+};
 
 /**
  * A tinted banner with a title, a message or both. The `danger` tone is announced as an alert.

@@ -38,7 +38,12 @@ export function RowGroup({ tone, children }) {
   return (
     <View>
       {rows.map((row, index) => (
-        <RowGroupItem key={row.key} tone={tone} isFirst={index === 0} isLast={index === rows.length - 1}>
+        <RowGroupItem
+          key={row.key}
+          tone={tone}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+        >
           {row}
         </RowGroupItem>
       ))}

@@ -54,7 +54,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.surface,
   },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   pill: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -38,8 +38,16 @@ function FjordScene() {
         <Path d="M140 416Q202 423 266 414 248 431 202 431 158 431 140 416Z" />
       </G>
       <Path d="M184 392 230 430" stroke={colors.ridgeNear} strokeWidth={3} strokeLinecap="round" />
-      <Path d="M178 387 186 394M226 427 235 434" stroke={colors.ridgeNear} strokeWidth={7} strokeLinecap="round" />
-      <Path d="M0 424C60 420 100 466 190 468 280 470 330 432 390 428V520H0Z" fill={colors.surfaceInverse} />
+      <Path
+        d="M178 387 186 394M226 427 235 434"
+        stroke={colors.ridgeNear}
+        strokeWidth={7}
+        strokeLinecap="round"
+      />
+      <Path
+        d="M0 424C60 420 100 466 190 468 280 470 330 432 390 428V520H0Z"
+        fill={colors.surfaceInverse}
+      />
       <Pine x={30} y={428} height={92} />
       <Pine x={70} y={440} height={58} />
       <Pine x={358} y={434} height={76} />
@@ -60,8 +68,14 @@ function TrailScene() {
         d="M0 312 48 278 118 328 192 256 268 322 320 292 390 336V520H0Z"
         fill={colors.ridgeMiddle}
       />
-      <Path d="M0 378C70 340 130 338 200 364 270 390 330 388 390 356V520H0Z" fill={colors.ridgeNear} />
-      <Path d="M0 432C90 406 170 408 250 430 310 446 350 440 390 426V520H0Z" fill={colors.surfaceInverse} />
+      <Path
+        d="M0 378C70 340 130 338 200 364 270 390 330 388 390 356V520H0Z"
+        fill={colors.ridgeNear}
+      />
+      <Path
+        d="M0 432C90 406 170 408 250 430 310 446 350 440 390 426V520H0Z"
+        fill={colors.surfaceInverse}
+      />
       <Pine x={36} y={422} height={88} />
       <Pine x={76} y={416} height={54} />
       <Pine x={318} y={436} height={54} />
@@ -81,14 +95,31 @@ function CampScene() {
         fill={colors.ridgeFar}
       />
       <Path d="M276 140 309 187 290 179 279 200 264 180 241 185Z" fill={colors.surface} />
-      <Path d="M0 318 70 280 146 326 222 282 296 322 346 290 390 312V520H0Z" fill={colors.ridgeMiddle} />
-      <Path d="M0 352C70 372 130 372 200 354 270 336 330 342 390 366V520H0Z" fill={colors.ridgeNear} />
-      <Path d="M0 428C80 440 130 416 220 416 300 416 340 432 390 424V520H0Z" fill={colors.surfaceInverse} />
+      <Path
+        d="M0 318 70 280 146 326 222 282 296 322 346 290 390 312V520H0Z"
+        fill={colors.ridgeMiddle}
+      />
+      <Path
+        d="M0 352C70 372 130 372 200 354 270 336 330 342 390 366V520H0Z"
+        fill={colors.ridgeNear}
+      />
+      <Path
+        d="M0 428C80 440 130 416 220 416 300 416 340 432 390 424V520H0Z"
+        fill={colors.surfaceInverse}
+      />
       <Path d="M204 352H258L302 430H246Z" fill={colors.accentMuted} />
       <Path d="M204 352 248 430H158Z" fill={colors.accent} />
       <Path d="M204 380 220 430H188Z" fill={colors.surfaceInverse} />
-      <Path d="M116 404C130 418 134 426 130 434 126 443 108 443 104 434 100 426 106 422 108 416L113 421Z" fill={colors.accent} />
-      <Path d="M101 452 133 445M101 445 133 452" stroke={colors.ridgeMiddle} strokeWidth={4} strokeLinecap="round" />
+      <Path
+        d="M116 404C130 418 134 426 130 434 126 443 108 443 104 434 100 426 106 422 108 416L113 421Z"
+        fill={colors.accent}
+      />
+      <Path
+        d="M101 452 133 445M101 445 133 452"
+        stroke={colors.ridgeMiddle}
+        strokeWidth={4}
+        strokeLinecap="round"
+      />
       <Pine x={28} y={432} height={100} />
       <Pine x={66} y={432} height={60} />
       <Pine x={330} y={426} height={62} />

@@ -27,9 +27,18 @@ export function RidgeScene({ icon, iconSize = 40, style }) {
           fill={colors.ridgeFar}
         />
         <Path d="M128 56 152 87 138 82 130 96 120 82 104 88Z" fill={colors.surface} />
-        <Path d="M0 184 56 154 120 190 196 142 264 188 324 162 390 194V280H0Z" fill={colors.ridgeMiddle} />
-        <Path d="M0 218C70 192 130 192 200 210 270 228 330 226 390 202V280H0Z" fill={colors.ridgeNear} />
-        <Path d="M0 250C90 232 170 234 250 248 310 258 350 256 390 246V280H0Z" fill={colors.surfaceInverse} />
+        <Path
+          d="M0 184 56 154 120 190 196 142 264 188 324 162 390 194V280H0Z"
+          fill={colors.ridgeMiddle}
+        />
+        <Path
+          d="M0 218C70 192 130 192 200 210 270 228 330 226 390 202V280H0Z"
+          fill={colors.ridgeNear}
+        />
+        <Path
+          d="M0 250C90 232 170 234 250 248 310 258 350 256 390 246V280H0Z"
+          fill={colors.surfaceInverse}
+        />
         <Pine x={34} y={244} height={66} />
         <Pine x={84} y={240} height={44} />
         <Pine x={304} y={254} height={48} />

@@ -2,12 +2,13 @@ import { Path } from 'react-native-svg';
 
 import { colors } from '../../../theme';
 
-const PINE_PATH =
-  'M0-100 19-66H11L28-36H17L36-8H4V6H-4V-8H-36L-17-36H-28L-11-66H-19Z';
+const PINE_PATH = 'M0-100 19-66H11L28-36H17L36-8H4V6H-4V-8H-36L-17-36H-28L-11-66H-19Z';
 
 /** A pine tree `height` units tall whose trunk stands at (`x`, `y`). */
 export function Pine({ x, y, height, fill = colors.surfaceInverse }) {
-  return <Path d={PINE_PATH} fill={fill} transform={`translate(${x} ${y}) scale(${height / 100})`} />;
+  return (
+    <Path d={PINE_PATH} fill={fill} transform={`translate(${x} ${y}) scale(${height / 100})`} />
+  );
 }
 
 /** A dotted accent line along the path `d`. */
