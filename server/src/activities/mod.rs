@@ -1,0 +1,6 @@
+mod model;
+
+pub use model::{ActivityType, Difficulty};
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn configure(_config: &mut ServiceConfig) {}

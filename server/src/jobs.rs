@@ -1,0 +1,61 @@
+//! Periodic work. Each job is idempotent, and runs in one transaction under an advisory lock.
+
+use actix_web::web::Data;
+use anyhow::Context;
+use tokio_cron_scheduler::JobScheduler;
+
+use crate::state::AppState;
+use crate::{demand, sessions};
+
+const EVERY_MINUTE: &str = "0 * * * * *";
+
+/// The discriminant is the advisory lock key.
+#[derive(Clone, Copy, Debug, clap::ValueEnum)]
+pub enum Job {
+    /// Recompute the demand cells.
+    Demand = 1,
+    /// Complete the sessions that have ended, with their bookings.
+    CompleteSessions = 2,
+}
+
+/// Waits while another instance runs the same job, so the result is current on return.
+pub async fn run_job(state: &AppState, job: Job) -> anyhow::Result<()> {
+    let mut transaction = state.pool.begin().await?;
+    sqlx::query!("SET LOCAL statement_timeout = '10min'")
+        .execute(&mut *transaction)
+        .await?;
+    sqlx::query!("SELECT FROM pg_advisory_xact_lock($1)", job as i64)
+        .execute(&mut *transaction)
+        .await?;
+    match job {
+        Job::Demand => demand::recompute_demand(&mut transaction).await?,
+        Job::CompleteSessions => sessions::complete_ended_sessions(&mut transaction).await?,
+    }
+    Ok(transaction.commit().await?)
+}
+
+/// Schedules every job and also starts it now, because the scheduler forgets missed ticks.
+pub async fn start_scheduler(state: &Data<AppState>) -> anyhow::Result<JobScheduler> {
+    let scheduler = JobScheduler::new().await?;
+    let schedules = [
+        (Job::Demand, state.config.demand_schedule.as_str()),
+        (Job::CompleteSessions, EVERY_MINUTE),
+    ];
+    for (job, schedule) in schedules {
+        tokio::spawn(run_and_log_job(state.clone(), job));
+        let state = state.clone();
+        let cron_job = tokio_cron_scheduler::Job::new_async(schedule, move |_, _| {
+            Box::pin(run_and_log_job(state.clone(), job))
+        })
+        .with_context(|| format!("invalid schedule {schedule:?} for job {job:?}"))?;
+        scheduler.add(cron_job).await?;
+    }
+    scheduler.start().await?;
+    Ok(scheduler)
+}
+
+async fn run_and_log_job(state: Data<AppState>, job: Job) {
+    if let Err(error) = run_job(&state, job).await {
+        tracing::error!(?job, "job failed: {error:#}");
+    }
+}

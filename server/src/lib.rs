@@ -1,0 +1,31 @@
+//! The Wildweek API. There is one module per resource, and `server` mounts them all.
+
+pub mod accounts;
+pub mod activities;
+pub mod auth;
+pub mod availability;
+pub mod bookings;
+pub mod companies;
+pub mod config;
+pub mod dashboard;
+pub mod database;
+pub mod demand;
+pub mod error;
+pub mod extract;
+pub mod follows;
+pub mod geo;
+pub mod geocode;
+pub mod health;
+pub mod jobs;
+pub mod mail;
+pub mod matching;
+pub mod money;
+pub mod notifications;
+pub mod openapi;
+pub mod pagination;
+pub mod reviews;
+pub mod server;
+pub mod sessions;
+pub mod state;
+pub mod telemetry;
+pub mod uploads;

@@ -1,0 +1,17 @@
+use serde_json::json;
+
+use super::{AccessCase, Callers};
+use crate::support::{PASSWORD, build_registration};
+
+pub async fn build_cases(callers: &Callers<'_>) -> Vec<AccessCase> {
+    let email = &callers.adventurer.email;
+    vec![
+        AccessCase::new("GET /health", [200; 5]),
+        AccessCase::new("POST /auth/register", [201; 5])
+            .with_request(|request| request.json(&build_registration(json!({})))),
+        AccessCase::new("POST /auth/login", [200; 5])
+            .with_body(json!({ "email": email, "password": PASSWORD })),
+        AccessCase::new("POST /auth/refresh", [401, 200, 200, 200, 200]),
+        AccessCase::new("GET /me", [401, 200, 200, 200, 200]),
+    ]
+}

@@ -1,0 +1,9 @@
+//! Functions that create valid records through the API, for tests to start from.
+
+pub mod activities;
+pub mod availability;
+pub mod bookings;
+pub mod companies;
+pub mod reviews;
+pub mod sessions;
+pub mod uploads;

@@ -1,0 +1,19 @@
+//! The API over real HTTP. Each test has its own server and its own PostgreSQL database.
+
+mod access;
+mod accounts;
+mod activities;
+mod availability;
+mod bookings;
+mod builders;
+mod companies;
+mod dashboard;
+mod demand;
+mod follows;
+mod geocode;
+mod matching;
+mod notifications;
+mod reviews;
+mod sessions;
+mod support;
+mod uploads;
