@@ -1,0 +1,131 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackButton } from '../../../lib/useBackButton';
+import { colors, spacing } from '../../../theme';
+import { Column, Row } from '../Flex';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { SheetBackground, SheetHandle } from './SheetParts';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+/** True inside a ModalSheet, where text inputs have to report their focus to the sheet. */
+export const IsInSheetContext = createContext(false);
+
+function Backdrop({ style, ...props }) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      style={[style, styles.backdrop]}
+    />
+  );
+}
+
+function ModalContainer({ children }) {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
+function OpenSheet({
+  onClose,
+  title,
+  footer,
+  isFullHeight = false,
+  isContentDraggable = true,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef(null);
+  useBackButton(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current.present();
+    return Keyboard.dismiss;
+  }, []);
+
+  // Unmounting plays the exit animation and then reports a dismissal that the owner has caused.
+  const handleDismiss = () => sheetRef.current && onClose();
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      topInset={insets.top + spacing.sm}
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      enableContentPanningGesture={isContentDraggable}
+      keyboardBlurBehavior="restore"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      containerComponent={ModalContainer}
+      backdropComponent={Backdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Column
+          role="dialog"
+          aria-label={title}
+          gap="md"
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          <Row>
+            <Text variant="title" role="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="x" label="Close" onPress={onClose} />
+          </Row>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+          {footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </Column>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+/**
+ * A bottom sheet over the whole app, as tall as its content. `onClose` must set `isOpen` to false.
+ * Children mount on each opening, in a portal: contexts from the screen (FormProvider, the route)
+ * do not reach them, and the state of a text input belongs in a child.
+ *
+ * @param {{
+ *   isOpen: boolean,
+ *   onClose: () => void,
+ *   title: string,
+ *   footer?: import('react').ReactNode,
+ *   isFullHeight?: boolean,
+ *   isContentDraggable?: boolean,
+ *   children: import('react').ReactNode,
+ * }} props
+ */
+export function ModalSheet({ isOpen, ...sheetProps }) {
+  return isOpen ? <OpenSheet {...sheetProps} /> : null;
+}
+
+const styles = StyleSheet.create({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  backdrop: { backgroundColor: colors.scrim },
+  content: { paddingHorizontal: spacing.gutter },
+  title: { flex: 1, paddingLeft: spacing.xs },
+  footer: { paddingTop: spacing.sm },
+});

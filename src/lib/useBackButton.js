@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Replaces Android's back action with `onBack` while `isEnabled`. The latest subscriber wins. */
+export function useBackButton(onBack, isEnabled = true) {
+  const handleBack = useEffectEvent(() => {
+    onBack();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
