@@ -13,7 +13,7 @@ const BINARY_PATH = path.join(TARGET_DIRECTORY, 'debug/wildweek-server');
 function buildApiServer() {
   execFileSync('cargo', ['build', '--locked'], {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, SQLX_OFFLINE: 'true' },
+    env: { SQLX_OFFLINE: 'true', ...process.env },
     stdio: 'inherit',
   });
 }

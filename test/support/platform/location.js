@@ -11,7 +11,9 @@ export function createFakeLocation({ status = 'found', coordinates = BERGEN } = 
   return {
     getCurrentLocation: jest.fn(async ({ canPrompt }) => {
       if (canPrompt && currentStatus === 'undetermined') currentStatus = 'found';
-      return currentStatus === 'found' ? { status: 'found', coordinates } : { status: currentStatus };
+      return currentStatus === 'found'
+        ? { status: 'found', coordinates }
+        : { status: currentStatus };
     }),
     openSettings: jest.fn(async () => {}),
   };

@@ -1,0 +1,68 @@
+import { test as base, expect } from '@playwright/test';
+
+import { createApiClient, registerAccount } from '../seed/api';
+import { runServerJob } from '../services/apiServer';
+import { runQuery } from '../services/database';
+import { createAppDriver } from './appDriver';
+
+// The browser and third-party web shims log these; a phone never does.
+const IGNORED_CONSOLE_MESSAGES = [
+  /^Failed to load resource/,
+  /GL Driver Message|software WebGL/,
+  /props\.pointerEvents is deprecated/,
+  /"shadow\*" style props are deprecated/,
+  /`useNativeDriver` is not supported/,
+  /Reduced motion setting is enabled/,
+];
+
+function collectConsoleProblems(page) {
+  const problems = [];
+  page.on('pageerror', (error) => problems.push(error.stack));
+  page.on('console', (message) => {
+    const isProblem = ['warning', 'error'].includes(message.type());
+    const isIgnored = IGNORED_CONSOLE_MESSAGES.some((pattern) => pattern.test(message.text()));
+    if (isProblem && !isIgnored) problems.push(message.text().slice(0, 600));
+  });
+  return problems;
+}
+
+function readEnvironment() {
+  return JSON.parse(process.env.BROWSER_TEST_ENVIRONMENT);
+}
+
+function connectAccount(apiUrl, account) {
+  return { ...account, api: createApiClient(apiUrl, account.token) };
+}
+
+export const test = base.extend({
+  baseURL: ({}, provide) => provide(readEnvironment().previewUrl),
+
+  /** The server behind the preview. Each account has `token`, `user` and an `api` client. */
+  backend: ({}, provide) => {
+    const { apiUrl, settings } = readEnvironment();
+    return provide({
+      /** @param {{ role: 'adventurer' | 'organizer' }} fields Any fields of the registration. */
+      register: (fields) => registerAccount(apiUrl, fields),
+      runJob: (jobName) => runServerJob(settings, jobName),
+      runQuery: (sql, parameters) => runQuery(settings.DATABASE_URL, sql, parameters),
+    });
+  },
+
+  /** What `seedDatabase` returned. Every test shares this data, so write as a new account. */
+  seed: ({}, provide) => {
+    const { apiUrl, seed } = readEnvironment();
+    return provide({
+      ...seed,
+      adventurer: connectAccount(apiUrl, seed.adventurer),
+      organizer: connectAccount(apiUrl, seed.organizer),
+    });
+  },
+
+  app: async ({ page }, provide) => {
+    const problems = collectConsoleProblems(page);
+    const app = createAppDriver(page, readEnvironment().apiUrl);
+    await provide(app);
+    await app.network.reset();
+    expect([...new Set(problems)], 'console warnings and errors').toEqual([]);
+  },
+});

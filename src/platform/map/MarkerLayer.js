@@ -1,0 +1,61 @@
+import { toPosition } from './geometry';
+import { PinMarker, UserDot } from './markers';
+
+/** A feature that lies in two tiles is reported twice. */
+function listClusters(features) {
+  const clusters = features.filter(({ properties }) => properties.cluster);
+  return [...new Map(clusters.map((cluster) => [cluster.properties.cluster_id, cluster])).values()];
+}
+
+/**
+ * Renders a view for each pin and cluster in sight. Views, unlike map symbols, use the app's font
+ * and are reachable by screen readers. Clustering keeps their number small for any number of pins.
+ *
+ * @param {import('../contract').MapViewProps & {
+ *   Anchor: import('react').ComponentType<{ position: number[] }>,
+ *   visibleFeatures: GeoJSON.Feature[],
+ *   onClusterPress: (cluster: GeoJSON.Feature) => void,
+ * }} props `Anchor` centres its child on a position of the map.
+ */
+export function MarkerLayer(props) {
+  const { Anchor, visibleFeatures, pins = [], highlightedPinId, userLocation } = props;
+  const { onPinPress, onClusterPress } = props;
+  const visiblePinIds = new Set(visibleFeatures.map(({ properties }) => properties.pinId));
+  const highlightedPin = pins.find(({ id }) => id === highlightedPinId);
+
+  function renderPin(pin, isHighlighted) {
+    // A native marker is stacked in the order of mounting, so a highlighted pin gets a new key.
+    return (
+      <Anchor key={`${pin.id}:${isHighlighted}`} position={toPosition(pin)}>
+        <PinMarker
+          {...pin}
+          isHighlighted={isHighlighted}
+          onPress={onPinPress && (() => onPinPress(pin.id))}
+        />
+      </Anchor>
+    );
+  }
+
+  return (
+    <>
+      {userLocation && (
+        <Anchor position={toPosition(userLocation)}>
+          <UserDot />
+        </Anchor>
+      )}
+      {listClusters(visibleFeatures).map((cluster) => (
+        <Anchor key={cluster.properties.cluster_id} position={cluster.geometry.coordinates}>
+          <PinMarker
+            label={String(cluster.properties.point_count)}
+            accessibilityLabel={`Zoom in on ${cluster.properties.point_count} results`}
+            onPress={() => onClusterPress(cluster)}
+          />
+        </Anchor>
+      ))}
+      {pins
+        .filter((pin) => visiblePinIds.has(pin.id) && pin !== highlightedPin)
+        .map((pin) => renderPin(pin, false))}
+      {highlightedPin && renderPin(highlightedPin, true)}
+    </>
+  );
+}
