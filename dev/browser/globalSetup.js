@@ -16,7 +16,7 @@ module.exports = async function setUpEnvironment() {
 
   try {
     const { apiUrl, settings } = backend;
-    const [seed] = await Promise.all([seedDatabase(apiUrl, settings), exportPreview()]);
+    const [seed] = await Promise.all([seedDatabase(backend), exportPreview()]);
     const environment = { previewUrl: preview.url, apiUrl, settings, seed };
     process.env.BROWSER_TEST_ENVIRONMENT = JSON.stringify(environment);
   } catch (error) {

@@ -1,8 +1,7 @@
 const { randomUUID } = require('node:crypto');
 const { readFile } = require('node:fs/promises');
 const path = require('node:path');
-
-const TEST_PASSWORD = 'wildweek1';
+const { TEST_PASSWORD } = require('./data/logins');
 
 /** Returns a client whose methods resolve to the response body and reject on an error status. */
 function createApiClient(apiUrl, token) {
@@ -50,4 +49,4 @@ async function registerAccount(apiUrl, fields) {
   return { token, user, password: registration.password, api: createApiClient(apiUrl, token) };
 }
 
-module.exports = { createApiClient, registerAccount, TEST_PASSWORD };
+module.exports = { createApiClient, registerAccount };

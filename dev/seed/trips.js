@@ -1,0 +1,87 @@
+const {
+  completePastSessions,
+  createBooking,
+  createReviews,
+  createScheduledSessions,
+  createSession,
+  fillSession,
+} = require('./sessions');
+
+const OCCUPANCY_RATES = [0.6, 0.4, 0.8, 0.5, 0.7];
+const MAXIMUM_PARTICIPANT_COUNT = 8;
+
+async function fillSessions(sessions, community) {
+  const bookings = await Promise.all(
+    sessions.map((session, index) => {
+      const rate = OCCUPANCY_RATES[index % OCCUPANCY_RATES.length];
+      const count = Math.min(Math.floor(session.capacity * rate), MAXIMUM_PARTICIPANT_COUNT);
+      return fillSession(session, count, community, 3 * index);
+    }),
+  );
+  return bookings.flat();
+}
+
+/** The test Organizer gets a whole past week. Other activities get one trip, for their reviews. */
+function createPastSessions({ activities, organizer }) {
+  const sessions = activities.map((activity, index) =>
+    activity.organizer === organizer
+      ? createScheduledSessions(activity, -7, 0)
+      : createSession(activity, -3 - index),
+  );
+  return Promise.all(sessions);
+}
+
+async function seedPastTrips(context) {
+  const { backend, adventurer, community, getActivity } = context;
+  const bookings = await fillSessions((await createPastSessions(context)).flat(), community);
+  const bookTrip = async (title, dayOffset) =>
+    createBooking(adventurer, await createSession(getActivity(title), dayOffset), 2);
+  const unreviewed = await bookTrip('Morning Mist Kayak', -4);
+  const reviewed = await bookTrip('Vidden Ridge Traverse', -12);
+  const olderReviewed = await bookTrip('Forest Birds for Beginners', -26);
+
+  await completePastSessions(backend);
+  await createReviews([reviewed, olderReviewed, ...bookings]);
+  return { unreviewed, reviewed };
+}
+
+async function seedRegularSessions({ activities, organizer, community }) {
+  const sessionsByActivity = await Promise.all(
+    activities.map((activity) => createScheduledSessions(activity, 1, 13)),
+  );
+  const bookedSessions = sessionsByActivity.flatMap((sessions, index) =>
+    activities[index].organizer === organizer
+      ? sessions.filter(({ dayOffset }) => dayOffset <= 7)
+      : sessions.slice(0, 1),
+  );
+  await fillSessions(bookedSessions, community);
+}
+
+/** Adds a session in each notable state to one activity, and the test Adventurer's trips. */
+async function seedUpcomingTrips(context) {
+  const { adventurer, community, organizer, getActivity } = context;
+  await seedRegularSessions(context);
+
+  const hike = getActivity('Ulriken Sunrise Hike');
+  const [nearlyFull, full, empty, cancelled] = await Promise.all(
+    [1, 2, 3, 4].map((dayOffset) => createSession(hike, dayOffset, { time: '06:30' })),
+  );
+  await fillSession(nearlyFull, nearlyFull.capacity - 2, community, 0);
+  await fillSession(full, full.capacity - 2, community, 5);
+  const upcoming = await createBooking(adventurer, full, 2);
+
+  const cancelledBooking = await createBooking(adventurer, cancelled, 1);
+  const reason = 'Gale warning for the summit. We are sorry, and hope to see you another day.';
+  await organizer.api.post(`/sessions/${cancelled.id}/cancel`, { reason });
+
+  const paddle = await createSession(getActivity('Sunset Lake Paddle'), 6, { time: '14:00' });
+  await createBooking(adventurer, paddle, 3);
+  await createBooking(adventurer, await createSession(getActivity('Red Deer at Dusk'), 12), 1);
+
+  return {
+    sessions: { nearlyFull, full, empty, cancelled },
+    bookings: { upcoming, cancelled: cancelledBooking },
+  };
+}
+
+module.exports = { seedPastTrips, seedUpcomingTrips };
