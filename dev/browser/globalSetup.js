@@ -16,7 +16,8 @@ module.exports = async function setUpEnvironment() {
 
   try {
     const { apiUrl, settings } = backend;
-    const [seed] = await Promise.all([seedDatabase(backend), exportPreview()]);
+    const seeding = process.env.SKIP_SEED ? null : seedDatabase(backend);
+    const [seed] = await Promise.all([seeding, exportPreview()]);
     const environment = { previewUrl: preview.url, apiUrl, settings, seed };
     process.env.BROWSER_TEST_ENVIRONMENT = JSON.stringify(environment);
   } catch (error) {

@@ -9,11 +9,9 @@ const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const TARGET_DIRECTORY = path.resolve(SERVER_DIRECTORY, process.env.CARGO_TARGET_DIR ?? 'target');
 const BINARY_PATH = path.join(TARGET_DIRECTORY, 'debug/wildweek-server');
 
-/** Compiles against the committed `.sqlx` data, so no migrated database has to exist yet. */
 function buildApiServer() {
   execFileSync('cargo', ['build', '--locked'], {
     cwd: SERVER_DIRECTORY,
-    env: { SQLX_OFFLINE: 'true', ...process.env },
     stdio: 'inherit',
   });
 }

@@ -28,6 +28,8 @@ async function startTestBackend(overrides) {
     PUBLIC_URL: apiUrl,
     UPLOAD_DIRECTORY: uploadDirectory,
     AUTH_RATE_LIMIT_PER_MINUTE: '10000',
+    BCRYPT_COST: '4',
+    DATABASE_MAX_CONNECTIONS: '6',
     RUST_LOG: 'error',
     ...overrides,
   };
