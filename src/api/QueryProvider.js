@@ -5,8 +5,7 @@ import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 
 import { useAuthStore } from './authStore';
-import { createQueryCache } from './queryCache';
-import { useOnLogout } from './useOnLogout';
+import { createQueryCache, removeStoredQueryCaches } from './queryCache';
 
 // The reachability probe would contact a third party, and says nothing about our server.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -31,7 +30,9 @@ export function QueryProvider({ children }) {
 
   useEffect(() => subscribeToConnection(), []);
   useEffect(() => subscribeToFocus(), []);
-  useOnLogout(() => persistOptions.persister.removeClient());
+  useEffect(() => {
+    if (userId === null) removeStoredQueryCaches();
+  }, [userId]);
 
   return (
     <PersistQueryClientProvider client={client} persistOptions={persistOptions}>

@@ -6,13 +6,14 @@ const NO_CREDENTIALS = { token: null, userId: null, role: null, companyId: null 
 
 /**
  * The token and the identity that it is bound to, which never changes. Everything else about the
- * user is the `GET /me` query. `logoutReason` is the sentence that Login shows after a refusal.
+ * user is the `GET /me` query. `logoutReason` is the sentence that Login shows after a refusal, and
+ * `hasLoggedIn` skips onboarding on a device that has had an account.
  */
 export const useAuthStore = create(
-  persist(() => ({ ...NO_CREDENTIALS, logoutReason: null }), {
+  persist(() => ({ ...NO_CREDENTIALS, hasLoggedIn: false, logoutReason: null }), {
     name: 'auth',
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ token, userId, role, companyId }) => ({ token, userId, role, companyId }),
+    partialize: ({ logoutReason, ...persistedState }) => persistedState,
     skipHydration: true,
   }),
 );
@@ -24,6 +25,7 @@ export function setCredentials({ token, user }) {
     userId: user.id,
     role: user.role,
     companyId: user.companyId,
+    hasLoggedIn: true,
     logoutReason: null,
   });
 }

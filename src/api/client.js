@@ -1,5 +1,4 @@
 import { create } from 'axios';
-import Constants from 'expo-constants';
 
 import { ApiError } from './ApiError';
 import { clearCredentials, useAuthStore } from './authStore';
@@ -12,10 +11,11 @@ const LOGOUT_REASONS = {
 };
 
 /** Resolves to the axios response, and rejects with an {@link ApiError}. */
-export const api = create({
-  baseURL: Constants.expoConfig?.extra?.apiUrl,
-  timeout: REQUEST_TIMEOUT_MS,
-});
+export const api = create({ timeout: REQUEST_TIMEOUT_MS });
+
+export function setApiUrl(apiUrl) {
+  api.defaults.baseURL = apiUrl;
+}
 
 function getAuthorization() {
   const { token } = useAuthStore.getState();

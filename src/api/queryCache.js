@@ -6,6 +6,7 @@ import Constants from 'expo-constants';
 
 import { useAuthStore } from './authStore';
 
+const STORAGE_KEY_PREFIX = 'query-cache:';
 const STALE_TIME_MS = 30_000;
 const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
 
@@ -27,7 +28,7 @@ function createQueryClient() {
 function createPersister(userId) {
   const isLoggedIn = () => userId !== null && useAuthStore.getState().userId === userId;
   return createAsyncStoragePersister({
-    key: `query-cache:${userId}`,
+    key: `${STORAGE_KEY_PREFIX}${userId}`,
     retry: removeOldestQuery,
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
@@ -46,8 +47,16 @@ export function createQueryCache(userId) {
       persister: createPersister(userId),
       maxAge: CACHE_LIFETIME_MS,
       buster: Constants.expoConfig?.version,
-      // The default keeps successful queries only, and would drop data after a failed refresh.
-      dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+      dehydrateOptions: {
+        // The default keeps successful queries only, and would drop data after a failed refresh.
+        shouldDehydrateQuery: (query) => query.state.data !== undefined,
+        shouldDehydrateMutation: () => false,
+      },
     },
   };
+}
+
+export async function removeStoredQueryCaches() {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(STORAGE_KEY_PREFIX)));
 }

@@ -1,0 +1,1 @@
+export { RoleLayout as default } from '../../../src/features/navigation/layouts/RoleLayout';

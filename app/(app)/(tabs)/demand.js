@@ -1,0 +1,1 @@
+export { DemandScreen as default } from '../../../src/features/demand/screens/DemandScreen';

@@ -1,0 +1,1 @@
+export { CompanyCalendarScreen as default } from '../../../src/features/sessions/screens/CompanyCalendarScreen';

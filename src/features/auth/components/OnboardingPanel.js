@@ -1,0 +1,32 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Column, OnboardingScene, Text } from '../../../components/ui';
+import { colors, radii, spacing } from '../../../theme';
+import { Headline } from './Headline';
+
+/** One page of onboarding: a landscape above a two-weight headline. It scrolls at large text sizes. */
+export function OnboardingPanel({ scene, headline, subheadline, body }) {
+  return (
+    <ScrollView bounces={false} contentContainerStyle={styles.page}>
+      <OnboardingScene name={scene} style={styles.scene} />
+      <Column gap="md" style={styles.panel}>
+        <Headline title={headline} subtitle={subheadline} />
+        <Text>{body}</Text>
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
+  scene: { minHeight: 180 },
+  panel: {
+    minHeight: 232,
+    marginTop: -radii.sheet,
+    paddingTop: spacing.xxl,
+    paddingHorizontal: spacing.xl,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import {
+  Card,
+  Column,
+  IconCircle,
+  RidgeScene,
+  Row,
+  StackScreen,
+  Text,
+} from '../../../components/ui';
+import { radii, spacing } from '../../../theme';
+import { Headline } from '../components/Headline';
+
+const ROLES = [
+  {
+    role: 'adventurer',
+    icon: 'material:hiking',
+    title: "I'm an Adventurer",
+    description: 'Find activities nearby, book places and say when you are free.',
+  },
+  {
+    role: 'organizer',
+    icon: 'flag',
+    title: "I'm an Organizer",
+    description: 'List your trips, fill your sessions and see what people ask for.',
+  },
+];
+
+function RoleCard({ role, icon, title, description }) {
+  return (
+    <Card
+      padding="sm"
+      gap="xs"
+      onPress={() => router.push({ pathname: '/register', params: { role } })}
+      style={styles.card}
+    >
+      <RidgeScene icon={icon} iconSize={52} style={styles.scene} />
+      <Row gap="md" style={styles.caption}>
+        <Column fill gap="xxs">
+          <Text variant="section">{title}</Text>
+          <Text variant="caption">{description}</Text>
+        </Column>
+        <IconCircle icon="arrow-right" tone="accent" />
+      </Row>
+    </Card>
+  );
+}
+
+export function ChooseRoleScreen() {
+  return (
+    <StackScreen>
+      <Headline title="What brings you" subtitle="to Wildweek?" style={styles.headline} />
+      {ROLES.map((option) => (
+        <RoleCard key={option.role} {...option} />
+      ))}
+      <Text variant="caption" align="center">
+        An account keeps the role it was created with.
+      </Text>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+  card: { flexGrow: 1 },
+  scene: { flexGrow: 1, minHeight: 64, borderRadius: radii.photo },
+  caption: { padding: spacing.sm },
+});

@@ -1,0 +1,24 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { useAuthStore } from '../../../api/authStore';
+import { colors } from '../../../theme';
+import { PillTabBar } from '../components/PillTabBar';
+import { TABS_BY_ROLE } from '../tabs';
+
+const TAB_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: colors.background } };
+
+export function TabsLayout() {
+  const role = useAuthStore((state) => state.role);
+
+  return (
+    <Tabs screenOptions={TAB_OPTIONS} tabBar={(props) => <PillTabBar {...props} />}>
+      {Object.entries(TABS_BY_ROLE).map(([tabRole, tabs]) => (
+        <Tabs.Protected key={tabRole} guard={tabRole === role}>
+          {tabs.map(({ name, title, icon }) => (
+            <Tabs.Screen key={name} name={name} options={{ title, icon }} />
+          ))}
+        </Tabs.Protected>
+      ))}
+    </Tabs>
+  );
+}

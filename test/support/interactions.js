@@ -1,0 +1,23 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+/** Waits until the control with this accessible name is enabled, and presses it. */
+export async function press(name, role = 'button') {
+  await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
+  await fireEventAsync.press(screen.getByRole(role, { name }));
+}
+
+/** Replaces the text of each field, given by its label. */
+export async function fillFields(textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+  }
+}
+
+export function openTab(name) {
+  return press(new RegExp(`^${name}`), 'tab');
+}
+
+/** Waits until the tab bar is visible with this tab selected. */
+export function findSelectedTab(name) {
+  return screen.findByRole('tab', { name: new RegExp(`^${name}`), selected: true });
+}
