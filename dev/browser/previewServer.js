@@ -17,7 +17,7 @@ const CONTENT_TYPES = {
 /** Exports in development mode, which keeps React's warnings. */
 async function exportPreview() {
   const options = ['--platform', 'web', '--dev', '--no-minify', '--output-dir', OUTPUT_DIRECTORY];
-  await promisify(execFile)('npx', ['expo', 'export', PREVIEW_ROOT, ...options]);
+  await promisify(execFile)('npx', ['expo', 'export', ...options], { cwd: PREVIEW_ROOT });
 }
 
 function serveFile(request, response) {
