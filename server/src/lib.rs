@@ -23,6 +23,7 @@ pub mod money;
 pub mod notifications;
 pub mod openapi;
 pub mod pagination;
+pub mod rate_limit;
 pub mod reviews;
 pub mod server;
 pub mod sessions;

@@ -4,11 +4,13 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use validator::Validate;
 
+use super::credentials::verify_credentials;
 use super::model::{AuthResponse, deserialize_email};
-use super::queries::{fetch_user, find_credentials};
+use super::queries::fetch_user;
 use crate::auth::AuthenticatedUser;
 use crate::error::ApiError;
 use crate::extract::ValidJson;
+use crate::rate_limit::ClientAddress;
 use crate::state::AppState;
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -29,17 +31,12 @@ struct LoginRequest {
 )]
 #[post("/auth/login")]
 pub async fn log_in(
+    address: ClientAddress,
     state: Data<AppState>,
     ValidJson(request): ValidJson<LoginRequest>,
 ) -> Result<Json<AuthResponse>, ApiError> {
-    let credentials = find_credentials(&state.pool, &request.email).await?;
-    let hash = credentials.as_ref().map(|row| row.password_hash.as_str());
-    let is_match = state
-        .password_hasher
-        .verify_password(&request.password, hash)
-        .await?;
-    let credentials = credentials
-        .filter(|_| is_match)
+    let credentials = verify_credentials(&state, address, &request.email, &request.password)
+        .await?
         .ok_or(ApiError::InvalidCredentials)?;
 
     let user = fetch_user(&state.pool, credentials.user_id).await?;

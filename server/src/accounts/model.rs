@@ -62,6 +62,12 @@ impl AuthResponse {
     }
 }
 
+#[derive(Serialize, ToSchema)]
+pub struct Acknowledgement {
+    /// A sentence fit to show.
+    pub detail: &'static str,
+}
+
 /// Gives every spelling of an address one form: lower case, with accents composed.
 pub fn deserialize_email<'de, D: Deserializer<'de>>(deserializer: D) -> Result<String, D::Error> {
     Ok(String::deserialize(deserializer)?

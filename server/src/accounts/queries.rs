@@ -5,12 +5,6 @@ use super::model::UserRow;
 use crate::auth::Role;
 use crate::error::ApiError;
 
-pub struct Credentials {
-    pub user_id: Uuid,
-    pub password_hash: String,
-    pub token_version: i32,
-}
-
 /// The first lock of a write transaction. It serializes one user's writes, and fails with 401 if
 /// the account was deleted after the request was authenticated.
 pub async fn lock_user(connection: &mut PgConnection, user_id: Uuid) -> Result<(), ApiError> {
@@ -36,18 +30,4 @@ pub async fn fetch_user(executor: impl PgExecutor<'_>, user_id: Uuid) -> Result<
     .fetch_optional(executor)
     .await?
     .ok_or(ApiError::Unauthorized)
-}
-
-pub async fn find_credentials(
-    executor: impl PgExecutor<'_>,
-    email: &str,
-) -> sqlx::Result<Option<Credentials>> {
-    sqlx::query_as!(
-        Credentials,
-        r#"SELECT id AS user_id, password_hash AS "password_hash!", token_version
-           FROM users WHERE email = $1"#,
-        email,
-    )
-    .fetch_optional(executor)
-    .await
 }

@@ -11,6 +11,7 @@ use super::queries::fetch_user;
 use crate::auth::{Role, validate_password};
 use crate::error::ApiError;
 use crate::extract::ValidJson;
+use crate::rate_limit::{AttemptCounter, ClientAddress};
 use crate::state::AppState;
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -56,10 +57,14 @@ impl RegisterRequest {
 )]
 #[post("/auth/register")]
 pub async fn register_user(
+    address: ClientAddress,
     state: Data<AppState>,
     ValidJson(request): ValidJson<RegisterRequest>,
 ) -> Result<HttpResponse, ApiError> {
     let company_name = request.get_company_name()?;
+    AttemptCounter::for_client(&state.config, "registration_by_client", address)
+        .record_attempt(&state.pool)
+        .await?;
     let password_hash = state
         .password_hasher
         .hash_password(&request.password)

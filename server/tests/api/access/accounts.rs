@@ -13,5 +13,12 @@ pub async fn build_cases(callers: &Callers<'_>) -> Vec<AccessCase> {
             .with_body(json!({ "email": email, "password": PASSWORD })),
         AccessCase::new("POST /auth/refresh", [401, 200, 200, 200, 200]),
         AccessCase::new("GET /me", [401, 200, 200, 200, 200]),
+        AccessCase::new("POST /auth/forgot", [200; 5]).with_body(json!({ "email": email })),
+        // A token is no substitute for the code.
+        AccessCase::new("POST /auth/reset", [422; 5])
+            .with_body(json!({ "email": email, "code": "000000", "password": PASSWORD })),
+        // A token is no substitute for the password.
+        AccessCase::new("POST /me/password", [401, 422, 422, 422, 422])
+            .with_body(json!({ "currentPassword": "wrong", "newPassword": PASSWORD })),
     ]
 }
