@@ -12,7 +12,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::error::ApiError;
 use crate::state::AppState;
-use crate::{auth, database, jobs, telemetry};
+use crate::{auth, database, geocode, jobs, telemetry};
 
 const CORS_MAX_AGE_SECONDS: usize = 3600;
 
@@ -20,6 +20,7 @@ const CORS_MAX_AGE_SECONDS: usize = 3600;
 pub async fn serve(state: AppState) -> anyhow::Result<()> {
     let state = Data::new(state);
     let address = state.config.bind_address;
+    geocode::preload_in_background();
     database::run_migrations(&state.config.database_url).await?;
     let listener = TcpListener::bind(address)
         .with_context(|| format!("cannot listen on BIND_ADDRESS {address}"))?;

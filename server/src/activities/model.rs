@@ -36,3 +36,12 @@ pub enum Difficulty {
     Moderate,
     Hard,
 }
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "lowercase")]
+#[sqlx(type_name = "activity_status", rename_all = "lowercase")]
+pub enum ActivityStatus {
+    Draft,
+    Published,
+    Archived,
+}
