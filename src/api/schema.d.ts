@@ -87,6 +87,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/geocode": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Find up to 10 towns by name, the best match first. */
+        get: operations["geocode_name"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/geocode/reverse": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Find the town nearest to a point. */
+        get: operations["geocode_point"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -160,6 +194,17 @@ export interface components {
             /** Format: email */
             email: string;
         };
+        GeocodedTown: {
+            country: string;
+            /** @description ISO 3166-1 alpha-2. */
+            countryCode: string;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            name: string;
+            region: string | null;
+        };
         Health: {
             status: string;
         };
@@ -168,6 +213,24 @@ export interface components {
             email: string;
             /** Format: password */
             password: string;
+        };
+        NearestTown: components["schemas"]["GeocodedTown"] & {
+            /** Format: double */
+            distanceKm: number;
+        };
+        Page_GeocodedTown: {
+            items: {
+                country: string;
+                /** @description ISO 3166-1 alpha-2. */
+                countryCode: string;
+                /** Format: double */
+                lat: number;
+                /** Format: double */
+                lng: number;
+                name: string;
+                region: string | null;
+            }[];
+            nextCursor: string | null;
         };
         Problem: {
             /** @description A stable identifier for clients to branch on. */
@@ -353,6 +416,52 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Acknowledgement"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    geocode_name: {
+        parameters: {
+            query: {
+                /** @description A town's name or its beginning, optionally followed by a region or a country. */
+                q: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_GeocodedTown"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    geocode_point: {
+        parameters: {
+            query: {
+                lat: number;
+                lng: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NearestTown"];
                 };
             };
             default: components["responses"]["Problem"];
