@@ -5,9 +5,10 @@ import { runServerJob } from '../services/apiServer';
 import { runQuery } from '../services/database';
 import { createAppDriver } from './appDriver';
 
-// The browser and third-party web shims log these; a phone never does.
+// The browser, Metro's client and third-party web shims log these; a phone never does.
 const IGNORED_CONSOLE_MESSAGES = [
   /^Failed to load resource/,
+  /^WebSocket connection to .*\/(hot|message)' failed/,
   /GL Driver Message|software WebGL/,
   /props\.pointerEvents is deprecated/,
   /"shadow\*" style props are deprecated/,
