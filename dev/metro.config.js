@@ -2,7 +2,7 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.watchFolders = ['app', 'assets', 'node_modules', 'src'].map((directory) =>
+config.watchFolders = ['app', 'node_modules', 'src'].map((directory) =>
   path.join(__dirname, '..', directory),
 );
 

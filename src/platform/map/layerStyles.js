@@ -1,7 +1,7 @@
 import { colors } from '../../theme';
 
-/** The radius is about the width of a pin with a price, so that pins rarely overlap. */
-export const CLUSTER_OPTIONS = { radius: 64, maxZoom: 17 };
+/** Clusters are computed at whole zoom levels, so the radius spans 40 to 80 points on screen. */
+export const CLUSTER_OPTIONS = { radius: 40, maxZoom: 17 };
 
 export const CIRCLE_STYLE = { color: colors.accentText, fillOpacity: 0.07, lineWidth: 1.5 };
 
