@@ -1,0 +1,59 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { api } from '../../api/client';
+import { queryKeys } from '../../api/queryKeys';
+import { useInvalidate } from '../../api/useInvalidate';
+import { usePagedQuery } from '../../api/usePagedQuery';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+/** @typedef {{ activityId: string } | { companyId: string }} ReviewSubject */
+
+/**
+ * The path of a subject's reviews, which is the same in the API and in the app.
+ *
+ * @param {ReviewSubject} subject
+ */
+export function getReviewsPath({ activityId, companyId }) {
+  return activityId ? `/activities/${activityId}/reviews` : `/companies/${companyId}/reviews`;
+}
+
+/**
+ * `data` is a `Schemas['ReviewPage']`.
+ *
+ * @param {ReviewSubject} subject
+ */
+export function useReviewsQuery(subject) {
+  const path = getReviewsPath(subject);
+  return usePagedQuery({ queryKey: [...queryKeys.reviews, path], path });
+}
+
+/** The Adventurer's own reviews. Items are `Schemas['Review']`. */
+export function useOwnReviewsQuery() {
+  return usePagedQuery({ queryKey: [...queryKeys.reviews, 'own'], path: '/me/reviews' });
+}
+
+function useReviewMutation(mutationFn) {
+  const onSuccess = useInvalidate(
+    queryKeys.activities,
+    queryKeys.bookings,
+    queryKeys.companies,
+    queryKeys.follows,
+    queryKeys.reviews,
+    queryKeys.statistics,
+  );
+  return useMutation({ mutationFn, onSuccess });
+}
+
+/** Takes `{ stars, text }`, and creates the booking's review or updates the one that it has. */
+export function useSaveReviewMutation(booking) {
+  return useReviewMutation((values) =>
+    booking.review
+      ? api.patch(`/reviews/${booking.review.id}`, values)
+      : api.post('/reviews', { bookingId: booking.id, ...values }),
+  );
+}
+
+/** Takes the id of the review. */
+export function useDeleteReviewMutation() {
+  return useReviewMutation((reviewId) => api.delete(`/reviews/${reviewId}`));
+}
