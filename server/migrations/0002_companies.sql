@@ -2,6 +2,8 @@ CREATE TABLE uploads (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     owner_id uuid NOT NULL REFERENCES users,
     blurhash text NOT NULL,
+    -- Until then the upload is kept even if nothing refers to it.
+    retained_until timestamptz NOT NULL DEFAULT now() + interval '1 day',
     created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON uploads (owner_id);

@@ -5,9 +5,10 @@ use anyhow::Context;
 use tokio_cron_scheduler::JobScheduler;
 
 use crate::state::AppState;
-use crate::{demand, sessions};
+use crate::{demand, sessions, uploads};
 
 const EVERY_MINUTE: &str = "0 * * * * *";
+const EVERY_HOUR: &str = "0 30 * * * *";
 
 /// The discriminant is the advisory lock key.
 #[derive(Clone, Copy, Debug, clap::ValueEnum)]
@@ -16,6 +17,8 @@ pub enum Job {
     Demand = 1,
     /// Complete the sessions that have ended, with their bookings.
     CompleteSessions = 2,
+    /// Delete the uploads that nothing refers to.
+    DeleteUnusedUploads = 3,
 }
 
 /// Waits while another instance runs the same job, so the result is current on return.
@@ -30,6 +33,9 @@ pub async fn run_job(state: &AppState, job: Job) -> anyhow::Result<()> {
     match job {
         Job::Demand => demand::recompute_demand(&mut transaction).await?,
         Job::CompleteSessions => sessions::complete_ended_sessions(&mut transaction).await?,
+        Job::DeleteUnusedUploads => {
+            uploads::delete_unused_uploads(&mut transaction, &state.upload_storage).await?
+        }
     }
     Ok(transaction.commit().await?)
 }
@@ -40,6 +46,7 @@ pub async fn start_scheduler(state: &Data<AppState>) -> anyhow::Result<JobSchedu
     let schedules = [
         (Job::Demand, state.config.demand_schedule.as_str()),
         (Job::CompleteSessions, EVERY_MINUTE),
+        (Job::DeleteUnusedUploads, EVERY_HOUR),
     ];
     for (job, schedule) in schedules {
         tokio::spawn(run_and_log_job(state.clone(), job));

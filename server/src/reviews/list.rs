@@ -1,0 +1,114 @@
+use actix_web::get;
+use actix_web::web::{Data, Json, Path};
+use serde::Serialize;
+use sqlx::PgConnection;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::model::Review;
+use super::queries::{ReviewScope, fetch_review_page};
+use super::ratings::{RatingSummary, fetch_activity_summary, fetch_company_summary};
+use crate::auth::{Adventurer, AuthenticatedUser};
+use crate::companies::fetch_company;
+use crate::error::ApiError;
+use crate::extract::ValidQuery;
+use crate::pagination::{Page, PageQuery, decode_cursor};
+use crate::state::AppState;
+use crate::uploads::UploadUrls;
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ReviewPage {
+    items: Vec<Review>,
+    #[schema(required)]
+    next_cursor: Option<String>,
+    /// Covers every review, not only this page.
+    summary: RatingSummary,
+}
+
+impl ReviewPage {
+    fn new(Page { items, next_cursor }: Page<Review>, summary: RatingSummary) -> Self {
+        Self {
+            items,
+            next_cursor,
+            summary,
+        }
+    }
+}
+
+/// List the caller's reviews, newest first.
+#[utoipa::path(tag = "reviews", params(PageQuery), responses((status = OK, body = Page<Review>)))]
+#[get("/me/reviews")]
+pub async fn list_own_reviews(
+    adventurer: Adventurer,
+    state: Data<AppState>,
+    ValidQuery(query): ValidQuery<PageQuery>,
+) -> Result<Json<Page<Review>>, ApiError> {
+    let mut connection = state.pool.acquire().await?;
+    let scope = ReviewScope::Author(adventurer.user_id);
+    let page = load_page(&mut connection, &state.upload_urls, scope, &query).await?;
+    Ok(Json(page))
+}
+
+/// List an activity's reviews, newest first.
+#[utoipa::path(tag = "reviews", params(PageQuery), responses((status = OK, body = ReviewPage)))]
+#[get("/activities/{id}/reviews")]
+pub async fn list_activity_reviews(
+    caller: AuthenticatedUser,
+    state: Data<AppState>,
+    id: Path<Uuid>,
+    ValidQuery(query): ValidQuery<PageQuery>,
+) -> Result<Json<ReviewPage>, ApiError> {
+    let mut connection = state.pool.acquire().await?;
+    check_activity_visible(&mut connection, *id, caller.company_id).await?;
+    let scope = ReviewScope::Activity(*id);
+    let page = load_page(&mut connection, &state.upload_urls, scope, &query).await?;
+    let summary = fetch_activity_summary(&mut connection, *id).await?;
+    Ok(Json(ReviewPage::new(page, summary)))
+}
+
+/// List a company's reviews across its activities, newest first.
+#[utoipa::path(tag = "reviews", params(PageQuery), responses((status = OK, body = ReviewPage)))]
+#[get("/companies/{id}/reviews")]
+pub async fn list_company_reviews(
+    caller: AuthenticatedUser,
+    state: Data<AppState>,
+    id: Path<Uuid>,
+    ValidQuery(query): ValidQuery<PageQuery>,
+) -> Result<Json<ReviewPage>, ApiError> {
+    let mut connection = state.pool.acquire().await?;
+    let company = fetch_company(&mut *connection, *id, caller.user_id).await?;
+    let scope = ReviewScope::Company(company.id);
+    let page = load_page(&mut connection, &state.upload_urls, scope, &query).await?;
+    let summary = fetch_company_summary(&mut connection, company.id).await?;
+    Ok(Json(ReviewPage::new(page, summary)))
+}
+
+async fn load_page(
+    connection: &mut PgConnection,
+    urls: &UploadUrls,
+    scope: ReviewScope,
+    query: &PageQuery,
+) -> Result<Page<Review>, ApiError> {
+    let cursor = decode_cursor(query.cursor.as_deref())?;
+    let rows = fetch_review_page(connection, scope, cursor).await?;
+    let page = Page::from_rows(rows, |row| (row.created_at, row.id));
+    Ok(page.map(|row| Review::from_row(row, urls)))
+}
+
+/// The reviews of an archived activity stay public, as they are in its company's list.
+async fn check_activity_visible(
+    connection: &mut PgConnection,
+    activity_id: Uuid,
+    viewer_company_id: Option<Uuid>,
+) -> Result<(), ApiError> {
+    sqlx::query!(
+        "SELECT id FROM activities WHERE id = $1 AND (first_published_at IS NOT NULL OR company_id = $2)",
+        activity_id,
+        viewer_company_id,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or(ApiError::NotFound)?;
+    Ok(())
+}

@@ -1,0 +1,74 @@
+use chrono::{DateTime, Utc};
+use serde::Serialize;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::uploads::UploadUrls;
+
+const DELETED_AUTHOR_NAME: &str = "Former member";
+
+/// The sort key of every review list, which runs from newest to oldest.
+pub type ReviewCursor = (DateTime<Utc>, Uuid);
+
+pub struct ReviewRow {
+    pub id: Uuid,
+    pub booking_id: Uuid,
+    pub user_id: Option<Uuid>,
+    pub company_id: Uuid,
+    pub activity_id: Uuid,
+    pub stars: i32,
+    pub text: String,
+    pub created_at: DateTime<Utc>,
+    pub author_name: Option<String>,
+    pub author_avatar_upload_id: Option<Uuid>,
+    pub activity_title: String,
+    pub company_name: String,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Review {
+    id: Uuid,
+    booking_id: Uuid,
+    /// Null once the author has deleted their account.
+    user_id: Option<Uuid>,
+    company_id: Uuid,
+    activity_id: Uuid,
+    stars: i32,
+    text: String,
+    created_at: DateTime<Utc>,
+    author_name: String,
+    author_avatar_url: Option<String>,
+    activity_title: String,
+    company_name: String,
+}
+
+impl Review {
+    pub fn from_row(row: ReviewRow, urls: &UploadUrls) -> Self {
+        Self {
+            id: row.id,
+            booking_id: row.booking_id,
+            user_id: row.user_id,
+            company_id: row.company_id,
+            activity_id: row.activity_id,
+            stars: row.stars,
+            text: row.text,
+            created_at: row.created_at,
+            author_name: row
+                .author_name
+                .unwrap_or_else(|| DELETED_AUTHOR_NAME.to_owned()),
+            author_avatar_url: row
+                .author_avatar_upload_id
+                .map(|id| urls.build_thumbnail_url(id)),
+            activity_title: row.activity_title,
+            company_name: row.company_name,
+        }
+    }
+}
+
+/// The activity and the company whose ratings a review counts towards.
+#[derive(Clone, Copy)]
+pub struct ReviewSubject {
+    pub company_id: Uuid,
+    pub activity_id: Uuid,
+}
