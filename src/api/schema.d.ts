@@ -1,4 +1,21 @@
 export interface paths {
+    "/activities/{id}/reviews": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List an activity's reviews, newest first. */
+        get: operations["list_activity_reviews"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/forgot": {
         parameters: {
             query?: never;
@@ -82,6 +99,77 @@ export interface paths {
         /** Set a new password with an emailed code. Every earlier token stops working. */
         post: operations["reset_password"];
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/companies/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a company's storefront. */
+        get: operations["get_company"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Set up or edit the caller's storefront. */
+        patch: operations["update_company"];
+        trace?: never;
+    };
+    "/companies/{id}/reviews": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a company's reviews across its activities, newest first. */
+        get: operations["list_company_reviews"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/currencies": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the currencies that a company can choose. */
+        get: operations["list_currencies"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/follows": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the companies that the caller follows, most recently followed first. */
+        get: operations["list_follows"];
+        put?: never;
+        /** Follow a company. Repeating the request returns the same follow. */
+        post: operations["create_follow"];
+        /** Stop following a company. It also succeeds if the caller does not follow it. */
+        delete: operations["delete_follow"];
         options?: never;
         head?: never;
         patch?: never;
@@ -172,6 +260,92 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/me/reviews": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the caller's reviews, newest first. */
+        get: operations["list_own_reviews"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Review one of the caller's completed bookings. */
+        post: operations["create_review"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete one of the caller's reviews. Its booking can then be reviewed again. */
+        delete: operations["delete_review"];
+        options?: never;
+        head?: never;
+        /** Edit one of the caller's reviews. */
+        patch: operations["update_review"];
+        trace?: never;
+    };
+    "/uploads": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload a photo. It is deleted unless a record refers to it a day later. */
+        post: operations["create_upload"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/uploads/{fileName}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a photo or its thumbnail. The random file name is the only access control. */
+        get: operations["get_upload_file"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -189,6 +363,68 @@ export interface components {
             currentPassword: string;
             /** Format: password */
             newPassword: string;
+        };
+        Company: {
+            about: string;
+            contactEmail?: string | null;
+            coverBlurhash?: string | null;
+            coverUrl?: string | null;
+            /** @description The ISO 4217 code that new activities take. Null until the company has been set up. */
+            currency?: string | null;
+            /** Format: int32 */
+            followerCount: number;
+            /** Format: uuid */
+            id: string;
+            /** @description Whether the caller follows the company. */
+            isFollowed: boolean;
+            logoUrl?: string | null;
+            name: string;
+            /** Format: uuid */
+            ownerId: string;
+            /**
+             * Format: double
+             * @description The mean of the stars, or 0 while `ratingCount` is 0.
+             */
+            ratingAvg: number;
+            /** Format: int32 */
+            ratingCount: number;
+        };
+        /** @description What a row that links to a company shows. */
+        CompanySummary: {
+            /** Format: int32 */
+            followerCount: number;
+            /** Format: uuid */
+            id: string;
+            logoUrl?: string | null;
+            name: string;
+            /** Format: double */
+            ratingAvg: number;
+            /** Format: int32 */
+            ratingCount: number;
+        };
+        CreateReviewRequest: {
+            /** Format: uuid */
+            bookingId: string;
+            /** Format: int32 */
+            stars: number;
+            text?: string;
+        };
+        Currency: {
+            code: string;
+            /** @description The English name. */
+            name: string;
+        };
+        Follow: {
+            /** Format: uuid */
+            companyId: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: uuid */
+            userId: string;
+        };
+        FollowRequest: {
+            /** Format: uuid */
+            companyId: string;
         };
         ForgotPasswordRequest: {
             /** Format: email */
@@ -218,6 +454,29 @@ export interface components {
             /** Format: double */
             distanceKm: number;
         };
+        Page_CompanySummary: {
+            items: {
+                /** Format: int32 */
+                followerCount: number;
+                /** Format: uuid */
+                id: string;
+                logoUrl?: string | null;
+                name: string;
+                /** Format: double */
+                ratingAvg: number;
+                /** Format: int32 */
+                ratingCount: number;
+            }[];
+            nextCursor: string | null;
+        };
+        Page_Currency: {
+            items: {
+                code: string;
+                /** @description The English name. */
+                name: string;
+            }[];
+            nextCursor: string | null;
+        };
         Page_GeocodedTown: {
             items: {
                 country: string;
@@ -231,6 +490,42 @@ export interface components {
                 region: string | null;
             }[];
             nextCursor: string | null;
+        };
+        Page_Review: {
+            items: {
+                /** Format: uuid */
+                activityId: string;
+                activityTitle: string;
+                authorAvatarUrl?: string | null;
+                authorName: string;
+                /** Format: uuid */
+                bookingId: string;
+                /** Format: uuid */
+                companyId: string;
+                companyName: string;
+                /** Format: date-time */
+                createdAt: string;
+                /** Format: uuid */
+                id: string;
+                /** Format: int32 */
+                stars: number;
+                text: string;
+                /**
+                 * Format: uuid
+                 * @description Null once the author has deleted their account.
+                 */
+                userId?: string | null;
+            }[];
+            nextCursor: string | null;
+        };
+        Photo: {
+            blurhash: string;
+            /** Format: uuid */
+            id: string;
+            /** @description A JPEG of at most 480 pixels a side. */
+            thumbnailUrl: string;
+            /** @description A JPEG of at most 1920 pixels a side. */
+            url: string;
         };
         Problem: {
             /** @description A stable identifier for clients to branch on. */
@@ -252,6 +547,17 @@ export interface components {
             status: number;
             title: string;
         };
+        RatingSummary: {
+            /** @description Five entries, from 5 stars to 1. */
+            distribution: components["schemas"]["StarCount"][];
+            /**
+             * Format: double
+             * @description The mean of the stars, or 0 while `ratingCount` is 0.
+             */
+            ratingAvg: number;
+            /** Format: int64 */
+            ratingCount: number;
+        };
         RegisterRequest: {
             /** @description Required for an Organizer, and ignored for an Adventurer. */
             companyName?: string | null;
@@ -272,8 +578,68 @@ export interface components {
             /** Format: password */
             password: string;
         };
+        Review: {
+            /** Format: uuid */
+            activityId: string;
+            activityTitle: string;
+            authorAvatarUrl?: string | null;
+            authorName: string;
+            /** Format: uuid */
+            bookingId: string;
+            /** Format: uuid */
+            companyId: string;
+            companyName: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: uuid */
+            id: string;
+            /** Format: int32 */
+            stars: number;
+            text: string;
+            /**
+             * Format: uuid
+             * @description Null once the author has deleted their account.
+             */
+            userId?: string | null;
+        };
+        ReviewPage: {
+            items: components["schemas"]["Review"][];
+            nextCursor: string | null;
+            /** @description Covers every review, not only this page. */
+            summary: components["schemas"]["RatingSummary"];
+        };
         /** @enum {string} */
         Role: "adventurer" | "organizer";
+        StarCount: {
+            /** Format: int64 */
+            count: number;
+            /** Format: int32 */
+            stars: number;
+        };
+        /** @description An absent field is left unchanged. `null` removes the contact email, the logo or the cover. */
+        UpdateCompanyRequest: {
+            about?: string | null;
+            /** Format: email */
+            contactEmail?: string | null;
+            coverUrl?: string | null;
+            /** @description A code from `GET /currencies`. Existing activities keep their currency. */
+            currency?: string | null;
+            logoUrl?: string | null;
+            name?: string | null;
+        };
+        /** @description An absent field is left unchanged. */
+        UpdateReviewRequest: {
+            /** Format: int32 */
+            stars?: number | null;
+            text?: string | null;
+        };
+        UploadForm: {
+            /**
+             * Format: binary
+             * @description A JPEG, PNG or WebP image of at most 10 MiB and 64 megapixels.
+             */
+            file: string;
+        };
         User: {
             /** Format: uuid */
             companyId?: string | null;
@@ -305,6 +671,31 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
+    list_activity_reviews: {
+        parameters: {
+            query?: {
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReviewPage"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
     request_reset_code: {
         parameters: {
             query?: never;
@@ -421,6 +812,166 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
+    get_company: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Company"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    update_company: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UpdateCompanyRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Company"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    list_company_reviews: {
+        parameters: {
+            query?: {
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReviewPage"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    list_currencies: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Currency"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    list_follows: {
+        parameters: {
+            query?: {
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_CompanySummary"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    create_follow: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FollowRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Follow"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    delete_follow: {
+        parameters: {
+            query: {
+                companyId: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
     geocode_name: {
         parameters: {
             query: {
@@ -526,6 +1077,145 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["AuthResponse"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    list_own_reviews: {
+        parameters: {
+            query?: {
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Review"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    create_review: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateReviewRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Review"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    delete_review: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    update_review: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UpdateReviewRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Review"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    create_upload: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["UploadForm"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Photo"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    get_upload_file: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                fileName: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/jpeg": unknown;
                 };
             };
             default: components["responses"]["Problem"];
