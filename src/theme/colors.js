@@ -27,6 +27,7 @@ export const colors = {
   ridgeNear: '#446B52',
   water: '#CFE3D8',
   scrim: 'rgba(23, 36, 28, 0.6)',
+  scrimClear: 'rgba(23, 36, 28, 0)',
   transparent: 'transparent',
 };
 

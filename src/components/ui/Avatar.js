@@ -26,7 +26,12 @@ export function Avatar({ name, url, size = 44, tone = 'muted' }) {
         {getInitials(name)}
       </Text>
       {url ? (
-        <Image accessibilityLabel="" source={url} recyclingKey={url} style={StyleSheet.absoluteFill} />
+        <Image
+          accessibilityLabel=""
+          source={url}
+          recyclingKey={url}
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );

@@ -71,7 +71,6 @@ export function ListScreen({
       floatingAction={floatingAction}
     >
       <FlashList
-        tabIndex={0}
         data={hasQueryContent(query) ? items : []}
         keyExtractor={getItemKey}
         onEndReached={query.loadMore}

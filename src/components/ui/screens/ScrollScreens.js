@@ -27,7 +27,6 @@ function ScrollBody({ query, onRefresh = query?.refetch, children, ...layout }) 
   const padding = useContentPadding(layout);
   return (
     <ScrollView
-      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[padding, { flexGrow: 1, gap: spacing.md }]}
