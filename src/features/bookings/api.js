@@ -1,0 +1,75 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { api, fetchJson } from '../../api/client';
+import { findCachedItem } from '../../api/findCachedItem';
+import { queryKeys } from '../../api/queryKeys';
+import { useInvalidate } from '../../api/useInvalidate';
+import { usePagedQuery } from '../../api/usePagedQuery';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+/** @typedef {Schemas['Trip']} Trip A booking with its session, activity, company and review. */
+
+const LISTS_KEY = [...queryKeys.bookings, 'list'];
+
+/**
+ * The user's bookings. Each item is a {@link Trip}. `upcoming` holds confirmed bookings that have
+ * not ended and `past` all others; a date range holds every status.
+ *
+ * @param {{ period?: 'upcoming' | 'past', from?: string, to?: string }} filter
+ */
+export function useBookingsQuery(filter) {
+  return usePagedQuery({ queryKey: [...LISTS_KEY, filter], path: '/bookings', params: filter });
+}
+
+/**
+ * Starts from the copy in a cached list, so that a trip opens at once, and also offline.
+ *
+ * @returns {import('@tanstack/react-query').UseQueryResult<Trip>}
+ */
+export function useBookingQuery(bookingId) {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: [...queryKeys.bookings, 'detail', bookingId],
+    queryFn: () => fetchJson(`/bookings/${bookingId}`),
+    staleTime: 0,
+    ...findCachedItem(queryClient, LISTS_KEY, bookingId),
+  });
+}
+
+/** Passed as `onSettled`: a refusal means that the cache is stale, and a timeout may hide a write. */
+function useInvalidateBookings() {
+  return useInvalidate(
+    queryKeys.bookings,
+    queryKeys.sessions,
+    queryKeys.activities,
+    queryKeys.availability,
+    queryKeys.notifications,
+    queryKeys.statistics,
+  );
+}
+
+export function useCreateBookingMutation() {
+  return useMutation({
+    /** @param {Schemas['CreateBookingRequest'] & { idempotencyKey: string }} variables */
+    mutationFn: async ({ idempotencyKey, ...request }) => {
+      const headers = { 'Idempotency-Key': idempotencyKey };
+      return (await api.post('/bookings', request, { headers })).data;
+    },
+    onSettled: useInvalidateBookings(),
+  });
+}
+
+export function useUpdateBookingMutation(bookingId) {
+  return useMutation({
+    /** @param {Schemas['UpdateBookingRequest']} request */
+    mutationFn: async (request) => (await api.patch(`/bookings/${bookingId}`, request)).data,
+    onSettled: useInvalidateBookings(),
+  });
+}
+
+export function useCancelBookingMutation(bookingId) {
+  return useMutation({
+    mutationFn: async () => (await api.post(`/bookings/${bookingId}/cancel`)).data,
+    onSettled: useInvalidateBookings(),
+  });
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+
+import { useAuthStore } from '../../api/authStore';
+import { useActivitySessionsQuery } from '../sessions/api';
+
+/** @typedef {ReturnType<typeof useSessionSelection>} SessionSelection */
+
+function isBookable(session) {
+  return session.remainingCapacity > 0 && !session.bookingId;
+}
+
+/**
+ * The state that the session list, booking bar and booking sheet of one activity share. The first
+ * bookable session is selected until the user, or `sessionId`, picks another.
+ *
+ * @param {string} activityId
+ * @param {{ sessionId?: string, book?: string | boolean }} [routeParams] `book` opens the sheet
+ *   once the sessions have loaded.
+ */
+export function useSessionSelection(activityId, { sessionId, book } = {}) {
+  const query = useActivitySessionsQuery(activityId);
+  const canBook = useAuthStore((state) => state.role === 'adventurer');
+  const [selectedId, selectSession] = useState(sessionId);
+  const [isOpenPending, setIsOpenPending] = useState(Boolean(book) && canBook);
+  // The sheet keeps the session that it opened with, whatever a refresh does to the selection.
+  const [sheet, setSheet] = useState({ isOpen: false, openCount: 0, session: null });
+
+  const sessions = query.data?.items ?? [];
+  const session =
+    sessions.find(({ id }) => id === selectedId) ?? sessions.find(isBookable) ?? sessions[0];
+
+  function openSheet() {
+    selectSession(session.id);
+    setSheet({ isOpen: true, openCount: sheet.openCount + 1, session });
+  }
+
+  function closeSheet() {
+    setSheet((current) => ({ ...current, isOpen: false }));
+  }
+
+  if (isOpenPending && query.data) {
+    setIsOpenPending(false);
+    const isRequestedSession = !sessionId || session?.id === sessionId;
+    if (session && isRequestedSession && isBookable(session)) openSheet();
+  }
+
+  return { query, session, selectSession, canBook, sheet, openSheet, closeSheet };
+}

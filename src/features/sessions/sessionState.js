@@ -1,0 +1,28 @@
+import { addMinutes, isAfter } from 'date-fns';
+
+// The server completes sessions once a minute and cached data can be older, so these compare times.
+
+export function hasStarted(session, now = new Date()) {
+  return !isAfter(session.start, now);
+}
+
+export function hasEnded(session, now = new Date()) {
+  return !isAfter(addMinutes(session.start, session.durationMin), now);
+}
+
+export function isCancelled(session) {
+  return session.status === 'cancelled';
+}
+
+/** The places booked and offered across `sessions`, without the cancelled ones. */
+export function sumPlaces(sessions) {
+  return sessions
+    .filter((session) => !isCancelled(session))
+    .reduce(
+      (total, session) => ({
+        booked: total.booked + session.booked,
+        capacity: total.capacity + session.capacity,
+      }),
+      { booked: 0, capacity: 0 },
+    );
+}
