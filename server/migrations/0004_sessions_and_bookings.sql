@@ -36,3 +36,16 @@ CREATE TABLE bookings (
 CREATE UNIQUE INDEX bookings_one_active_per_user ON bookings (session_id, user_id)
     WHERE status <> 'cancelled';
 CREATE INDEX ON bookings (company_id, created_at);
+
+CREATE FUNCTION session_end(starts_at timestamptz, duration_min integer)
+RETURNS timestamptz LANGUAGE sql STABLE PARALLEL SAFE
+RETURN starts_at + make_interval(mins => duration_min);
+
+-- A session as the API sends it. The `Session` struct decodes a whole row, by column position.
+CREATE VIEW session_details AS
+SELECT sessions.id, sessions.activity_id, sessions.company_id, starts_at,
+       starts_at AT TIME ZONE time_zone AS local_start,
+       session_end(starts_at, duration_min) AT TIME ZONE time_zone AS local_end,
+       time_zone, duration_min, capacity, booked, capacity - booked AS remaining_capacity,
+       sessions.status, cancellation_reason
+FROM sessions JOIN activities ON activities.id = sessions.activity_id;
