@@ -1,0 +1,69 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Column, Icon, ProgressBar, Row, Text, Touchable } from '../../../components/ui';
+import { countDaysBetween } from '../../../lib/calendarDates';
+import { formatForeignTimeZone, formatLocalTime, formatShortDate } from '../../../lib/dates';
+import { joinDetails } from '../../../lib/text';
+import { spacing } from '../../../theme';
+import { isCancelled } from '../sessionState';
+import { formatFilledPlaces, formatSessionTime } from '../sessionText';
+
+function formatEnd({ localStart, localEnd }) {
+  const dayCount = countDaysBetween(localStart, localEnd);
+  return dayCount > 0 ? `+${dayCount} d` : formatLocalTime(localEnd);
+}
+
+/**
+ * An Organizer's session with how full it is; opens its roster. The title is the activity's, or
+ * the date in the list of a single activity.
+ *
+ * @param {{ session: import('../api').CompanySession | import('../api').ActivitySession }} props
+ */
+export function SessionRow({ session }) {
+  const router = useRouter();
+  const title = session.activityTitle ?? formatShortDate(session.localStart);
+  const zone = formatForeignTimeZone(session.timeZone);
+  const cancelled = isCancelled(session);
+  const color = cancelled ? 'textSecondary' : 'textPrimary';
+  const fill = session.remainingCapacity === 0 ? 'Full' : `${session.booked} of ${session.capacity}`;
+
+  return (
+    <Touchable
+      aria-label={joinDetails(
+        title,
+        formatSessionTime(session),
+        cancelled ? 'Cancelled' : formatFilledPlaces(session),
+      )}
+      onPress={() => router.push(`/sessions/${session.id}`)}
+      style={styles.row}
+    >
+      <Column gap="xxs" style={styles.times}>
+        <Text variant="rowTitle" color={color} maxFontSizeMultiplier={1.3}>
+          {formatLocalTime(session.localStart)}
+        </Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.3}>
+          {formatEnd(session)}
+        </Text>
+      </Column>
+      <Column fill gap="sm">
+        <Row>
+          <Column fill>
+            <Text variant="rowTitle" color={color} numberOfLines={2}>
+              {title}
+            </Text>
+            {zone && <Text variant="caption">{zone}</Text>}
+          </Column>
+          {cancelled ? <Badge label="Cancelled" /> : <Text variant="caption">{fill}</Text>}
+        </Row>
+        {!cancelled && <ProgressBar value={session.booked} max={session.capacity} />}
+      </Column>
+      {!cancelled && <Icon name="chevron-right" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  times: { minWidth: 48 },
+});
