@@ -43,7 +43,8 @@ RETURN starts_at + make_interval(mins => duration_min);
 
 -- A session as the API sends it. The `Session` struct decodes a whole row, by column position.
 CREATE VIEW session_details AS
-SELECT sessions.id, sessions.activity_id, sessions.company_id, starts_at,
+SELECT sessions.id, activity_id, title AS activity_title, type AS activity_type,
+       sessions.company_id, starts_at,
        starts_at AT TIME ZONE time_zone AS local_start,
        session_end(starts_at, duration_min) AT TIME ZONE time_zone AS local_end,
        time_zone, duration_min, capacity, booked, capacity - booked AS remaining_capacity,

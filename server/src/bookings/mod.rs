@@ -1,3 +1,24 @@
+//! An Adventurer's places on a session. `sessions.booked` is the sum of the active bookings, and
+//! both change only while the session's row is locked.
+
+mod cancel;
+mod create;
+mod idempotency_key;
+mod model;
+mod offer;
+mod queries;
+mod trips;
+mod update;
+
+pub use cancel::cancel_user_bookings;
+pub use model::BookingStatus;
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure(_config: &mut ServiceConfig) {}
+pub fn configure(config: &mut ServiceConfig) {
+    config
+        .service(create::create_booking)
+        .service(trips::list_trips)
+        .service(trips::get_trip)
+        .service(update::update_booking)
+        .service(cancel::cancel_booking);
+}

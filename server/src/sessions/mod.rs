@@ -1,7 +1,31 @@
+//! The scheduled occurrences of an activity, each with a capacity.
+
+mod cancel;
+mod complete;
+mod create;
+mod list;
+mod local_time;
+mod model;
+mod notices;
+mod queries;
+mod roster;
+mod update;
+
+pub use cancel::cancel_company_sessions;
+pub use complete::complete_ended_sessions;
+pub use create::{SessionSchedule, insert_session};
+pub use local_time::{LocalDateTime, resolve_start};
+pub use model::{Session, SessionStatus};
+pub use notices::notify_meeting_point_changed;
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure(_config: &mut ServiceConfig) {}
-
-pub async fn complete_ended_sessions(_connection: &mut sqlx::PgConnection) -> sqlx::Result<()> {
-    Ok(())
+pub fn configure(config: &mut ServiceConfig) {
+    config
+        .service(create::create_session)
+        .service(list::list_company_sessions)
+        .service(list::list_activity_sessions)
+        .service(roster::get_session)
+        .service(roster::list_rosters)
+        .service(update::update_session)
+        .service(cancel::cancel_session);
 }

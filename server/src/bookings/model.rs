@@ -1,0 +1,52 @@
+use chrono::{DateTime, Utc};
+use rust_decimal::Decimal;
+use serde::Serialize;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::notifications::{NewNotification, NotificationKind};
+use crate::sessions::Session;
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "lowercase")]
+#[sqlx(type_name = "booking_status", rename_all = "lowercase")]
+pub enum BookingStatus {
+    Confirmed,
+    Cancelled,
+    Completed,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Booking {
+    pub id: Uuid,
+    pub session_id: Uuid,
+    pub user_id: Uuid,
+    pub participants: i32,
+    /// The price when the booking was made.
+    pub price_per_person: Decimal,
+    pub currency: String,
+    pub status: BookingStatus,
+    pub created_at: DateTime<Utc>,
+}
+
+impl Booking {
+    pub fn build_notification(
+        &self,
+        kind: NotificationKind,
+        title: &str,
+        session: &Session,
+    ) -> NewNotification {
+        let places = match self.participants {
+            1 => "1 place".to_owned(),
+            count => format!("{count} places"),
+        };
+        NewNotification {
+            user_id: self.user_id,
+            kind,
+            target_id: self.id,
+            title: title.to_owned(),
+            body: format!("{}, {places}", session.describe()),
+        }
+    }
+}

@@ -1,0 +1,72 @@
+//! Wall-clock times in an activity's zone. PostgreSQL does all zone arithmetic.
+
+use chrono::{DateTime, NaiveDateTime, Utc};
+use serde::{Deserialize, Serialize};
+use sqlx::PgExecutor;
+use utoipa::ToSchema;
+
+use crate::error::ApiError;
+
+const FORMAT: &str = "%Y-%m-%dT%H:%M";
+
+/// A date and time of day in the activity's time zone.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[serde(try_from = "String", into = "String")]
+#[schema(
+    value_type = String,
+    pattern = r"^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}$",
+    example = "2027-03-21T09:00"
+)]
+#[sqlx(transparent)]
+pub struct LocalDateTime(pub NaiveDateTime);
+
+impl TryFrom<String> for LocalDateTime {
+    type Error = anyhow::Error;
+
+    fn try_from(text: String) -> anyhow::Result<Self> {
+        // `%Y` also takes a signed year, which can be outside the range of PostgreSQL.
+        anyhow::ensure!(!text.starts_with(['+', '-']), "signed year in {text:?}");
+        Ok(Self(NaiveDateTime::parse_from_str(&text, FORMAT)?))
+    }
+}
+
+impl From<LocalDateTime> for String {
+    fn from(local_time: LocalDateTime) -> Self {
+        local_time.0.format(FORMAT).to_string()
+    }
+}
+
+/// Converts the start of a session to UTC. A time that occurs twice resolves to its second
+/// occurrence. One that does not exist, or is not after `now`, is an error on `field`.
+pub async fn resolve_start(
+    executor: impl PgExecutor<'_>,
+    field: &str,
+    LocalDateTime(local_start): LocalDateTime,
+    time_zone: &str,
+    now: DateTime<Utc>,
+) -> Result<DateTime<Utc>, ApiError> {
+    // PostgreSQL shifts a time that the clocks skip, so it does not convert back to itself.
+    let start = sqlx::query!(
+        r#"SELECT instant AS "instant!", instant AT TIME ZONE $2 = $1::timestamp AS "exists!"
+           FROM timezone($2, $1::timestamp) AS instant"#,
+        local_start,
+        time_zone,
+    )
+    .fetch_one(executor)
+    .await?;
+
+    if !start.exists {
+        let skipped_time = local_start.format("%H:%M on %-d %B");
+        return Err(ApiError::invalid_field(
+            field,
+            format!("{skipped_time} doesn't exist, because the clocks go forward. Pick another time."),
+        ));
+    }
+    if start.instant <= now {
+        return Err(ApiError::invalid_field(
+            field,
+            "That time has already passed. Pick a later one.",
+        ));
+    }
+    Ok(start.instant)
+}

@@ -1,0 +1,74 @@
+use chrono::{DateTime, TimeDelta, Utc};
+use serde::Serialize;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::LocalDateTime;
+use crate::activities::ActivityType;
+use crate::error::ApiError;
+use crate::notifications::format_local_time;
+
+pub const MIN_DURATION_MIN: i32 = 1;
+pub const MAX_DURATION_MIN: i32 = 14 * 24 * 60;
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "lowercase")]
+#[sqlx(type_name = "session_status", rename_all = "lowercase")]
+pub enum SessionStatus {
+    Scheduled,
+    Cancelled,
+    Completed,
+}
+
+// A whole row of the view `session_details`. The fields are in the order of its columns.
+#[derive(Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "camelCase")]
+#[sqlx(type_name = "session_details")]
+pub struct Session {
+    pub id: Uuid,
+    pub activity_id: Uuid,
+    pub activity_title: String,
+    pub activity_type: ActivityType,
+    pub company_id: Uuid,
+    pub start: DateTime<Utc>,
+    pub local_start: LocalDateTime,
+    pub local_end: LocalDateTime,
+    pub time_zone: String,
+    pub duration_min: i32,
+    pub capacity: i32,
+    pub booked: i32,
+    pub remaining_capacity: i32,
+    pub status: SessionStatus,
+    #[schema(required)]
+    pub cancellation_reason: Option<String>,
+}
+
+impl Session {
+    /// Names the session in a notification: "Dawn Ridge Hike, Sun 21 Mar, 09:00".
+    pub fn describe(&self) -> String {
+        let start = format_local_time(self.local_start.0);
+        format!("{}, {start}", self.activity_title)
+    }
+
+    /// Compares times, because the job that updates `status` runs only once a minute.
+    pub fn has_ended(&self) -> bool {
+        self.start + TimeDelta::minutes(self.duration_min.into()) <= Utc::now()
+    }
+
+    /// A session can be booked or edited, and its bookings changed, only while this succeeds.
+    pub fn check_upcoming(&self) -> Result<(), ApiError> {
+        if self.status == SessionStatus::Cancelled {
+            return Err(ApiError::conflict(
+                "session_cancelled",
+                "This session has been cancelled.",
+            ));
+        }
+        if self.start <= Utc::now() {
+            return Err(ApiError::conflict(
+                "session_started",
+                "This session has already started.",
+            ));
+        }
+        Ok(())
+    }
+}
