@@ -40,7 +40,10 @@ pub async fn cancel_booking(
 }
 
 /// Cancels the future bookings of a locked user who is deleting their account.
-pub async fn cancel_user_bookings(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
+pub async fn cancel_user_bookings(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> sqlx::Result<()> {
     let session_ids = sqlx::query_scalar!(
         "SELECT id FROM sessions
          WHERE id IN (SELECT session_id FROM bookings WHERE user_id = $1 AND status = 'confirmed')

@@ -46,7 +46,13 @@ pub async fn create_booking(
 ) -> Result<HttpResponse, ApiError> {
     let mut transaction = state.pool.begin().await?;
     lock_user(&mut transaction, user_id).await?;
-    let offer = fetch_offer(&mut transaction, user_id, request.session_id, key.as_deref()).await?;
+    let offer = fetch_offer(
+        &mut transaction,
+        user_id,
+        request.session_id,
+        key.as_deref(),
+    )
+    .await?;
     if let Some(booking_id) = offer.previous_booking_id {
         let booking = fetch_booking(&mut transaction, user_id, booking_id).await?;
         return replay_booking(booking, &request);
@@ -118,6 +124,9 @@ async fn explain_lost_race(connection: &mut PgConnection, booking: &Booking) -> 
         .and_then(|offer| offer.check_bookable(booking.participants, None))
         .err()
         .unwrap_or_else(|| {
-            ApiError::conflict("session_changed", "This session just changed. Check it and try again.")
+            ApiError::conflict(
+                "session_changed",
+                "This session just changed. Check it and try again.",
+            )
         })
 }

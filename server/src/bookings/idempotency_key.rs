@@ -23,13 +23,21 @@ impl FromRequest for IdempotencyKey {
     type Future = Ready<Result<Self, ApiError>>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
-        ready(match request.headers().get(HEADER_NAME).map(|value| value.to_str()) {
-            None => Ok(Self(None)),
-            Some(Ok(key)) if (1..=MAX_LENGTH).contains(&key.len()) => Ok(Self(Some(key.to_owned()))),
-            Some(_) => Err(ApiError::invalid_field(
-                HEADER_NAME,
-                format!("Use 1 to {MAX_LENGTH} ASCII characters."),
-            )),
-        })
+        ready(
+            match request
+                .headers()
+                .get(HEADER_NAME)
+                .map(|value| value.to_str())
+            {
+                None => Ok(Self(None)),
+                Some(Ok(key)) if (1..=MAX_LENGTH).contains(&key.len()) => {
+                    Ok(Self(Some(key.to_owned())))
+                }
+                Some(_) => Err(ApiError::invalid_field(
+                    HEADER_NAME,
+                    format!("Use 1 to {MAX_LENGTH} ASCII characters."),
+                )),
+            },
+        )
     }
 }

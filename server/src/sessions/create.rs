@@ -70,8 +70,14 @@ pub async fn create_session(
     lock_user(&mut transaction, organizer.user_id).await?;
     let activity =
         lock_activity(&mut transaction, organizer.company_id, request.activity_id).await?;
-    let session_id =
-        insert_session(&mut transaction, &activity, "localStart", &schedule, demand_key).await?;
+    let session_id = insert_session(
+        &mut transaction,
+        &activity,
+        "localStart",
+        &schedule,
+        demand_key,
+    )
+    .await?;
     let session = fetch_session(&mut *transaction, organizer.company_id, session_id).await?;
     transaction.commit().await?;
 

@@ -72,7 +72,9 @@ pub async fn list_activity_sessions(
         return Ok(Json(Page::from_all(Vec::new())));
     }
     let rows = fetch_upcoming_sessions(&state.pool, *id, user.user_id, cursor).await?;
-    Ok(Json(Page::from_rows(rows, |row| get_sort_key(&row.session))))
+    Ok(Json(Page::from_rows(rows, |row| {
+        get_sort_key(&row.session)
+    })))
 }
 
 fn get_sort_key(session: &Session) -> SortKey {

@@ -59,7 +59,9 @@ pub async fn resolve_start(
         let skipped_time = local_start.format("%H:%M on %-d %B");
         return Err(ApiError::invalid_field(
             field,
-            format!("{skipped_time} doesn't exist, because the clocks go forward. Pick another time."),
+            format!(
+                "{skipped_time} doesn't exist, because the clocks go forward. Pick another time."
+            ),
         ));
     }
     if start.instant <= now {

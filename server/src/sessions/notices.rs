@@ -16,9 +16,13 @@ pub async fn notify_sessions_cancelled(
 ) -> sqlx::Result<()> {
     let quoted_reason = reason.map_or(String::new(), |reason| format!(" “{reason}”"));
     let kind = NotificationKind::SessionCancelled;
-    notify_participants(connection, session_ids, kind, "Session cancelled", |session| {
-        format!("{}.{quoted_reason}", session.describe())
-    })
+    notify_participants(
+        connection,
+        session_ids,
+        kind,
+        "Session cancelled",
+        |session| format!("{}.{quoted_reason}", session.describe()),
+    )
     .await
 }
 
@@ -32,7 +36,10 @@ pub async fn notify_schedule_changed(
         return Ok(());
     };
     let kind = NotificationKind::SessionChanged;
-    notify_participants(connection, &[current.id], kind, "Session changed", |_| body.clone()).await
+    notify_participants(connection, &[current.id], kind, "Session changed", |_| {
+        body.clone()
+    })
+    .await
 }
 
 /// Notifies everyone who is booked on a future session of the activity.
@@ -55,9 +62,13 @@ pub async fn notify_meeting_point_changed(
         format!("Meet at {new_place_name} instead of {old_place_name}.")
     };
     let kind = NotificationKind::SessionChanged;
-    notify_participants(connection, &session_ids, kind, "New meeting point", |session| {
-        format!("{}. {change}", session.describe())
-    })
+    notify_participants(
+        connection,
+        &session_ids,
+        kind,
+        "New meeting point",
+        |session| format!("{}. {change}", session.describe()),
+    )
     .await
 }
 
@@ -98,7 +109,10 @@ fn describe_schedule_change(previous: &Session, current: &Session) -> Option<Str
     let start_change = format!("{title} now starts {new_start} instead of {old_start}.");
     let duration_change = format!("It now lasts {new_duration} instead of {old_duration}.");
 
-    match (previous.start != current.start, old_duration != new_duration) {
+    match (
+        previous.start != current.start,
+        old_duration != new_duration,
+    ) {
         (true, true) => Some(format!("{start_change} {duration_change}")),
         (true, false) => Some(start_change),
         (false, true) => Some(format!("{}. {duration_change}", current.describe())),

@@ -68,7 +68,9 @@ pub async fn list_rosters(
     let page = fetch_company_sessions(&state.pool, organizer.company_id, &query).await?;
     let session_ids: Vec<_> = page.items.iter().map(|session| session.id).collect();
     let mut rosters = fetch_rosters(&state, &session_ids).await?;
-    Ok(Json(page.map(|session| attach_roster(session, &mut rosters))))
+    Ok(Json(
+        page.map(|session| attach_roster(session, &mut rosters)),
+    ))
 }
 
 fn attach_roster(session: Session, rosters: &mut RostersBySessionId) -> SessionWithRoster {
@@ -90,15 +92,20 @@ async fn fetch_rosters(state: &AppState, session_ids: &[Uuid]) -> sqlx::Result<R
 
     let mut rosters = RostersBySessionId::new();
     for row in rows {
-        rosters.entry(row.session_id).or_default().push(RosterEntry {
-            booking_id: row.id,
-            display_name: row.display_name,
-            avatar_url: row.avatar_upload_id.map(|id| state.upload_urls.build_thumbnail_url(id)),
-            participants: row.participants,
-            price_per_person: row.price_per_person,
-            currency: row.currency,
-            created_at: row.created_at,
-        });
+        rosters
+            .entry(row.session_id)
+            .or_default()
+            .push(RosterEntry {
+                booking_id: row.id,
+                display_name: row.display_name,
+                avatar_url: row
+                    .avatar_upload_id
+                    .map(|id| state.upload_urls.build_thumbnail_url(id)),
+                participants: row.participants,
+                price_per_person: row.price_per_person,
+                currency: row.currency,
+                created_at: row.created_at,
+            });
     }
     Ok(rosters)
 }

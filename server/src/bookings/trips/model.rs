@@ -79,7 +79,9 @@ impl Trip {
             company: TripCompany {
                 id: row.session.company_id,
                 name: row.company_name,
-                logo_url: row.logo_upload_id.map(|id| upload_urls.build_thumbnail_url(id)),
+                logo_url: row
+                    .logo_upload_id
+                    .map(|id| upload_urls.build_thumbnail_url(id)),
                 contact_email: row.contact_email,
                 is_deleted: row.is_company_deleted,
             },
