@@ -21,7 +21,7 @@ pub enum SessionStatus {
 }
 
 // A whole row of the view `session_details`. The fields are in the order of its columns.
-#[derive(Serialize, ToSchema, sqlx::Type)]
+#[derive(Debug, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "session_details")]
 pub struct Session {

@@ -42,12 +42,11 @@ pub async fn notify_schedule_changed(
     .await
 }
 
-/// Notifies everyone who is booked on a future session of the activity.
+/// Sends the sentence `change` to everyone who is booked on a future session of the activity.
 pub async fn notify_meeting_point_changed(
     connection: &mut PgConnection,
     activity_id: Uuid,
-    old_place_name: &str,
-    new_place_name: &str,
+    change: &str,
 ) -> sqlx::Result<()> {
     let session_ids = sqlx::query_scalar!(
         "SELECT id FROM sessions
@@ -56,11 +55,6 @@ pub async fn notify_meeting_point_changed(
     )
     .fetch_all(&mut *connection)
     .await?;
-    let change = if old_place_name == new_place_name {
-        format!("The meeting point at {new_place_name} has moved. Check the map before you go.")
-    } else {
-        format!("Meet at {new_place_name} instead of {old_place_name}.")
-    };
     let kind = NotificationKind::SessionChanged;
     notify_participants(
         connection,

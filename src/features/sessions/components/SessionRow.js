@@ -26,7 +26,8 @@ export function SessionRow({ session }) {
   const zone = formatForeignTimeZone(session.timeZone);
   const cancelled = isCancelled(session);
   const color = cancelled ? 'textSecondary' : 'textPrimary';
-  const fill = session.remainingCapacity === 0 ? 'Full' : `${session.booked} of ${session.capacity}`;
+  const fill =
+    session.remainingCapacity === 0 ? 'Full' : `${session.booked} of ${session.capacity}`;
 
   return (
     <Touchable
