@@ -1,7 +1,26 @@
+//! Availability, aggregated into anonymous cells of type, area and week for Organizers.
+
+mod aggregation;
+mod area;
+mod coverage;
+mod handlers;
+mod key;
+mod model;
+mod proposals;
+mod queries;
+mod ranking;
+mod viewpoint;
+
+pub use aggregation::recompute_demand;
+pub use key::DemandKey;
+pub use proposals::insert_proposal;
 use utoipa_actix_web::service_config::ServiceConfig;
+pub use viewpoint::count_uncovered_nearby_cells;
 
-pub fn configure(_config: &mut ServiceConfig) {}
-
-pub async fn recompute_demand(_connection: &mut sqlx::PgConnection) -> sqlx::Result<()> {
-    Ok(())
+pub fn configure(config: &mut ServiceConfig) {
+    config
+        .service(handlers::list_demand)
+        .service(handlers::list_demand_weeks)
+        .service(handlers::get_demand_cell)
+        .service(proposals::list_proposals);
 }

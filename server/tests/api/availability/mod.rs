@@ -1,1 +1,2 @@
-
+mod matches;
+mod windows;
