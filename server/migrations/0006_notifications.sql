@@ -14,10 +14,12 @@ CREATE TABLE notifications (
     created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON notifications (user_id, created_at, id);
+CREATE INDEX ON notifications (user_id) WHERE NOT read;
 
 CREATE TABLE push_tokens (
     token text PRIMARY KEY,
-    user_id uuid NOT NULL REFERENCES users
+    user_id uuid NOT NULL REFERENCES users,
+    registered_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON push_tokens (user_id);
 

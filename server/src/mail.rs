@@ -1,16 +1,17 @@
 use std::time::Duration;
 
 use anyhow::Context;
+use askama::Template;
 use async_trait::async_trait;
-use lettre::message::Mailbox;
-use lettre::message::header::ContentType;
+use lettre::message::{Mailbox, MultiPart};
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 
 /// Covers the whole exchange. lettre's own timeout covers only the connect.
 const SEND_TIMEOUT: Duration = Duration::from_secs(15);
 
-/// A plain-text email.
-#[derive(Clone, Debug)]
+/// `body` is plain text with blank lines between paragraphs. The template is its HTML form.
+#[derive(Clone, Debug, Template)]
+#[template(path = "email.html")]
 pub struct Email {
     pub to: String,
     pub subject: String,
@@ -39,16 +40,34 @@ impl SmtpMailer {
 #[async_trait]
 impl Mailer for SmtpMailer {
     async fn send(&self, email: Email) -> anyhow::Result<()> {
+        let html = email.render()?;
         let message = Message::builder()
             .from(self.from.clone())
             .to(Mailbox::new(None, email.to.parse()?))
             .message_id(None)
             .subject(email.subject)
-            .header(ContentType::TEXT_PLAIN)
-            .body(email.body)?;
+            .multipart(MultiPart::alternative_plain_html(email.body, html))?;
         tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message))
             .await
             .context("SMTP send exceeded SEND_TIMEOUT")??;
         Ok(())
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn html_form_keeps_user_text_as_text() {
+        let email = Email {
+            to: "ana@example.com".to_owned(),
+            subject: "<b>Hike</b>".to_owned(),
+            body: "<b>Storm</b>".to_owned(),
+        };
+
+        let html = email.render().unwrap();
+
+        assert!(html.contains("Storm") && !html.contains("<b>"), "{html}");
     }
 }

@@ -12,7 +12,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::error::ApiError;
 use crate::state::AppState;
-use crate::{auth, database, geocode, jobs, telemetry};
+use crate::{auth, database, geocode, jobs, notifications, telemetry};
 
 const CORS_MAX_AGE_SECONDS: usize = 3600;
 
@@ -25,6 +25,7 @@ pub async fn serve(state: AppState) -> anyhow::Result<()> {
     let listener = TcpListener::bind(address)
         .with_context(|| format!("cannot listen on BIND_ADDRESS {address}"))?;
     let mut scheduler = jobs::start_scheduler(&state).await?;
+    notifications::start_outbox_workers(&state);
 
     tracing::info!("listening on http://{}", listener.local_addr()?);
     start_http_server(state, listener)?.await?;

@@ -21,3 +21,12 @@ export function openTab(name) {
 export function findSelectedTab(name) {
   return screen.findByRole('tab', { name: new RegExp(`^${name}`), selected: true });
 }
+
+export function getTabNames() {
+  return screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
+}
+
+export async function submitLogin(email, password) {
+  await fillFields({ Email: email, Password: password });
+  await press('Log in');
+}

@@ -4,6 +4,7 @@ pub mod activities;
 pub mod availability;
 pub mod bookings;
 pub mod companies;
+pub mod notifications;
 pub mod reviews;
 pub mod sessions;
 pub mod uploads;

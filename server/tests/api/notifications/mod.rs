@@ -1,1 +1,3 @@
-
+mod list;
+mod outbox;
+mod push_tokens;

@@ -1,0 +1,63 @@
+use std::time::Duration;
+
+use anyhow::Context;
+
+use super::channel::Channel;
+use super::queries::{Entry, TripDetails, find_trip_details};
+use crate::accounts::send_reset_code;
+use crate::mail::Email;
+use crate::state::AppState;
+
+const SEND_TIMEOUT: Duration = Duration::from_secs(30);
+
+/// Succeeds without sending when the entry's notification is gone or its user turned push off.
+pub async fn deliver_entry(state: &AppState, channel: Channel, entry: &Entry) -> anyhow::Result<()> {
+    let send = async {
+        match channel {
+            Channel::Push => send_push(state, entry).await,
+            Channel::Email => send_email(state, entry).await,
+            Channel::PasswordReset => send_reset_code(state, entry.user_id).await,
+        }
+    };
+    tokio::time::timeout(SEND_TIMEOUT, send)
+        .await
+        .context("send exceeded SEND_TIMEOUT")?
+}
+
+async fn send_push(state: &AppState, entry: &Entry) -> anyhow::Result<()> {
+    match entry.get_message() {
+        Some((title, body, target_id)) if entry.push_enabled => {
+            let sender = &state.push_sender;
+            sender.send(entry.user_id, title, body, target_id).await
+        }
+        _ => Ok(()),
+    }
+}
+
+async fn send_email(state: &AppState, entry: &Entry) -> anyhow::Result<()> {
+    let Some((title, body, booking_id)) = entry.get_message() else {
+        return Ok(());
+    };
+    match find_trip_details(&state.pool, booking_id).await? {
+        Some(trip) => state.mailer.send(build_email(title, body, trip)).await,
+        None => Ok(()),
+    }
+}
+
+fn build_email(title: &str, body: &str, trip: TripDetails) -> Email {
+    let paragraphs = [
+        &format!("Hi {},", trip.display_name),
+        &format!("There is news about your trip with {}.", trip.company_name),
+        body,
+        &format!(
+            "Times are local to the meeting point ({}). Open Wildweek to see your trip.",
+            trip.time_zone.replace('_', " ")
+        ),
+        "We always email changes to a trip you booked, even with push notifications off.",
+    ];
+    Email {
+        to: trip.email_address,
+        subject: format!("{title}: {}", trip.activity_title),
+        body: paragraphs.join("\n\n"),
+    }
+}
