@@ -32,7 +32,8 @@ function defineProject(suite, platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // With a cold cache, a file's first test also waits for Babel to transform the whole app.
+  testTimeout: 300_000,
   projects: Object.keys(SUITES).flatMap((suite) => [
     defineProject(suite, 'ios'),
     defineProject(suite, 'android'),

@@ -1,9 +1,18 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+// Controls ignore a second press within 300 ms as a double tap.
+const PRESS_INTERVAL_MS = 310;
+
+let doubleTapWindow = Promise.resolve();
 
 /** Waits until the control with this accessible name is enabled, and presses it. */
 export async function press(name, role = 'button') {
+  await doubleTapWindow;
   await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
   await fireEventAsync.press(screen.getByRole(role, { name }));
+  doubleTapWindow = sleep(PRESS_INTERVAL_MS);
 }
 
 /** Replaces the text of each field, given by its label. */

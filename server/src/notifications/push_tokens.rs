@@ -74,7 +74,11 @@ pub async fn delete_user_push_tokens(
     Ok(())
 }
 
-async fn upsert_token(connection: &mut PgConnection, user_id: Uuid, token: &str) -> sqlx::Result<()> {
+async fn upsert_token(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    token: &str,
+) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO push_tokens (token, user_id) VALUES ($1, $2)
          ON CONFLICT (token) DO UPDATE SET user_id = $2, registered_at = now()",

@@ -36,7 +36,9 @@ impl Channel {
 /// Doubles with each failed attempt, up to [`MAX_RETRY_DELAY`].
 pub fn get_retry_delay(attempt_count: i32) -> Duration {
     let factor = 2u32.saturating_pow(attempt_count.unsigned_abs().saturating_sub(1));
-    FIRST_RETRY_DELAY.saturating_mul(factor).min(MAX_RETRY_DELAY)
+    FIRST_RETRY_DELAY
+        .saturating_mul(factor)
+        .min(MAX_RETRY_DELAY)
 }
 
 #[cfg(test)]

@@ -11,7 +11,11 @@ use crate::state::AppState;
 const SEND_TIMEOUT: Duration = Duration::from_secs(30);
 
 /// Succeeds without sending when the entry's notification is gone or its user turned push off.
-pub async fn deliver_entry(state: &AppState, channel: Channel, entry: &Entry) -> anyhow::Result<()> {
+pub async fn deliver_entry(
+    state: &AppState,
+    channel: Channel,
+    entry: &Entry,
+) -> anyhow::Result<()> {
     let send = async {
         match channel {
             Channel::Push => send_push(state, entry).await,

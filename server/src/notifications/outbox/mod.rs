@@ -69,11 +69,21 @@ async fn deliver_batch(
         match joined {
             Ok((Ok(()), entry)) => finished_ids.push(entry.id),
             Ok((Err(error), entry)) if entry.attempt_count >= channel.get_max_attempts() => {
-                let Entry { id, user_id, attempt_count, .. } = entry;
+                let Entry {
+                    id,
+                    user_id,
+                    attempt_count,
+                    ..
+                } = entry;
                 tracing::error!(?channel, id, %user_id, attempt_count, "delivery abandoned: {error:#}");
                 finished_ids.push(id);
             }
-            Ok((Err(error), Entry { id, attempt_count, .. })) => {
+            Ok((
+                Err(error),
+                Entry {
+                    id, attempt_count, ..
+                },
+            )) => {
                 tracing::warn!(?channel, id, attempt_count, "delivery failed: {error:#}");
                 postpone_entry(&state.pool, id, get_retry_delay(attempt_count)).await?;
             }

@@ -24,7 +24,11 @@ pub struct Entry {
 impl Entry {
     /// Returns the notification's title, body and target.
     pub fn get_message(&self) -> Option<(&str, &str, Uuid)> {
-        Some((self.title.as_deref()?, self.body.as_deref()?, self.target_id?))
+        Some((
+            self.title.as_deref()?,
+            self.body.as_deref()?,
+            self.target_id?,
+        ))
     }
 }
 
@@ -86,7 +90,10 @@ pub async fn delete_entries(pool: &PgPool, ids: &[i64]) -> sqlx::Result<()> {
 }
 
 /// Returns `None` if the booking's user has been deleted.
-pub async fn find_trip_details(pool: &PgPool, booking_id: Uuid) -> sqlx::Result<Option<TripDetails>> {
+pub async fn find_trip_details(
+    pool: &PgPool,
+    booking_id: Uuid,
+) -> sqlx::Result<Option<TripDetails>> {
     sqlx::query_as!(
         TripDetails,
         r#"SELECT users.email AS "email_address!", display_name, title AS activity_title,

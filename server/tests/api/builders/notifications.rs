@@ -17,7 +17,9 @@ pub fn build_notification(user: &TestUser) -> NewNotification {
 pub async fn create_notifications(app: &TestApp, user: &TestUser, count: usize) {
     let notifications: Vec<_> = (0..count).map(|_| build_notification(user)).collect();
     let mut connection = app.pool.acquire().await.unwrap();
-    insert_notifications(&mut connection, &notifications).await.unwrap();
+    insert_notifications(&mut connection, &notifications)
+        .await
+        .unwrap();
 }
 
 /// Returns the path that marks the user's newest notification as read.

@@ -1,4 +1,6 @@
-use wildweek_server::notifications::{delete_user_notifications, drain_outbox, insert_notifications};
+use wildweek_server::notifications::{
+    delete_user_notifications, drain_outbox, insert_notifications,
+};
 
 use crate::builders::notifications::{build_notification, create_notifications};
 use crate::support::TestApp;
@@ -14,7 +16,10 @@ async fn execute_sql(app: &TestApp, statement: &'static str) {
 }
 
 async fn count_outbox_rows(app: &TestApp) -> i64 {
-    sqlx::query_scalar("SELECT count(*) FROM outbox").fetch_one(&app.pool).await.unwrap()
+    sqlx::query_scalar("SELECT count(*) FROM outbox")
+        .fetch_one(&app.pool)
+        .await
+        .unwrap()
 }
 
 async fn drain_and_count_pushes(app: &TestApp) -> usize {
@@ -36,7 +41,9 @@ async fn rolled_back_event_sends_nothing() {
     let app = TestApp::start().await;
     let notification = build_notification(&app.register_adventurer().await);
     let mut transaction = app.pool.begin().await.unwrap();
-    insert_notifications(&mut transaction, &[notification]).await.unwrap();
+    insert_notifications(&mut transaction, &[notification])
+        .await
+        .unwrap();
 
     transaction.rollback().await.unwrap();
 
@@ -51,7 +58,11 @@ async fn failed_push_is_retried_only_after_its_delay() {
     app.push_sender.set_failing(false);
     assert_eq!(drain_and_count_pushes(&app).await, 0);
 
-    execute_sql(&app, "UPDATE outbox SET next_attempt_at = next_attempt_at - interval '5 s'").await;
+    execute_sql(
+        &app,
+        "UPDATE outbox SET next_attempt_at = next_attempt_at - interval '5 s'",
+    )
+    .await;
 
     assert_eq!(drain_and_count_pushes(&app).await, 1);
 }
@@ -85,7 +96,9 @@ async fn deleted_notification_is_not_sent() {
     create_notifications(&app, &user, 1).await;
 
     let mut connection = app.pool.acquire().await.unwrap();
-    delete_user_notifications(&mut connection, user.id).await.unwrap();
+    delete_user_notifications(&mut connection, user.id)
+        .await
+        .unwrap();
 
     assert_eq!(drain_and_count_pushes(&app).await, 0);
     assert_eq!(count_outbox_rows(&app).await, 0);

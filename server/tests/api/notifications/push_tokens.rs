@@ -4,12 +4,16 @@ use serde_json::json;
 use crate::support::{TestApp, TestResponse, TestUser};
 
 async fn register_token(user: &TestUser, token: &str) {
-    user.post("/me/push-token", json!({ "token": token })).await.expect_status(204);
+    user.post("/me/push-token", json!({ "token": token }))
+        .await
+        .expect_status(204);
 }
 
 async fn unregister_token(user: &TestUser, token: &str) {
     let request = user.build_request(Method::DELETE, "/me/push-token");
-    TestResponse::receive(request.json(&json!({ "token": token }))).await.expect_status(204);
+    TestResponse::receive(request.json(&json!({ "token": token })))
+        .await
+        .expect_status(204);
 }
 
 async fn list_tokens(app: &TestApp, user: &TestUser) -> Vec<String> {
@@ -23,7 +27,10 @@ async fn list_tokens(app: &TestApp, user: &TestUser) -> Vec<String> {
 #[tokio::test]
 async fn token_belongs_to_the_account_that_registered_it_last() {
     let app = TestApp::start().await;
-    let (ana, ben) = (app.register_adventurer().await, app.register_adventurer().await);
+    let (ana, ben) = (
+        app.register_adventurer().await,
+        app.register_adventurer().await,
+    );
 
     register_token(&ana, "phone").await;
     register_token(&ben, "phone").await;
@@ -47,7 +54,10 @@ async fn unregistering_keeps_the_users_other_devices() {
 #[tokio::test]
 async fn another_users_token_cannot_be_unregistered() {
     let app = TestApp::start().await;
-    let (ana, ben) = (app.register_adventurer().await, app.register_adventurer().await);
+    let (ana, ben) = (
+        app.register_adventurer().await,
+        app.register_adventurer().await,
+    );
     register_token(&ana, "phone").await;
 
     unregister_token(&ben, "phone").await;
