@@ -16,6 +16,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/activities/{id}/sessions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List an activity's upcoming sessions, full ones included. An archived activity has none, except
+         *     for its owner.
+         */
+        get: operations["list_activity_sessions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/forgot": {
         parameters: {
             query?: never;
@@ -104,54 +124,53 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/availability": {
+    "/bookings": {
         parameters: {
             query?: never;
             header?: never;
             path?: never;
             cookie?: never;
         };
-        /** List the caller's windows that have not ended, by start date. */
-        get: operations["list_availability"];
+        /** List the own bookings by start: latest first for the period `past`, otherwise earliest first. */
+        get: operations["list_trips"];
         put?: never;
-        /** Declare a window. An Adventurer has at most 20 that have not ended. */
-        post: operations["create_availability"];
+        /** Book places on a session. Too few places is 409 `session_full`, with `remainingCapacity`. */
+        post: operations["create_booking"];
         delete?: never;
         options?: never;
         head?: never;
         patch?: never;
         trace?: never;
     };
-    "/availability/{id}": {
+    "/bookings/{id}": {
         parameters: {
             query?: never;
             header?: never;
             path?: never;
             cookie?: never;
         };
-        /** Get one of the caller's windows. One that has ended is not found. */
-        get: operations["get_availability"];
+        /** Read an own booking, also after its activity was archived or its company deleted. */
+        get: operations["get_trip"];
         put?: never;
         post?: never;
-        /** Delete a window. It leaves the demand counts when they are next computed. */
-        delete: operations["delete_availability"];
+        delete?: never;
         options?: never;
         head?: never;
-        /** Edit a window. This does not reset its notification limits. */
-        patch: operations["update_availability"];
+        /** Change the party size, at the booking's own price. A refusal leaves the booking as it was. */
+        patch: operations["update_booking"];
         trace?: never;
     };
-    "/availability/{id}/sessions": {
+    "/bookings/{id}/cancel": {
         parameters: {
             query?: never;
             header?: never;
             path?: never;
             cookie?: never;
         };
-        /** List the bookable sessions that match a window, soonest first. */
-        get: operations["list_matching_sessions"];
+        get?: never;
         put?: never;
-        post?: never;
+        /** Cancel a booking before its session starts. Repeating the request changes nothing. */
+        post: operations["cancel_booking"];
         delete?: never;
         options?: never;
         head?: never;
@@ -202,57 +221,6 @@ export interface paths {
         };
         /** List the currencies that a company can choose. */
         get: operations["list_currencies"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/demand": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** List demand cells: nearby, uncovered and large ones first. */
-        get: operations["list_demand"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/demand/weeks": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** Total the uncovered nearby cells by week. A week without any is left out. */
-        get: operations["list_demand_weeks"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/demand/{key}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** Get one cell. A hidden cell and an unknown key both answer 404. */
-        get: operations["get_demand_cell"];
         put?: never;
         post?: never;
         delete?: never;
@@ -382,23 +350,6 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/proposals": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** List the company's proposals, newest first. */
-        get: operations["list_proposals"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
     "/reviews": {
         parameters: {
             query?: never;
@@ -432,6 +383,76 @@ export interface paths {
         head?: never;
         /** Edit one of the caller's reviews. */
         patch: operations["update_review"];
+        trace?: never;
+    };
+    "/rosters": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the own company's sessions with their rosters, for the app to keep offline. */
+        get: operations["list_rosters"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sessions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the own company's sessions of every status, by start. */
+        get: operations["list_company_sessions"];
+        put?: never;
+        /** Schedule a session of an own activity. */
+        post: operations["create_session"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sessions/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Read an own session with its roster. */
+        get: operations["get_session"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Change a session that has not started. A new start or duration notifies its Adventurers. */
+        patch: operations["update_session"];
+        trace?: never;
+    };
+    "/sessions/{id}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancel a session that has not ended, with its bookings. Repeating the request changes nothing. */
+        post: operations["cancel_session"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
         trace?: never;
     };
     "/uploads": {
@@ -476,35 +497,40 @@ export interface components {
             /** @description A sentence fit to show. */
             detail: string;
         };
+        ActivitySession: components["schemas"]["Session"] & {
+            /**
+             * Format: uuid
+             * @description The caller's active booking of this session.
+             */
+            bookingId: string | null;
+        };
         /** @enum {string} */
         ActivityType: "hiking" | "climbing" | "kayaking" | "cycling" | "camping" | "skiing" | "wildlife" | "other";
         AuthResponse: {
             token: string;
             user: components["schemas"]["User"];
         };
-        Availability: {
-            /** Format: date */
-            endDate: string;
+        Booking: {
+            /** Format: date-time */
+            createdAt: string;
+            currency: string;
             /** Format: uuid */
             id: string;
-            /** Format: double */
-            lat: number;
-            /** Format: double */
-            lng: number;
-            /**
-             * Format: int64
-             * @description The number of activities with a bookable session that matches this window.
-             */
-            matchingActivityCount: number;
-            note: string | null;
-            placeName: string;
             /** Format: int32 */
-            radiusKm: number;
-            /** Format: date */
-            startDate: string;
-            types: components["schemas"]["ActivityType"][];
+            participants: number;
+            /** @description The price when the booking was made. */
+            pricePerPerson: string;
+            /** Format: uuid */
+            sessionId: string;
+            status: components["schemas"]["BookingStatus"];
             /** Format: uuid */
             userId: string;
+        };
+        /** @enum {string} */
+        BookingStatus: "confirmed" | "cancelled" | "completed";
+        CancelSessionRequest: {
+            /** @description Shown to the booked Adventurers. */
+            reason?: string | null;
         };
         ChangePasswordRequest: {
             /** Format: password */
@@ -550,25 +576,13 @@ export interface components {
             /** Format: int32 */
             ratingCount: number;
         };
-        CreateAvailabilityRequest: {
-            /**
-             * Format: date
-             * @description From today to 180 days ahead, in the time zone of the centre.
-             */
-            endDate: string;
-            /** Format: double */
-            lat: number;
-            /** Format: double */
-            lng: number;
-            /** @description Shown to its author only. */
-            note?: string | null;
-            /** @description Defaults to the nearest town. */
-            placeName?: string | null;
+        CreateBookingRequest: {
+            /** @description The price that the Adventurer saw. If it differs, the answer is 409 `price_changed`. */
+            expectedPricePerPerson?: string | null;
             /** Format: int32 */
-            radiusKm: number;
-            /** Format: date */
-            startDate: string;
-            types: components["schemas"]["ActivityType"][];
+            participants: number;
+            /** Format: uuid */
+            sessionId: string;
         };
         CreateReviewRequest: {
             /** Format: uuid */
@@ -577,68 +591,21 @@ export interface components {
             stars: number;
             text?: string;
         };
+        CreateSessionRequest: {
+            /** Format: uuid */
+            activityId: string;
+            /** Format: int32 */
+            capacity: number;
+            /** @description The demand cell that the session answers. */
+            demandKey?: string | null;
+            /** Format: int32 */
+            durationMin: number;
+            localStart: components["schemas"]["LocalDateTime"];
+        };
         Currency: {
             code: string;
             /** @description The English name. */
             name: string;
-        };
-        DemandCell: {
-            /** Format: int32 */
-            adventurerCount: number;
-            /** @example 60.5_5.5 */
-            areaCell: string;
-            /**
-             * Format: date
-             * @description The day on which most are free, if at least 3 are.
-             */
-            bestDay: string | null;
-            covered: boolean;
-            coveredByOwnCompany: boolean;
-            /**
-             * Format: double
-             * @description From the company's nearest activity, or from the point in the query, to the cell's centre.
-             */
-            distanceKm: number | null;
-            isNearby: boolean;
-            /** @example kayaking_60.5_5.5_2027-07-19 */
-            key: string;
-            /** Format: double */
-            lat: number;
-            /** Format: double */
-            lng: number;
-            town: components["schemas"]["DemandTown"];
-            type: components["schemas"]["ActivityType"];
-            /** Format: date */
-            weekEnd: string;
-            /** Format: date */
-            weekStart: string;
-        };
-        DemandPage: {
-            /**
-             * Format: date-time
-             * @description When the counts were computed; null before the first run. Coverage is always current.
-             */
-            computedAt: string | null;
-            /** @description False for a company with no activities that gave no `lat` and `lng`. No cell is nearby then. */
-            hasOrigin: boolean;
-            items: components["schemas"]["DemandCell"][];
-            nextCursor: string | null;
-        };
-        DemandTown: {
-            /** Format: double */
-            lat: number;
-            /** Format: double */
-            lng: number;
-            name: string;
-        };
-        DemandWeek: {
-            /**
-             * Format: int32
-             * @description The sum over the week's uncovered nearby cells. An Adventurer counts once in each cell.
-             */
-            adventurerCount: number;
-            /** Format: date */
-            weekStart: string;
         };
         Follow: {
             /** Format: uuid */
@@ -670,77 +637,29 @@ export interface components {
         Health: {
             status: string;
         };
+        /**
+         * @description A date and time of day in the activity's time zone.
+         * @example 2027-03-21T09:00
+         */
+        LocalDateTime: string;
         LoginRequest: {
             /** Format: email */
             email: string;
             /** Format: password */
             password: string;
         };
-        MatchingActivity: {
-            coverPhoto: components["schemas"]["Photo"] | null;
-            currency: string;
-            /** Format: uuid */
-            id: string;
-            pricePerPerson: string;
-            title: string;
-            type: components["schemas"]["ActivityType"];
-        };
-        MatchingSession: {
-            activity: components["schemas"]["MatchingActivity"];
-            /**
-             * Format: uuid
-             * @description The caller's active booking of this session.
-             */
-            bookingId: string | null;
-            /**
-             * Format: double
-             * @description From the window's centre to the meeting point.
-             */
-            distanceKm: number;
-            /** Format: uuid */
-            id: string;
-            /**
-             * @description An Organizer proposed it for a demand cell that the window is counted in. It may then lie
-             *     outside the window's radius or dates.
-             */
-            isResponse: boolean;
-            /** @example 2027-03-21T09:00 */
-            localStart: string;
-            /** Format: int32 */
-            remainingCapacity: number;
-            /** Format: date-time */
-            start: string;
-            timeZone: string;
-        };
         NearestTown: components["schemas"]["GeocodedTown"] & {
             /** Format: double */
             distanceKm: number;
         };
-        Page_Availability: {
-            items: {
-                /** Format: date */
-                endDate: string;
-                /** Format: uuid */
-                id: string;
-                /** Format: double */
-                lat: number;
-                /** Format: double */
-                lng: number;
+        Page_ActivitySession: {
+            items: (components["schemas"]["Session"] & {
                 /**
-                 * Format: int64
-                 * @description The number of activities with a bookable session that matches this window.
+                 * Format: uuid
+                 * @description The caller's active booking of this session.
                  */
-                matchingActivityCount: number;
-                note: string | null;
-                placeName: string;
-                /** Format: int32 */
-                radiusKm: number;
-                /** Format: date */
-                startDate: string;
-                types: components["schemas"]["ActivityType"][];
-                /** Format: uuid */
-                userId: string;
-            }[];
+                bookingId: string | null;
+            })[];
             nextCursor: string | null;
         };
         Page_CompanySummary: {
@@ -766,18 +685,6 @@ export interface components {
             }[];
             nextCursor: string | null;
         };
-        Page_DemandWeek: {
-            items: {
-                /**
-                 * Format: int32
-                 * @description The sum over the week's uncovered nearby cells. An Adventurer counts once in each cell.
-                 */
-                adventurerCount: number;
-                /** Format: date */
-                weekStart: string;
-            }[];
-            nextCursor: string | null;
-        };
         Page_GeocodedTown: {
             items: {
                 country: string;
@@ -789,59 +696,6 @@ export interface components {
                 lng: number;
                 name: string;
                 region: string | null;
-            }[];
-            nextCursor: string | null;
-        };
-        Page_MatchingSession: {
-            items: {
-                activity: components["schemas"]["MatchingActivity"];
-                /**
-                 * Format: uuid
-                 * @description The caller's active booking of this session.
-                 */
-                bookingId: string | null;
-                /**
-                 * Format: double
-                 * @description From the window's centre to the meeting point.
-                 */
-                distanceKm: number;
-                /** Format: uuid */
-                id: string;
-                /**
-                 * @description An Organizer proposed it for a demand cell that the window is counted in. It may then lie
-                 *     outside the window's radius or dates.
-                 */
-                isResponse: boolean;
-                /** @example 2027-03-21T09:00 */
-                localStart: string;
-                /** Format: int32 */
-                remainingCapacity: number;
-                /** Format: date-time */
-                start: string;
-                timeZone: string;
-            }[];
-            nextCursor: string | null;
-        };
-        Page_Proposal: {
-            items: {
-                /** Format: uuid */
-                activityId: string;
-                activityTitle: string;
-                /** Format: uuid */
-                companyId: string;
-                /** Format: date-time */
-                createdAt: string;
-                demandKey: string;
-                /** Format: uuid */
-                id: string;
-                /** @description The activity's sessions in that week, except cancelled ones. */
-                sessions: components["schemas"]["ProposalSession"][];
-                townName: string;
-                type: components["schemas"]["ActivityType"];
-                /** Format: date */
-                weekEnd: string;
-                /** Format: date */
-                weekStart: string;
             }[];
             nextCursor: string | null;
         };
@@ -872,6 +726,50 @@ export interface components {
             }[];
             nextCursor: string | null;
         };
+        Page_Session: {
+            items: {
+                /** Format: uuid */
+                activityId: string;
+                activityTitle: string;
+                activityType: components["schemas"]["ActivityType"];
+                /** Format: int32 */
+                booked: number;
+                cancellationReason: string | null;
+                /** Format: int32 */
+                capacity: number;
+                /** Format: uuid */
+                companyId: string;
+                /** Format: int32 */
+                durationMin: number;
+                /** Format: uuid */
+                id: string;
+                localEnd: components["schemas"]["LocalDateTime"];
+                localStart: components["schemas"]["LocalDateTime"];
+                /** Format: int32 */
+                remainingCapacity: number;
+                /** Format: date-time */
+                start: string;
+                status: components["schemas"]["SessionStatus"];
+                timeZone: string;
+            }[];
+            nextCursor: string | null;
+        };
+        Page_SessionWithRoster: {
+            items: (components["schemas"]["Session"] & {
+                /** @description The bookings that are not cancelled, oldest first. The capacity bounds the list. */
+                roster: components["schemas"]["RosterEntry"][];
+            })[];
+            nextCursor: string | null;
+        };
+        Page_Trip: {
+            items: (components["schemas"]["Booking"] & {
+                activity: components["schemas"]["TripActivity"];
+                company: components["schemas"]["TripCompany"];
+                review: components["schemas"]["TripReview"] | null;
+                session: components["schemas"]["Session"];
+            })[];
+            nextCursor: string | null;
+        };
         Photo: {
             blurhash: string;
             /** Format: uuid */
@@ -900,36 +798,6 @@ export interface components {
             /** Format: int32 */
             status: number;
             title: string;
-        };
-        Proposal: {
-            /** Format: uuid */
-            activityId: string;
-            activityTitle: string;
-            /** Format: uuid */
-            companyId: string;
-            /** Format: date-time */
-            createdAt: string;
-            demandKey: string;
-            /** Format: uuid */
-            id: string;
-            /** @description The activity's sessions in that week, except cancelled ones. */
-            sessions: components["schemas"]["ProposalSession"][];
-            townName: string;
-            type: components["schemas"]["ActivityType"];
-            /** Format: date */
-            weekEnd: string;
-            /** Format: date */
-            weekStart: string;
-        };
-        ProposalSession: {
-            /** Format: int32 */
-            booked: number;
-            /** Format: int32 */
-            capacity: number;
-            /** Format: uuid */
-            id: string;
-            /** @example 2027-03-21T09:00 */
-            localStart: string;
         };
         RatingSummary: {
             /** @description Five entries, from 5 stars to 1. */
@@ -994,27 +862,92 @@ export interface components {
         };
         /** @enum {string} */
         Role: "adventurer" | "organizer";
+        RosterEntry: {
+            avatarUrl: string | null;
+            /** Format: uuid */
+            bookingId: string;
+            /** Format: date-time */
+            createdAt: string;
+            currency: string;
+            displayName: string;
+            /** Format: int32 */
+            participants: number;
+            pricePerPerson: string;
+        };
+        Session: {
+            /** Format: uuid */
+            activityId: string;
+            activityTitle: string;
+            activityType: components["schemas"]["ActivityType"];
+            /** Format: int32 */
+            booked: number;
+            cancellationReason: string | null;
+            /** Format: int32 */
+            capacity: number;
+            /** Format: uuid */
+            companyId: string;
+            /** Format: int32 */
+            durationMin: number;
+            /** Format: uuid */
+            id: string;
+            localEnd: components["schemas"]["LocalDateTime"];
+            localStart: components["schemas"]["LocalDateTime"];
+            /** Format: int32 */
+            remainingCapacity: number;
+            /** Format: date-time */
+            start: string;
+            status: components["schemas"]["SessionStatus"];
+            timeZone: string;
+        };
+        /** @enum {string} */
+        SessionStatus: "scheduled" | "cancelled" | "completed";
+        SessionWithRoster: components["schemas"]["Session"] & {
+            /** @description The bookings that are not cancelled, oldest first. The capacity bounds the list. */
+            roster: components["schemas"]["RosterEntry"][];
+        };
         StarCount: {
             /** Format: int64 */
             count: number;
             /** Format: int32 */
             stars: number;
         };
-        /** @description An absent field keeps its value. The limits are those of `CreateAvailabilityRequest`. */
-        UpdateAvailabilityRequest: {
-            /** Format: date */
-            endDate?: string | null;
+        Trip: components["schemas"]["Booking"] & {
+            activity: components["schemas"]["TripActivity"];
+            company: components["schemas"]["TripCompany"];
+            review: components["schemas"]["TripReview"] | null;
+            session: components["schemas"]["Session"];
+        };
+        TripActivity: {
+            coverPhoto: components["schemas"]["Photo"] | null;
+            /** Format: uuid */
+            id: string;
             /** Format: double */
-            lat?: number | null;
+            lat: number;
             /** Format: double */
-            lng?: number | null;
-            note?: string | null;
-            placeName?: string | null;
+            lng: number;
+            meetingInstructions: string | null;
+            placeName: string;
+            title: string;
+            type: components["schemas"]["ActivityType"];
+        };
+        TripCompany: {
+            contactEmail: string | null;
+            /** Format: uuid */
+            id: string;
+            isDeleted: boolean;
+            logoUrl: string | null;
+            name: string;
+        };
+        TripReview: {
+            /** Format: uuid */
+            id: string;
             /** Format: int32 */
-            radiusKm?: number | null;
-            /** Format: date */
-            startDate?: string | null;
-            types?: components["schemas"]["ActivityType"][] | null;
+            stars: number;
+            text: string;
+        };
+        UpdateBookingRequest: {
+            /** Format: int32 */
+            participants: number;
         };
         /** @description An absent field is left unchanged. `null` removes the contact email, the logo or the cover. */
         UpdateCompanyRequest: {
@@ -1032,6 +965,21 @@ export interface components {
             /** Format: int32 */
             stars?: number | null;
             text?: string | null;
+        };
+        UpdateSessionRequest: {
+            /**
+             * Format: uuid
+             * @description Accepted only when unchanged: a session cannot move to another activity.
+             */
+            activityId?: string | null;
+            /**
+             * Format: int32
+             * @description At least the number of booked places.
+             */
+            capacity?: number | null;
+            /** Format: int32 */
+            durationMin?: number | null;
+            localStart?: components["schemas"]["LocalDateTime"] | null;
         };
         UploadForm: {
             /**
@@ -1091,6 +1039,31 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ReviewPage"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    list_activity_sessions: {
+        parameters: {
+            query?: {
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ActivitySession"];
                 };
             };
             default: components["responses"]["Problem"];
@@ -1212,9 +1185,18 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
-    list_availability: {
+    list_trips: {
         parameters: {
-            query?: never;
+            query?: {
+                /** @description `upcoming` is the confirmed bookings whose session has not ended, and `past` is all others. */
+                period?: "upcoming" | "past";
+                /** @description The first start date, in each session's own time zone. */
+                from?: string;
+                /** @description The last start date, inclusive. */
+                to?: string;
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
             header?: never;
             path?: never;
             cookie?: never;
@@ -1226,22 +1208,25 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["Page_Availability"];
+                    "application/json": components["schemas"]["Page_Trip"];
                 };
             };
             default: components["responses"]["Problem"];
         };
     };
-    create_availability: {
+    create_booking: {
         parameters: {
             query?: never;
-            header?: never;
+            header?: {
+                /** @description Unique per user and booking attempt. A request that repeats it gets the first booking. */
+                "Idempotency-Key"?: string | null;
+            };
             path?: never;
             cookie?: never;
         };
         requestBody: {
             content: {
-                "application/json": components["schemas"]["CreateAvailabilityRequest"];
+                "application/json": components["schemas"]["CreateBookingRequest"];
             };
         };
         responses: {
@@ -1250,13 +1235,13 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["Availability"];
+                    "application/json": components["schemas"]["Booking"];
                 };
             };
             default: components["responses"]["Problem"];
         };
     };
-    get_availability: {
+    get_trip: {
         parameters: {
             query?: never;
             header?: never;
@@ -1272,33 +1257,13 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["Availability"];
+                    "application/json": components["schemas"]["Trip"];
                 };
             };
             default: components["responses"]["Problem"];
         };
     };
-    delete_availability: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: string;
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            204: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content?: never;
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
-    update_availability: {
+    update_booking: {
         parameters: {
             query?: never;
             header?: never;
@@ -1309,7 +1274,7 @@ export interface operations {
         };
         requestBody: {
             content: {
-                "application/json": components["schemas"]["UpdateAvailabilityRequest"];
+                "application/json": components["schemas"]["UpdateBookingRequest"];
             };
         };
         responses: {
@@ -1318,18 +1283,15 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["Availability"];
+                    "application/json": components["schemas"]["Booking"];
                 };
             };
             default: components["responses"]["Problem"];
         };
     };
-    list_matching_sessions: {
+    cancel_booking: {
         parameters: {
-            query?: {
-                /** @description The `nextCursor` of the previous page. */
-                cursor?: string;
-            };
+            query?: never;
             header?: never;
             path: {
                 id: string;
@@ -1343,7 +1305,7 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["Page_MatchingSession"];
+                    "application/json": components["schemas"]["Booking"];
                 };
             };
             default: components["responses"]["Problem"];
@@ -1437,88 +1399,6 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_Currency"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
-    list_demand: {
-        parameters: {
-            query?: {
-                type?: components["schemas"]["ActivityType"];
-                /** @description Selects the weeks that end on or after this date. */
-                from?: string;
-                /** @description Selects the weeks that start on or before this date. */
-                to?: string;
-                /** @description With `lng`, the point to measure from instead of the company's activities. */
-                lat?: number;
-                lng?: number;
-                /** @description The `nextCursor` of the previous page. */
-                cursor?: string;
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["DemandPage"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
-    list_demand_weeks: {
-        parameters: {
-            query?: {
-                type?: components["schemas"]["ActivityType"];
-                /** @description Selects the weeks that end on or after this date. */
-                from?: string;
-                /** @description Selects the weeks that start on or before this date. */
-                to?: string;
-                /** @description With `lng`, the point to measure from instead of the company's activities. */
-                lat?: number;
-                lng?: number;
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Page_DemandWeek"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
-    get_demand_cell: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                key: string;
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["DemandCell"];
                 };
             };
             default: components["responses"]["Problem"];
@@ -1724,29 +1604,6 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
-    list_proposals: {
-        parameters: {
-            query?: {
-                /** @description The `nextCursor` of the previous page. */
-                cursor?: string;
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Page_Proposal"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
     create_review: {
         parameters: {
             query?: never;
@@ -1812,6 +1669,158 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Review"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    list_rosters: {
+        parameters: {
+            query?: {
+                /** @description The first start date, in each session's own time zone. */
+                from?: string;
+                /** @description The last start date, inclusive. */
+                to?: string;
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_SessionWithRoster"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    list_company_sessions: {
+        parameters: {
+            query?: {
+                /** @description The first start date, in each session's own time zone. */
+                from?: string;
+                /** @description The last start date, inclusive. */
+                to?: string;
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Session"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    create_session: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateSessionRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    get_session: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SessionWithRoster"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    update_session: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UpdateSessionRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    cancel_session: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CancelSessionRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
                 };
             };
             default: components["responses"]["Problem"];
