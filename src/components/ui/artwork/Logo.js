@@ -18,6 +18,7 @@ export function Logo({ size = 30 }) {
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Circle cx={66} cy={36} r={18} fill={colors.accent} />
           <Path d="M0 66 32 28 58 60 72 50 100 72V100H0Z" fill={colors.ridgeFar} />
+          <Path d="M32 28 42.6 41 36.5 38.5 32.5 45 28.5 38.5 21.5 40.5Z" fill={colors.surface} />
           <Path d="M0 66 26 88 50 64 74 88 100 66V100H0Z" fill={colors.ridgeNear} />
         </Svg>
       </View>
