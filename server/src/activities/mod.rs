@@ -1,5 +1,15 @@
+//! Activities: writing, publishing and archiving them, and the Explore search.
+
+mod company_list;
+mod create;
+mod detail;
+mod meeting_point;
 mod model;
 mod queries;
+mod search;
+mod status;
+mod summary;
+mod update;
 
 pub use model::{ActivityStatus, ActivityType, Difficulty};
 pub use queries::{
@@ -7,4 +17,13 @@ pub use queries::{
 };
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure(_config: &mut ServiceConfig) {}
+pub fn configure(config: &mut ServiceConfig) {
+    config
+        .service(search::search_activities)
+        // Before `/activities/{id}`, which would match `pins` too.
+        .service(search::list_activity_pins)
+        .service(detail::get_activity)
+        .service(create::create_activity)
+        .service(update::update_activity)
+        .service(company_list::list_company_activities);
+}

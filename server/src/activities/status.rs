@@ -1,0 +1,51 @@
+//! Publishing and archiving.
+
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::{ActivityStatus, LockedActivity};
+use crate::error::ApiError;
+
+/// Any change is allowed except a return to draft. Setting the current status does nothing.
+pub async fn change_status(
+    connection: &mut PgConnection,
+    activity: &LockedActivity,
+    status: ActivityStatus,
+) -> Result<(), ApiError> {
+    if status == activity.status {
+        return Ok(());
+    }
+    match status {
+        ActivityStatus::Published => publish_activity(connection, activity.id).await,
+        ActivityStatus::Archived => Ok(archive_activity(connection, activity.id).await?),
+        ActivityStatus::Draft => Err(ApiError::conflict(
+            "invalid_status_change",
+            "This activity can't go back to being a draft. Archive it to hide it.",
+        )),
+    }
+}
+
+async fn publish_activity(
+    connection: &mut PgConnection,
+    activity_id: Uuid,
+) -> Result<(), ApiError> {
+    sqlx::query!(
+        "UPDATE activities
+         SET status = 'published', first_published_at = coalesce(first_published_at, now())
+         WHERE id = $1",
+        activity_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+async fn archive_activity(connection: &mut PgConnection, activity_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE activities SET status = 'archived' WHERE id = $1",
+        activity_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
