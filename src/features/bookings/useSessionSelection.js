@@ -23,7 +23,7 @@ export function useSessionSelection(activityId, { sessionId, book } = {}) {
   const [selectedId, selectSession] = useState(sessionId);
   const [isOpenPending, setIsOpenPending] = useState(Boolean(book) && canBook);
   // The sheet keeps the session that it opened with, whatever a refresh does to the selection.
-  const [sheet, setSheet] = useState({ isOpen: false, openCount: 0, session: null });
+  const [sheetSession, setSheetSession] = useState(null);
 
   const sessions = query.data?.items ?? [];
   const session =
@@ -31,11 +31,11 @@ export function useSessionSelection(activityId, { sessionId, book } = {}) {
 
   function openSheet() {
     selectSession(session.id);
-    setSheet({ isOpen: true, openCount: sheet.openCount + 1, session });
+    setSheetSession(session);
   }
 
   function closeSheet() {
-    setSheet((current) => ({ ...current, isOpen: false }));
+    setSheetSession(null);
   }
 
   if (isOpenPending && query.data) {
@@ -44,5 +44,5 @@ export function useSessionSelection(activityId, { sessionId, book } = {}) {
     if (session && isRequestedSession && isBookable(session)) openSheet();
   }
 
-  return { query, session, selectSession, canBook, sheet, openSheet, closeSheet };
+  return { query, session, selectSession, canBook, sheetSession, openSheet, closeSheet };
 }

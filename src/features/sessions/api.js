@@ -1,9 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { api, fetchJson } from '../../api/client';
 import { findCachedItem } from '../../api/findCachedItem';
 import { queryKeys } from '../../api/queryKeys';
+import { useAllPages } from '../../api/useAllPages';
 import { useInvalidate } from '../../api/useInvalidate';
 import { usePagedQuery } from '../../api/usePagedQuery';
 import { getToday, shiftDate } from '../../lib/calendarDates';
@@ -11,20 +11,10 @@ import { getToday, shiftDate } from '../../lib/calendarDates';
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 /** @typedef {Schemas['Session']} Session */
 /** @typedef {Schemas['ActivitySession']} ActivitySession */
-/** @typedef {Schemas['CompanySession']} CompanySession */
 /** @typedef {Schemas['SessionWithRoster']} SessionWithRoster */
 
 const OFFLINE_ROSTER_DAY_COUNT = 2;
 const ROSTERS_KEY = [...queryKeys.sessions, 'rosters'];
-
-function useAllPagesQuery(options) {
-  const query = usePagedQuery(options);
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
-  return query;
-}
 
 /** The upcoming sessions of an activity. Each item is an {@link ActivitySession}. */
 export function useActivitySessionsQuery(activityId) {
@@ -35,26 +25,20 @@ export function useActivitySessionsQuery(activityId) {
 }
 
 /**
- * Every session of the own company in a range. Each item is a {@link CompanySession}.
+ * Every session of the own company in a range. Each item is a {@link Session}.
  *
  * @param {{ from: string, to: string }} range
  */
 export function useCompanySessionsQuery(range) {
-  return useAllPagesQuery({
-    queryKey: [...queryKeys.sessions, 'company', range],
-    path: '/sessions',
-    params: range,
-  });
+  const queryKey = [...queryKeys.sessions, 'company', range];
+  return useAllPages(usePagedQuery({ queryKey, path: '/sessions', params: range }));
 }
 
 /** Keeps the rosters of today and the next two days in the cache, for use without a connection. */
 export function usePrefetchedRosters() {
   const today = getToday();
-  useAllPagesQuery({
-    queryKey: ROSTERS_KEY,
-    path: '/rosters',
-    params: { from: today, to: shiftDate(today, OFFLINE_ROSTER_DAY_COUNT) },
-  });
+  const params = { from: today, to: shiftDate(today, OFFLINE_ROSTER_DAY_COUNT) };
+  useAllPages(usePagedQuery({ queryKey: ROSTERS_KEY, path: '/rosters', params }));
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<SessionWithRoster>} */

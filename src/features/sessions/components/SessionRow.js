@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { Badge, Column, Icon, ProgressBar, Row, Text, Touchable } from '../../../components/ui';
@@ -15,14 +15,13 @@ function formatEnd({ localStart, localEnd }) {
 }
 
 /**
- * An Organizer's session with how full it is; opens its roster. The title is the activity's, or
- * the date in the list of a single activity.
+ * An Organizer's session with how full it is; opens its roster. `showDate` titles it with its date
+ * instead of its activity, for the list of a single activity.
  *
- * @param {{ session: import('../api').CompanySession | import('../api').ActivitySession }} props
+ * @param {{ session: import('../api').Session, showDate?: boolean }} props
  */
-export function SessionRow({ session }) {
-  const router = useRouter();
-  const title = session.activityTitle ?? formatShortDate(session.localStart);
+export function SessionRow({ session, showDate = false }) {
+  const title = showDate ? formatShortDate(session.localStart) : session.activityTitle;
   const zone = formatForeignTimeZone(session.timeZone);
   const cancelled = isCancelled(session);
   const color = cancelled ? 'textSecondary' : 'textPrimary';

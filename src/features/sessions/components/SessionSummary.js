@@ -9,15 +9,15 @@ import { formatSessionTime } from '../sessionText';
 /**
  * A card that says what a session is and when it runs.
  *
- * @param {{ title: string, session: import('../api').Session }} props
+ * @param {{ session: import('../api').Session }} props
  */
-export function SessionSummary({ title, session }) {
+export function SessionSummary({ session }) {
   return (
     <Card padding="md">
       <Row gap="md">
         <DateTile date={session.localStart} tone={isCancelled(session) ? 'muted' : 'accent'} />
         <Column fill gap="xxs" style={styles.text}>
-          <Text variant="rowTitle">{title}</Text>
+          <Text variant="rowTitle">{session.activityTitle}</Text>
           <Text variant="caption">
             {`${formatDayMonth(session.localStart)}, ${formatSessionTime(session)}`}
           </Text>

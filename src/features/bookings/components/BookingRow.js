@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Button, ListItem, Stars } from '../../../components/ui';
+import { formatDayMonth } from '../../../lib/dates';
+import { spacing } from '../../../theme';
+import { ActivityPhoto } from '../../activities/components/ActivityPhoto';
+import { isAwaitingReview } from '../tripState';
+import { describeTrip, getTripBadge } from '../tripText';
+
+const THUMBNAIL_SIZE = 56;
+
+function getRowEnd(trip) {
+  if (trip.status === 'cancelled') return { trailing: <Badge {...getTripBadge(trip)} /> };
+  if (trip.review) return { trailing: <Stars value={trip.review.stars} size={15} /> };
+  if (!isAwaitingReview(trip)) return {};
+  const openReviewForm = () => router.push(`/bookings/${trip.id}/review`);
+  return { action: <Button label="Write review" size="small" onPress={openReviewForm} /> };
+}
+
+/**
+ * A row for a RowGroup that opens a trip. A finished trip ends in its stars or "Write review".
+ *
+ * @param {{ booking: import('../api').Trip }} props
+ */
+export function BookingRow({ booking }) {
+  const { activity, session, status } = booking;
+  return (
+    <ListItem
+      leading={
+        <ActivityPhoto photo={activity.coverPhoto} type={activity.type} size={THUMBNAIL_SIZE} />
+      }
+      title={activity.title}
+      subtitle={status === 'confirmed' ? describeTrip(booking) : formatDayMonth(session.localStart)}
+      onPress={() => router.push(`/bookings/${booking.id}`)}
+      style={styles.row}
+      {...getRowEnd(booking)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: spacing.md },
+});
