@@ -124,6 +124,60 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/availability": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the caller's windows that have not ended, by start date. */
+        get: operations["list_availability"];
+        put?: never;
+        /** Declare a window. An Adventurer has at most 20 that have not ended. */
+        post: operations["create_availability"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/availability/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get one of the caller's windows. One that has ended is not found. */
+        get: operations["get_availability"];
+        put?: never;
+        post?: never;
+        /** Delete a window. It leaves the demand counts when they are next computed. */
+        delete: operations["delete_availability"];
+        options?: never;
+        head?: never;
+        /** Edit a window. This does not reset its notification limits. */
+        patch: operations["update_availability"];
+        trace?: never;
+    };
+    "/availability/{id}/sessions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the bookable sessions that match a window, soonest first. */
+        get: operations["list_matching_sessions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/bookings": {
         parameters: {
             query?: never;
@@ -221,6 +275,57 @@ export interface paths {
         };
         /** List the currencies that a company can choose. */
         get: operations["list_currencies"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/demand": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List demand cells: nearby, uncovered and large ones first. */
+        get: operations["list_demand"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/demand/weeks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Total the uncovered nearby cells by week. A week without any is left out. */
+        get: operations["list_demand_weeks"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/demand/{key}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get one cell. A hidden cell and an unknown key both answer 404. */
+        get: operations["get_demand_cell"];
         put?: never;
         post?: never;
         delete?: never;
@@ -333,6 +438,24 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/me/push-token": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Register a device. A token belongs to the account that registered it last. */
+        post: operations["register_push_token"];
+        /** Remove one of the caller's devices. Any other token is left alone, with the same answer. */
+        delete: operations["unregister_push_token"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/me/reviews": {
         parameters: {
             query?: never;
@@ -342,6 +465,74 @@ export interface paths {
         };
         /** List the caller's reviews, newest first. */
         get: operations["list_own_reviews"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notifications": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the caller's notifications, newest first. */
+        get: operations["list_notifications"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notifications/read-all": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark all of the caller's notifications as read. */
+        post: operations["mark_all_notifications_read"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notifications/{id}/read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark one of the caller's notifications as read. */
+        post: operations["mark_notification_read"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/proposals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the company's proposals, newest first. */
+        get: operations["list_proposals"];
         put?: never;
         post?: never;
         delete?: never;
@@ -510,6 +701,30 @@ export interface components {
             token: string;
             user: components["schemas"]["User"];
         };
+        Availability: {
+            /** Format: date */
+            endDate: string;
+            /** Format: uuid */
+            id: string;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            /**
+             * Format: int64
+             * @description The number of activities with a bookable session that matches this window.
+             */
+            matchingActivityCount: number;
+            note: string | null;
+            placeName: string;
+            /** Format: int32 */
+            radiusKm: number;
+            /** Format: date */
+            startDate: string;
+            types: components["schemas"]["ActivityType"][];
+            /** Format: uuid */
+            userId: string;
+        };
         Booking: {
             /** Format: date-time */
             createdAt: string;
@@ -576,6 +791,26 @@ export interface components {
             /** Format: int32 */
             ratingCount: number;
         };
+        CreateAvailabilityRequest: {
+            /**
+             * Format: date
+             * @description From today to 180 days ahead, in the time zone of the centre.
+             */
+            endDate: string;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            /** @description Shown to its author only. */
+            note?: string | null;
+            /** @description Defaults to the nearest town. */
+            placeName?: string | null;
+            /** Format: int32 */
+            radiusKm: number;
+            /** Format: date */
+            startDate: string;
+            types: components["schemas"]["ActivityType"][];
+        };
         CreateBookingRequest: {
             /** @description The price that the Adventurer saw. If it differs, the answer is 409 `price_changed`. */
             expectedPricePerPerson?: string | null;
@@ -606,6 +841,64 @@ export interface components {
             code: string;
             /** @description The English name. */
             name: string;
+        };
+        DemandCell: {
+            /** Format: int32 */
+            adventurerCount: number;
+            /** @example 60.5_5.5 */
+            areaCell: string;
+            /**
+             * Format: date
+             * @description The day on which most are free, if at least 3 are.
+             */
+            bestDay: string | null;
+            covered: boolean;
+            coveredByOwnCompany: boolean;
+            /**
+             * Format: double
+             * @description From the company's nearest activity, or from the point in the query, to the cell's centre.
+             */
+            distanceKm: number | null;
+            isNearby: boolean;
+            /** @example kayaking_60.5_5.5_2027-07-19 */
+            key: string;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            town: components["schemas"]["DemandTown"];
+            type: components["schemas"]["ActivityType"];
+            /** Format: date */
+            weekEnd: string;
+            /** Format: date */
+            weekStart: string;
+        };
+        DemandPage: {
+            /**
+             * Format: date-time
+             * @description When the counts were computed; null before the first run. Coverage is always current.
+             */
+            computedAt: string | null;
+            /** @description False for a company with no activities that gave no `lat` and `lng`. No cell is nearby then. */
+            hasOrigin: boolean;
+            items: components["schemas"]["DemandCell"][];
+            nextCursor: string | null;
+        };
+        DemandTown: {
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            name: string;
+        };
+        DemandWeek: {
+            /**
+             * Format: int32
+             * @description The sum over the week's uncovered nearby cells. An Adventurer counts once in each cell.
+             */
+            adventurerCount: number;
+            /** Format: date */
+            weekStart: string;
         };
         Follow: {
             /** Format: uuid */
@@ -648,9 +941,53 @@ export interface components {
             /** Format: password */
             password: string;
         };
+        MatchingActivity: {
+            coverPhoto: components["schemas"]["Photo"] | null;
+            currency: string;
+            /** Format: uuid */
+            id: string;
+            pricePerPerson: string;
+            title: string;
+            type: components["schemas"]["ActivityType"];
+        };
+        MatchingSession: {
+            activity: components["schemas"]["MatchingActivity"];
+            /**
+             * Format: uuid
+             * @description The caller's active booking of this session.
+             */
+            bookingId: string | null;
+            /**
+             * Format: double
+             * @description From the window's centre to the meeting point.
+             */
+            distanceKm: number;
+            /** Format: uuid */
+            id: string;
+            /**
+             * @description An Organizer proposed it for a demand cell that the window is counted in. It may then lie
+             *     outside the window's radius or dates.
+             */
+            isResponse: boolean;
+            /** @example 2027-03-21T09:00 */
+            localStart: string;
+            /** Format: int32 */
+            remainingCapacity: number;
+            /** Format: date-time */
+            start: string;
+            timeZone: string;
+        };
         NearestTown: components["schemas"]["GeocodedTown"] & {
             /** Format: double */
             distanceKm: number;
+        };
+        /** @enum {string} */
+        NotificationKind: "booking_confirmed" | "booking_cancelled" | "session_cancelled" | "session_changed" | "new_activity" | "availability_match";
+        NotificationPage: components["schemas"]["Page_Notification"] & {
+            /** @description The user's toggle, so that a polling device knows whether to show these events. */
+            pushEnabled: boolean;
+            /** Format: int64 */
+            unreadCount: number;
         };
         Page_ActivitySession: {
             items: (components["schemas"]["Session"] & {
@@ -660,6 +997,33 @@ export interface components {
                  */
                 bookingId: string | null;
             })[];
+            nextCursor: string | null;
+        };
+        Page_Availability: {
+            items: {
+                /** Format: date */
+                endDate: string;
+                /** Format: uuid */
+                id: string;
+                /** Format: double */
+                lat: number;
+                /** Format: double */
+                lng: number;
+                /**
+                 * Format: int64
+                 * @description The number of activities with a bookable session that matches this window.
+                 */
+                matchingActivityCount: number;
+                note: string | null;
+                placeName: string;
+                /** Format: int32 */
+                radiusKm: number;
+                /** Format: date */
+                startDate: string;
+                types: components["schemas"]["ActivityType"][];
+                /** Format: uuid */
+                userId: string;
+            }[];
             nextCursor: string | null;
         };
         Page_CompanySummary: {
@@ -685,6 +1049,18 @@ export interface components {
             }[];
             nextCursor: string | null;
         };
+        Page_DemandWeek: {
+            items: {
+                /**
+                 * Format: int32
+                 * @description The sum over the week's uncovered nearby cells. An Adventurer counts once in each cell.
+                 */
+                adventurerCount: number;
+                /** Format: date */
+                weekStart: string;
+            }[];
+            nextCursor: string | null;
+        };
         Page_GeocodedTown: {
             items: {
                 country: string;
@@ -696,6 +1072,79 @@ export interface components {
                 lng: number;
                 name: string;
                 region: string | null;
+            }[];
+            nextCursor: string | null;
+        };
+        Page_MatchingSession: {
+            items: {
+                activity: components["schemas"]["MatchingActivity"];
+                /**
+                 * Format: uuid
+                 * @description The caller's active booking of this session.
+                 */
+                bookingId: string | null;
+                /**
+                 * Format: double
+                 * @description From the window's centre to the meeting point.
+                 */
+                distanceKm: number;
+                /** Format: uuid */
+                id: string;
+                /**
+                 * @description An Organizer proposed it for a demand cell that the window is counted in. It may then lie
+                 *     outside the window's radius or dates.
+                 */
+                isResponse: boolean;
+                /** @example 2027-03-21T09:00 */
+                localStart: string;
+                /** Format: int32 */
+                remainingCapacity: number;
+                /** Format: date-time */
+                start: string;
+                timeZone: string;
+            }[];
+            nextCursor: string | null;
+        };
+        Page_Notification: {
+            items: {
+                body: string;
+                /** Format: date-time */
+                createdAt: string;
+                /** Format: uuid */
+                id: string;
+                kind: components["schemas"]["NotificationKind"];
+                read: boolean;
+                /**
+                 * Format: uuid
+                 * @description An activity for `new_activity` and `availability_match`, otherwise a booking.
+                 */
+                targetId: string;
+                title: string;
+                /** Format: uuid */
+                userId: string;
+            }[];
+            nextCursor: string | null;
+        };
+        Page_Proposal: {
+            items: {
+                /** Format: uuid */
+                activityId: string;
+                activityTitle: string;
+                /** Format: uuid */
+                companyId: string;
+                /** Format: date-time */
+                createdAt: string;
+                demandKey: string;
+                /** Format: uuid */
+                id: string;
+                /** @description The activity's sessions in that week, except cancelled ones. */
+                sessions: components["schemas"]["ProposalSession"][];
+                townName: string;
+                type: components["schemas"]["ActivityType"];
+                /** Format: date */
+                weekEnd: string;
+                /** Format: date */
+                weekStart: string;
             }[];
             nextCursor: string | null;
         };
@@ -798,6 +1247,39 @@ export interface components {
             /** Format: int32 */
             status: number;
             title: string;
+        };
+        Proposal: {
+            /** Format: uuid */
+            activityId: string;
+            activityTitle: string;
+            /** Format: uuid */
+            companyId: string;
+            /** Format: date-time */
+            createdAt: string;
+            demandKey: string;
+            /** Format: uuid */
+            id: string;
+            /** @description The activity's sessions in that week, except cancelled ones. */
+            sessions: components["schemas"]["ProposalSession"][];
+            townName: string;
+            type: components["schemas"]["ActivityType"];
+            /** Format: date */
+            weekEnd: string;
+            /** Format: date */
+            weekStart: string;
+        };
+        ProposalSession: {
+            /** Format: int32 */
+            booked: number;
+            /** Format: int32 */
+            capacity: number;
+            /** Format: uuid */
+            id: string;
+            /** @example 2027-03-21T09:00 */
+            localStart: string;
+        };
+        PushTokenRequest: {
+            token: string;
         };
         RatingSummary: {
             /** @description Five entries, from 5 stars to 1. */
@@ -944,6 +1426,22 @@ export interface components {
             /** Format: int32 */
             stars: number;
             text: string;
+        };
+        /** @description An absent field keeps its value. The limits are those of `CreateAvailabilityRequest`. */
+        UpdateAvailabilityRequest: {
+            /** Format: date */
+            endDate?: string | null;
+            /** Format: double */
+            lat?: number | null;
+            /** Format: double */
+            lng?: number | null;
+            note?: string | null;
+            placeName?: string | null;
+            /** Format: int32 */
+            radiusKm?: number | null;
+            /** Format: date */
+            startDate?: string | null;
+            types?: components["schemas"]["ActivityType"][] | null;
         };
         UpdateBookingRequest: {
             /** Format: int32 */
@@ -1185,6 +1683,143 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
+    list_availability: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Availability"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    create_availability: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateAvailabilityRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Availability"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    get_availability: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Availability"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    delete_availability: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    update_availability: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UpdateAvailabilityRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Availability"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    list_matching_sessions: {
+        parameters: {
+            query?: {
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_MatchingSession"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
     list_trips: {
         parameters: {
             query?: {
@@ -1404,6 +2039,88 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
+    list_demand: {
+        parameters: {
+            query?: {
+                type?: components["schemas"]["ActivityType"];
+                /** @description Selects the weeks that end on or after this date. */
+                from?: string;
+                /** @description Selects the weeks that start on or before this date. */
+                to?: string;
+                /** @description With `lng`, the point to measure from instead of the company's activities. */
+                lat?: number;
+                lng?: number;
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DemandPage"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    list_demand_weeks: {
+        parameters: {
+            query?: {
+                type?: components["schemas"]["ActivityType"];
+                /** @description Selects the weeks that end on or after this date. */
+                from?: string;
+                /** @description Selects the weeks that start on or before this date. */
+                to?: string;
+                /** @description With `lng`, the point to measure from instead of the company's activities. */
+                lat?: number;
+                lng?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_DemandWeek"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    get_demand_cell: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                key: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DemandCell"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
     list_follows: {
         parameters: {
             query?: {
@@ -1581,6 +2298,50 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
+    register_push_token: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PushTokenRequest"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    unregister_push_token: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PushTokenRequest"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
     list_own_reviews: {
         parameters: {
             query?: {
@@ -1599,6 +2360,90 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_Review"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    list_notifications: {
+        parameters: {
+            query?: {
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NotificationPage"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    mark_all_notifications_read: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    mark_notification_read: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    list_proposals: {
+        parameters: {
+            query?: {
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Proposal"];
                 };
             };
             default: components["responses"]["Problem"];
