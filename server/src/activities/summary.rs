@@ -29,8 +29,8 @@ pub struct ActivitySummary {
     status: ActivityStatus,
     rating_avg: f64,
     rating_count: i32,
-    /// From the centre of the search. `null` outside a search.
-    #[schema(required)]
+    /// From the centre of the search. Absent outside a search.
+    #[serde(skip_serializing_if = "Option::is_none")]
     distance_km: Option<f64>,
     /// The earliest future session with remaining capacity. Never `null` in a search.
     #[schema(required)]

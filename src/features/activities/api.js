@@ -5,10 +5,12 @@ import { queryKeys } from '../../api/queryKeys';
 
 /** @typedef {import('../../api/schema').components['schemas']['Activity']} Activity */
 
+export const getActivityKey = (activityId) => [...queryKeys.activities, 'detail', activityId];
+
 /** @returns {import('@tanstack/react-query').UseQueryResult<Activity>} */
 export function useActivityQuery(activityId) {
   return useQuery({
-    queryKey: [...queryKeys.activities, 'detail', activityId],
+    queryKey: getActivityKey(activityId),
     queryFn: () => fetchJson(`/activities/${activityId}`),
     enabled: Boolean(activityId),
   });
