@@ -1,10 +1,18 @@
 import { toPosition } from './geometry';
 import { PinMarker, UserDot } from './markers';
 
-/** A feature that lies in two tiles is reported twice. */
-function listClusters(features) {
+// Both lists are sorted by id, because Mapbox on iOS hides a marker that React has reordered.
+
+/** A cluster that lies in two tiles is reported twice. */
+function listVisibleClusters(features) {
   const clusters = features.filter(({ properties }) => properties.cluster);
-  return [...new Map(clusters.map((cluster) => [cluster.properties.cluster_id, cluster])).values()];
+  const clustersById = new Map(clusters.map((cluster) => [cluster.properties.cluster_id, cluster]));
+  return [...clustersById.keys()].sort().map((id) => clustersById.get(id));
+}
+
+function listVisiblePins(features, pins) {
+  const visibleIds = new Set(features.map(({ properties }) => properties.pinId));
+  return pins.filter(({ id }) => visibleIds.has(id)).sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 
 /**
@@ -20,7 +28,6 @@ function listClusters(features) {
 export function MarkerLayer(props) {
   const { Anchor, visibleFeatures, pins = [], highlightedPinId, userLocation } = props;
   const { onPinPress, onClusterPress } = props;
-  const visiblePinIds = new Set(visibleFeatures.map(({ properties }) => properties.pinId));
   const highlightedPin = pins.find(({ id }) => id === highlightedPinId);
 
   function renderPin(pin, isHighlighted) {
@@ -43,7 +50,7 @@ export function MarkerLayer(props) {
           <UserDot />
         </Anchor>
       )}
-      {listClusters(visibleFeatures).map((cluster) => (
+      {listVisibleClusters(visibleFeatures).map((cluster) => (
         <Anchor key={cluster.properties.cluster_id} position={cluster.geometry.coordinates}>
           <PinMarker
             label={String(cluster.properties.point_count)}
@@ -52,8 +59,8 @@ export function MarkerLayer(props) {
           />
         </Anchor>
       ))}
-      {pins
-        .filter((pin) => visiblePinIds.has(pin.id) && pin !== highlightedPin)
+      {listVisiblePins(visibleFeatures, pins)
+        .filter((pin) => pin !== highlightedPin)
         .map((pin) => renderPin(pin, false))}
       {highlightedPin && renderPin(highlightedPin, true)}
     </>
