@@ -1,4 +1,12 @@
-import { Camera, CircleLayer, FillLayer, LineLayer, MapView, MarkerView, ShapeSource } from '@rnmapbox/maps';
+import {
+  Camera,
+  CircleLayer,
+  FillLayer,
+  LineLayer,
+  MapView,
+  MarkerView,
+  ShapeSource,
+} from '@rnmapbox/maps';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -56,7 +64,10 @@ function PinSource({ ref, pins, isClustered }) {
       clusterRadius={CLUSTER_OPTIONS.radius}
       clusterMaxZoomLevel={CLUSTER_OPTIONS.maxZoom}
     >
-      <CircleLayer id={PIN_LAYER_ID} style={{ circleColor: PIN_DOT_STYLE.color, circleRadius: PIN_DOT_STYLE.radius }} />
+      <CircleLayer
+        id={PIN_LAYER_ID}
+        style={{ circleColor: PIN_DOT_STYLE.color, circleRadius: PIN_DOT_STYLE.radius }}
+      />
     </ShapeSource>
   );
 }
@@ -85,7 +96,11 @@ export function MapboxCanvas(props) {
   async function handleIdle({ properties: { center, zoom } }) {
     if (pendingMove.current) reportIdle({ position: center, zoom, ...pendingMove.current });
     pendingMove.current = null;
-    const rendered = await mapRef.current.queryRenderedFeaturesInRect(WHOLE_VIEW, [], [PIN_LAYER_ID]);
+    const rendered = await mapRef.current.queryRenderedFeaturesInRect(
+      WHOLE_VIEW,
+      [],
+      [PIN_LAYER_ID],
+    );
     setVisibleFeatures(rendered.features);
   }
 
@@ -118,7 +133,12 @@ export function MapboxCanvas(props) {
       <Camera ref={cameraRef} defaultSettings={toCameraStop(target)} />
       {circle && <RadiusCircle circle={circle} />}
       <PinSource ref={sourceRef} pins={pins} isClustered={isClustered} />
-      <MarkerLayer {...props} Anchor={Anchor} visibleFeatures={visibleFeatures} onClusterPress={expandCluster} />
+      <MarkerLayer
+        {...props}
+        Anchor={Anchor}
+        visibleFeatures={visibleFeatures}
+        onClusterPress={expandCluster}
+      />
     </MapView>
   );
 }

@@ -24,7 +24,12 @@ export function Pager({ pageIndex, onPageChange, style, children }) {
   }
 
   return (
-    <PagerView ref={pagerRef} initialPage={initialPageIndex} onPageSelected={handlePageSelected} style={style}>
+    <PagerView
+      ref={pagerRef}
+      initialPage={initialPageIndex}
+      onPageSelected={handlePageSelected}
+      style={style}
+    >
       {Children.map(children, (page) => (
         <View collapsable={false}>{page}</View>
       ))}

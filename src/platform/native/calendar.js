@@ -6,7 +6,10 @@ const FIRST_IOS_VERSION_WITHOUT_PERMISSION = 17;
 
 /** @param {import('../contract').CalendarEvent} event */
 export async function addCalendarEvent({ start, end, ...details }) {
-  if (Platform.OS === 'ios' && parseInt(Platform.Version, 10) < FIRST_IOS_VERSION_WITHOUT_PERMISSION) {
+  if (
+    Platform.OS === 'ios' &&
+    parseInt(Platform.Version, 10) < FIRST_IOS_VERSION_WITHOUT_PERMISSION
+  ) {
     await requestCalendarPermissionsAsync();
   }
   await createEventInCalendarAsync({ ...details, startDate: start, endDate: end });

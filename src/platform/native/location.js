@@ -12,7 +12,9 @@ async function resolvePermission(canPrompt) {
 
 async function readPosition() {
   const recentPosition = await Location.getLastKnownPositionAsync(RECENT_FIX_OPTIONS);
-  return recentPosition ?? Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced });
+  return (
+    recentPosition ?? Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+  );
 }
 
 /** Resolves to null on a timeout, which expo-location does not offer, or on a provider error. */

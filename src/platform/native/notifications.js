@@ -1,4 +1,9 @@
-import notifee, { AndroidImportance, AuthorizationStatus, EventType, TriggerType } from '@notifee/react-native';
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking, Platform } from 'react-native';
 
@@ -37,7 +42,8 @@ async function getPermission() {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
   if (authorizationStatus !== AuthorizationStatus.DENIED) return 'granted';
   // Android also reports DENIED before the first request.
-  const isUnasked = Platform.OS === 'android' && !(await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY));
+  const isUnasked =
+    Platform.OS === 'android' && !(await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY));
   return isUnasked ? 'undetermined' : 'blocked';
 }
 
