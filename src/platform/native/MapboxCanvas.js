@@ -84,7 +84,8 @@ export function MapboxCanvas(props) {
 
   function moveCamera(stop, isUserMove = false) {
     pendingMove.current = { isUserMove };
-    cameraRef.current.setCamera(toCameraStop(stop));
+    // MapView mounts its children after its first layout; until then defaultSettings is the camera.
+    cameraRef.current?.setCamera(toCameraStop(stop));
   }
 
   const { target, duration, reportIdle } = useMapCamera(props, moveCamera);

@@ -9,6 +9,9 @@ import { createMapService } from './map';
 
 const { RNMBXModule, RNMBXCameraModule } = NativeModules;
 
+// Both native modules export this constant, but the packaged mock lacks it.
+RNMBXModule.EventTypes.CameraChanged = 'CameraChanged';
+
 const CAMERA = { center: { lat: 60.39, lng: 5.32 }, radiusKm: 25 };
 const PINS = [
   { id: 'hike', lat: 60.37, lng: 5.38, icon: 'hiking', label: '€45', accessibilityLabel: 'Hike' },
@@ -26,12 +29,15 @@ const buildMap = (props) => (
 );
 const getNativeMap = () => screen.UNSAFE_getByType(Mapbox.MapView);
 
+function emitLayout(element) {
+  const layout = { width: 390, height: 600 };
+  return act(async () => fireEvent(element, 'layout', { nativeEvent: { layout } }));
+}
+
 async function renderMap(props) {
   render(buildMap(props));
-  const layout = { width: 390, height: 600 };
-  await act(async () =>
-    fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout } }),
-  );
+  await emitLayout(screen.getByTestId('map'));
+  await emitLayout(getNativeMap().children[0]);
 }
 
 function emitIdle(features = []) {
