@@ -1,0 +1,85 @@
+import { Fragment } from 'react';
+
+import { GroupLabel, StackScreen } from '../../../components/ui';
+import { FactList } from '../components/FactList';
+import { Introduction } from '../components/Introduction';
+
+// These statements describe the server's behaviour. Keep them in step with docs/privacy.md.
+const SECTIONS = [
+  {
+    title: 'Linked to your account',
+    facts: [
+      {
+        icon: 'user',
+        title: 'Your details',
+        text: 'Your email, name, photo and notification setting, and an identifier for each phone you use. Your password is stored only as a hash.',
+      },
+      {
+        icon: 'bookmark',
+        title: 'What you do here',
+        text: "Your trips, reviews, follows and notifications. For an Organizer: the company's storefront, activities, sessions and photos.",
+      },
+      {
+        icon: 'calendar',
+        title: 'Your free days',
+        text: 'Dates, activity types, a private note, and an area whose centre is rounded to about a kilometre.',
+      },
+    ],
+  },
+  {
+    title: 'What others see',
+    facts: [
+      {
+        icon: 'eye',
+        title: 'Your name and photo',
+        text: 'On your reviews, and to the Organizer of a trip you book. They never see your email.',
+      },
+      {
+        icon: 'bar-chart-2',
+        title: 'Free days, only as a count',
+        text: 'Organizers see how many people want an activity in an area and week, and only from three people up. They never see who.',
+      },
+    ],
+  },
+  {
+    title: 'What we leave out',
+    facts: [
+      {
+        icon: 'map-pin',
+        title: 'Where you search',
+        text: 'Our server answers an Explore search without storing or logging its position. The map comes from Mapbox, which receives the area you view.',
+      },
+      {
+        icon: 'image',
+        title: 'Hidden data in photos',
+        text: 'Location and camera details are removed from every photo you upload.',
+      },
+    ],
+  },
+  {
+    title: 'When you leave',
+    facts: [
+      {
+        icon: 'trash-2',
+        title: 'Delete your account in Settings',
+        text: 'Your details, free days, follows and notifications are erased. Reviews and past trips stay without your name. A company keeps its name and activities on past trips.',
+      },
+    ],
+  },
+];
+
+export function PrivacyScreen() {
+  return (
+    <StackScreen title="Privacy">
+      <Introduction variant="section" title="No ads. No tracking.">
+        This is what Wildweek keeps about you, and who can see it.
+      </Introduction>
+      {SECTIONS.map(({ title, facts }) => (
+        <Fragment key={title}>
+          <GroupLabel title={title} />
+          <FactList facts={facts} />
+        </Fragment>
+      ))}
+    </StackScreen>
+  );
+}
