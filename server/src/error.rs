@@ -10,6 +10,12 @@ use utoipa::ToSchema;
 
 pub const PROBLEM_CONTENT_TYPE: &str = "application/problem+json";
 
+/// Connection exception, no such database, insufficient resources, and operator intervention (a
+/// shutdown or a statement timeout).
+const UNAVAILABLE_SQLSTATE_CLASSES: [&str; 4] = ["08", "3D", "53", "57"];
+/// chrono accepts years that PostgreSQL cannot store, such as -9999.
+const DATETIME_OVERFLOW_SQLSTATE: &str = "22008";
+
 /// One sentence per invalid field, keyed by its path in the request: `firstSession.capacity`.
 pub type FieldErrors = BTreeMap<String, String>;
 
@@ -137,26 +143,21 @@ impl ResponseError for ApiError {
 
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
-        if is_database_unavailable(&error) {
-            Self::Unavailable(error.into())
-        } else {
-            Self::Internal(error.into())
+        let sqlstate = error.as_database_error().and_then(|error| error.code());
+        match (&error, sqlstate.as_deref()) {
+            (sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed, _) => {
+                Self::Unavailable(error.into())
+            }
+            (_, Some(code))
+                if UNAVAILABLE_SQLSTATE_CLASSES
+                    .iter()
+                    .any(|class| code.starts_with(class)) =>
+            {
+                Self::Unavailable(error.into())
+            }
+            (_, Some(DATETIME_OVERFLOW_SQLSTATE)) => Self::MalformedRequest,
+            _ => Self::Internal(error.into()),
         }
-    }
-}
-
-fn is_database_unavailable(error: &sqlx::Error) -> bool {
-    // SQLSTATE classes: connection exception, no such database, insufficient resources, and
-    // operator intervention (a shutdown or a statement timeout).
-    const UNAVAILABLE_CLASSES: [&str; 4] = ["08", "3D", "53", "57"];
-    match error {
-        sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
-        sqlx::Error::Database(error) => error.code().is_some_and(|code| {
-            UNAVAILABLE_CLASSES
-                .iter()
-                .any(|class| code.starts_with(class))
-        }),
-        _ => false,
     }
 }
 

@@ -5,7 +5,7 @@ use anyhow::Context;
 use tokio_cron_scheduler::JobScheduler;
 
 use crate::state::AppState;
-use crate::{demand, sessions, uploads};
+use crate::{accounts, demand, rate_limit, sessions, uploads};
 
 const EVERY_MINUTE: &str = "0 * * * * *";
 const EVERY_HOUR: &str = "0 30 * * * *";
@@ -19,6 +19,8 @@ pub enum Job {
     CompleteSessions = 2,
     /// Delete the uploads that nothing refers to.
     DeleteUnusedUploads = 3,
+    /// Delete the reset codes and rate-limit counters that have expired.
+    CleanUpAccounts = 4,
 }
 
 /// Waits while another instance runs the same job, so the result is current on return.
@@ -33,6 +35,10 @@ pub async fn run_job(state: &AppState, job: Job) -> anyhow::Result<()> {
     match job {
         Job::Demand => demand::recompute_demand(&mut transaction).await?,
         Job::CompleteSessions => sessions::complete_ended_sessions(&mut transaction).await?,
+        Job::CleanUpAccounts => {
+            accounts::delete_expired_reset_codes(&mut *transaction).await?;
+            rate_limit::delete_expired_counters(&mut *transaction).await?
+        }
         Job::DeleteUnusedUploads => {
             uploads::delete_unused_uploads(&mut transaction, &state.upload_storage).await?
         }
@@ -47,6 +53,7 @@ pub async fn start_scheduler(state: &Data<AppState>) -> anyhow::Result<JobSchedu
         (Job::Demand, state.config.demand_schedule.as_str()),
         (Job::CompleteSessions, EVERY_MINUTE),
         (Job::DeleteUnusedUploads, EVERY_HOUR),
+        (Job::CleanUpAccounts, EVERY_HOUR),
     ];
     for (job, schedule) in schedules {
         tokio::spawn(run_and_log_job(state.clone(), job));

@@ -6,6 +6,7 @@ use uuid::Uuid;
 use super::queries::fetch_user;
 use crate::config::Config;
 use crate::error::ApiError;
+use crate::notifications::delete_user_push_tokens;
 use crate::rate_limit::{AttemptCounter, ClientAddress, RateLimit};
 use crate::state::AppState;
 
@@ -79,9 +80,9 @@ pub async fn replace_password(
     token_version: i32,
     password_hash: &str,
 ) -> Result<i32, ApiError> {
+    delete_user_push_tokens(connection, user_id).await?;
     sqlx::query_scalar!(
-        "WITH deleted_code AS (DELETE FROM password_reset_codes WHERE user_id = $1),
-              deleted_push_tokens AS (DELETE FROM push_tokens WHERE user_id = $1)
+        "WITH deleted_code AS (DELETE FROM password_reset_codes WHERE user_id = $1)
          UPDATE users SET password_hash = $3, token_version = token_version + 1
          WHERE id = $1 AND token_version = $2
          RETURNING token_version",

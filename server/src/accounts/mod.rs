@@ -2,6 +2,7 @@
 
 mod change_password;
 mod credentials;
+mod deletion;
 mod forgot_password;
 mod login;
 mod model;
@@ -23,5 +24,8 @@ pub fn configure(config: &mut ServiceConfig) {
         .service(forgot_password::request_reset_code)
         .service(reset_password::reset_password)
         .service(change_password::change_password)
-        .service(profile::get_me);
+        .service(profile::get_me)
+        .service(profile::update_me)
+        .service(deletion::get_deletion_preview)
+        .service(deletion::delete_account);
 }

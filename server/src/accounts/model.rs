@@ -7,12 +7,14 @@ use uuid::Uuid;
 use crate::auth::{Claims, Role};
 use crate::error::ApiError;
 use crate::state::AppState;
+use crate::uploads::UploadUrls;
 
 pub struct UserRow {
     pub id: Uuid,
     pub role: Role,
     pub email: String,
     pub display_name: String,
+    pub avatar_upload_id: Option<Uuid>,
     pub company_id: Option<Uuid>,
     pub push_enabled: bool,
     pub created_at: DateTime<Utc>,
@@ -25,18 +27,22 @@ pub struct User {
     role: Role,
     email: String,
     display_name: String,
+    avatar_url: Option<String>,
     company_id: Option<Uuid>,
     push_enabled: bool,
     created_at: DateTime<Utc>,
 }
 
 impl User {
-    pub fn from_row(row: UserRow) -> Self {
+    pub fn from_row(row: UserRow, upload_urls: &UploadUrls) -> Self {
         Self {
             id: row.id,
             role: row.role,
             email: row.email,
             display_name: row.display_name,
+            avatar_url: row
+                .avatar_upload_id
+                .map(|id| upload_urls.build_thumbnail_url(id)),
             company_id: row.company_id,
             push_enabled: row.push_enabled,
             created_at: row.created_at,
@@ -57,7 +63,7 @@ impl AuthResponse {
         let claims = Claims::new(row.id, row.role, row.company_id, token_version);
         Ok(Self {
             token: state.token_keys.sign_token(&claims)?,
-            user: User::from_row(row),
+            user: User::from_row(row, &state.upload_urls),
         })
     }
 }

@@ -21,7 +21,7 @@ pub async fn lock_user(connection: &mut PgConnection, user_id: Uuid) -> Result<(
 pub async fn fetch_user(executor: impl PgExecutor<'_>, user_id: Uuid) -> Result<UserRow, ApiError> {
     sqlx::query_as!(
         UserRow,
-        r#"SELECT users.id, role AS "role: Role", email AS "email!", display_name,
+        r#"SELECT users.id, role AS "role: Role", email AS "email!", display_name, avatar_upload_id,
                   companies.id AS "company_id?", push_enabled, users.created_at
            FROM users LEFT JOIN companies ON companies.owner_id = users.id
            WHERE users.id = $1 AND users.deleted_at IS NULL"#,

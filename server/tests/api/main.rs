@@ -13,6 +13,7 @@ mod follows;
 mod geocode;
 mod matching;
 mod notifications;
+mod protocol;
 mod reviews;
 mod sessions;
 mod support;

@@ -20,5 +20,10 @@ pub async fn build_cases(callers: &Callers<'_>) -> Vec<AccessCase> {
         // A token is no substitute for the password.
         AccessCase::new("POST /me/password", [401, 422, 422, 422, 422])
             .with_body(json!({ "currentPassword": "wrong", "newPassword": PASSWORD })),
+        AccessCase::new("DELETE /me", [401, 422, 422, 422, 422])
+            .with_body(json!({ "password": "wrong" })),
+        AccessCase::new("PATCH /me", [401, 200, 200, 200, 200])
+            .with_body(json!({ "displayName": "Ana" })),
+        AccessCase::new("GET /me/deletion-preview", [401, 200, 200, 200, 200]),
     ]
 }

@@ -11,7 +11,9 @@ async fn known_and_unknown_emails_get_the_same_response() {
     let user = app.register_adventurer().await;
 
     let known = post_forgot(&app, &user.email).await.expect_status(200);
-    let unknown = post_forgot(&app, "nobody@example.com").await.expect_status(200);
+    let unknown = post_forgot(&app, "nobody@example.com")
+        .await
+        .expect_status(200);
 
     assert_eq!(known, unknown);
 }
@@ -19,12 +21,18 @@ async fn known_and_unknown_emails_get_the_same_response() {
 #[tokio::test]
 async fn mail_goes_only_to_registered_addresses() {
     let app = TestApp::start().await;
-    app.register_user(json!({ "email": "Ana@Example.com " })).await;
+    app.register_user(json!({ "email": "Ana@Example.com " }))
+        .await;
 
     post_forgot(&app, "ANA@example.com").await;
     post_forgot(&app, "nobody@example.com").await;
 
-    let recipients: Vec<_> = app.mailer.get_messages().into_iter().map(|email| email.to).collect();
+    let recipients: Vec<_> = app
+        .mailer
+        .get_messages()
+        .into_iter()
+        .map(|email| email.to)
+        .collect();
     assert_eq!(recipients, ["ana@example.com"]);
 }
 
@@ -48,7 +56,9 @@ async fn fourth_request_in_an_hour_sends_nothing_and_keeps_the_third_code() {
     post_forgot(&app, &user.email).await.expect_status(200);
 
     assert_eq!(app.mailer.get_messages().len(), 3);
-    reset_password(&app, &user.email, &third_code).await.expect_status(200);
+    reset_password(&app, &user.email, &third_code)
+        .await
+        .expect_status(200);
 }
 
 #[tokio::test]
@@ -67,7 +77,9 @@ async fn codes_are_sent_again_after_the_hour() {
 
 #[tokio::test]
 async fn request_past_the_client_limit_returns_200_and_sends_nothing() {
-    let app = TestApp::start_with_config(|config| config.auth_rate_limit_per_minute = NonZeroU32::MIN).await;
+    let app =
+        TestApp::start_with_config(|config| config.auth_rate_limit_per_minute = NonZeroU32::MIN)
+            .await;
     let user = app.register_adventurer().await;
     post_forgot(&app, "nobody@example.com").await;
 
@@ -82,5 +94,8 @@ async fn unknown_email_is_not_stored() {
 
     post_forgot(&app, "nobody@example.com").await;
 
-    assert_eq!(app.find_tables_containing("nobody@example.com").await, [""; 0]);
+    assert_eq!(
+        app.find_tables_containing("nobody@example.com").await,
+        [""; 0]
+    );
 }

@@ -36,7 +36,9 @@ async fn organizer_registration_creates_the_company() {
     let app = TestApp::start().await;
     let organizer = app.register_new_organizer().await;
 
-    let response = organizer.get(&format!("/companies/{}", organizer.get_company_id())).await;
+    let response = organizer
+        .get(&format!("/companies/{}", organizer.get_company_id()))
+        .await;
 
     assert_eq!(response.expect_status(200)["name"], "Ridge Trails Co");
 }
@@ -45,7 +47,9 @@ async fn organizer_registration_creates_the_company() {
 async fn adventurer_gets_no_company_from_a_company_name() {
     let app = TestApp::start().await;
 
-    let body = register(&app, json!({ "companyName": "Ridge Trails Co" })).await.expect_status(201);
+    let body = register(&app, json!({ "companyName": "Ridge Trails Co" }))
+        .await
+        .expect_status(201);
 
     assert_eq!(body["user"]["companyId"], Value::Null);
 }
@@ -56,7 +60,9 @@ async fn company_id_in_the_body_is_ignored() {
     let company_id = app.register_organizer().await.get_company_id();
 
     let intruder = app
-        .register_user(json!({ "role": "organizer", "companyName": "Other", "companyId": company_id }))
+        .register_user(
+            json!({ "role": "organizer", "companyName": "Other", "companyId": company_id }),
+        )
         .await;
 
     assert_ne!(intruder.get_company_id(), company_id);
@@ -74,7 +80,8 @@ async fn push_starts_enabled() {
 #[tokio::test]
 async fn email_in_another_case_cannot_register_again() {
     let app = TestApp::start().await;
-    app.register_user(json!({ "email": "Ana@Example.com " })).await;
+    app.register_user(json!({ "email": "Ana@Example.com " }))
+        .await;
 
     let response = register(&app, json!({ "email": "ana@example.com" })).await;
 
@@ -86,7 +93,11 @@ async fn concurrent_registrations_of_one_email_create_one_account() {
     let app = TestApp::start().await;
 
     let requests = (0..8).map(|_| register(&app, json!({ "email": "ana@example.com" })));
-    let mut statuses: Vec<_> = join_all(requests).await.iter().map(|response| response.status).collect();
+    let mut statuses: Vec<_> = join_all(requests)
+        .await
+        .iter()
+        .map(|response| response.status)
+        .collect();
 
     statuses.sort();
     assert_eq!(statuses, [201, 409, 409, 409, 409, 409, 409, 409]);
@@ -98,7 +109,10 @@ async fn malformed_email_returns_422() {
 
     let response = register(&app, json!({ "email": "ana@" })).await;
 
-    assert_eq!(response.expect_field_error("email"), "Enter a valid email address.");
+    assert_eq!(
+        response.expect_field_error("email"),
+        "Enter a valid email address."
+    );
 }
 
 #[tokio::test]
@@ -119,7 +133,9 @@ async fn weak_password_returns_the_rule_that_it_breaks() {
 async fn letter_of_any_script_counts_as_a_letter() {
     let app = TestApp::start().await;
 
-    register(&app, json!({ "password": "пароль12" })).await.expect_status(201);
+    register(&app, json!({ "password": "пароль12" }))
+        .await
+        .expect_status(201);
 }
 
 #[tokio::test]
@@ -128,5 +144,9 @@ async fn password_longer_than_bcrypt_reads_returns_422() {
 
     let response = register(&app, json!({ "password": format!("a1{}", "é".repeat(36)) })).await;
 
-    assert!(response.expect_field_error("password").contains("at most 71"));
+    assert!(
+        response
+            .expect_field_error("password")
+            .contains("at most 71")
+    );
 }

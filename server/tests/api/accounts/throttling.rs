@@ -40,9 +40,16 @@ async fn ten_failures_throttle_the_account_with_retry_after() {
 
     let response = log_in(&app, &user.email, PASSWORD).await;
 
-    let retry_after: u32 = response.headers["retry-after"].to_str().unwrap().parse().unwrap();
+    let retry_after: u32 = response.headers["retry-after"]
+        .to_str()
+        .unwrap()
+        .parse()
+        .unwrap();
     assert!((840..=900).contains(&retry_after));
-    assert_eq!(response.expect_status(429)["detail"], "Too many attempts. Try again in 15 minutes.");
+    assert_eq!(
+        response.expect_status(429)["detail"],
+        "Too many attempts. Try again in 15 minutes."
+    );
 }
 
 #[tokio::test]
@@ -51,7 +58,9 @@ async fn unknown_email_is_throttled_like_a_known_one() {
 
     exhaust_account_limit(&app, "nobody@example.com").await;
 
-    log_in(&app, "nobody@example.com", "wrong").await.expect_status(429);
+    log_in(&app, "nobody@example.com", "wrong")
+        .await
+        .expect_status(429);
 }
 
 #[tokio::test]
@@ -82,9 +91,13 @@ async fn password_reset_lifts_the_throttle() {
     exhaust_account_limit(&app, &user.email).await;
 
     let code = request_reset_code(&app, &user.email).await;
-    reset_password(&app, &user.email, &code).await.expect_status(200);
+    reset_password(&app, &user.email, &code)
+        .await
+        .expect_status(200);
 
-    log_in(&app, &user.email, NEW_PASSWORD).await.expect_status(200);
+    log_in(&app, &user.email, NEW_PASSWORD)
+        .await
+        .expect_status(200);
 }
 
 #[tokio::test]
@@ -93,9 +106,12 @@ async fn throttle_holds_on_another_instance() {
     let user = app.register_adventurer().await;
     exhaust_account_limit(&app, &user.email).await;
 
-    let other_instance = TestApp::start_with_config(|config| config.database_url = app.database.get_options()).await;
+    let other_instance =
+        TestApp::start_with_config(|config| config.database_url = app.database.get_options()).await;
 
-    log_in(&other_instance, &user.email, PASSWORD).await.expect_status(429);
+    log_in(&other_instance, &user.email, PASSWORD)
+        .await
+        .expect_status(429);
 }
 
 #[tokio::test]
@@ -123,9 +139,13 @@ async fn successful_logins_are_not_counted() {
 async fn failures_across_accounts_throttle_the_client() {
     let app = start_with_client_limit_of_one(0).await;
 
-    log_in(&app, "first@example.com", "wrong").await.expect_status(401);
+    log_in(&app, "first@example.com", "wrong")
+        .await
+        .expect_status(401);
 
-    log_in(&app, "second@example.com", "wrong").await.expect_status(429);
+    log_in(&app, "second@example.com", "wrong")
+        .await
+        .expect_status(429);
 }
 
 #[tokio::test]
@@ -134,35 +154,52 @@ async fn registrations_are_limited_per_client() {
 
     app.register_adventurer().await;
 
-    app.guest.post("/auth/register", build_registration(json!({}))).await.expect_status(429);
+    app.guest
+        .post("/auth/register", build_registration(json!({})))
+        .await
+        .expect_status(429);
 }
 
 #[tokio::test]
 async fn reset_attempts_are_limited_per_client() {
     let app = start_with_client_limit_of_one(0).await;
 
-    reset_password(&app, "first@example.com", "000000").await.expect_status(422);
+    reset_password(&app, "first@example.com", "000000")
+        .await
+        .expect_status(422);
 
-    reset_password(&app, "second@example.com", "000000").await.expect_status(429);
+    reset_password(&app, "second@example.com", "000000")
+        .await
+        .expect_status(429);
 }
 
 #[tokio::test]
 async fn forwarded_header_is_ignored_by_default() {
     let app = start_with_client_limit_of_one(0).await;
 
-    fail_login_forwarded_for(&app, "192.0.2.1").await.expect_status(401);
+    fail_login_forwarded_for(&app, "192.0.2.1")
+        .await
+        .expect_status(401);
 
-    fail_login_forwarded_for(&app, "192.0.2.2").await.expect_status(429);
+    fail_login_forwarded_for(&app, "192.0.2.2")
+        .await
+        .expect_status(429);
 }
 
 #[tokio::test]
 async fn behind_a_trusted_proxy_only_its_entry_identifies_the_client() {
     let app = start_with_client_limit_of_one(1).await;
 
-    fail_login_forwarded_for(&app, "192.0.2.1").await.expect_status(401);
+    fail_login_forwarded_for(&app, "192.0.2.1")
+        .await
+        .expect_status(401);
 
-    fail_login_forwarded_for(&app, "192.0.2.2").await.expect_status(401);
-    fail_login_forwarded_for(&app, "192.0.2.9, 192.0.2.1").await.expect_status(429);
+    fail_login_forwarded_for(&app, "192.0.2.2")
+        .await
+        .expect_status(401);
+    fail_login_forwarded_for(&app, "192.0.2.9, 192.0.2.1")
+        .await
+        .expect_status(429);
 }
 
 #[tokio::test]

@@ -23,7 +23,10 @@ async fn get_status_with_token(app: &TestApp, token: &str) -> u16 {
 async fn expired_token_returns_401() {
     let app = TestApp::start().await;
     let user = app.register_adventurer().await;
-    let claims = Claims { expires_at: Utc::now().timestamp() - 1, ..build_claims(&user) };
+    let claims = Claims {
+        expires_at: Utc::now().timestamp() - 1,
+        ..build_claims(&user)
+    };
 
     let token = app.state.token_keys.sign_token(&claims).unwrap();
 
@@ -35,7 +38,10 @@ async fn tampered_token_returns_401() {
     let app = TestApp::start().await;
     let user = app.register_adventurer().await;
     let mut segments: Vec<_> = user.token.as_ref().unwrap().split('.').collect();
-    let payload = encode_segment(json!(Claims { role: Role::Organizer, ..build_claims(&user) }));
+    let payload = encode_segment(json!(Claims {
+        role: Role::Organizer,
+        ..build_claims(&user)
+    }));
 
     segments[1] = &payload;
 
@@ -58,7 +64,10 @@ async fn token_signed_with_another_secret_returns_401() {
     let app = TestApp::start().await;
     let user = app.register_adventurer().await;
 
-    let token = TokenKeys::new(&"x".repeat(32)).unwrap().sign_token(&build_claims(&user)).unwrap();
+    let token = TokenKeys::new(&"x".repeat(32))
+        .unwrap()
+        .sign_token(&build_claims(&user))
+        .unwrap();
 
     assert_eq!(get_status_with_token(&app, &token).await, 401);
 }
@@ -77,7 +86,11 @@ async fn token_of_an_unknown_user_returns_401() {
 async fn bad_token_takes_precedence_over_invalid_input() {
     let app = TestApp::start().await;
 
-    let response = app.guest.with_token("not-a-token").post("/me/password", json!({})).await;
+    let response = app
+        .guest
+        .with_token("not-a-token")
+        .post("/me/password", json!({}))
+        .await;
 
     response.expect_status(401);
 }
@@ -86,12 +99,24 @@ async fn bad_token_takes_precedence_over_invalid_input() {
 async fn refresh_extends_a_token_to_30_days() {
     let app = TestApp::start().await;
     let user = app.register_adventurer().await;
-    let claims = Claims { expires_at: Utc::now().timestamp() + 600, ..build_claims(&user) };
-    let client = app.guest.with_token(&app.state.token_keys.sign_token(&claims).unwrap());
+    let claims = Claims {
+        expires_at: Utc::now().timestamp() + 600,
+        ..build_claims(&user)
+    };
+    let client = app
+        .guest
+        .with_token(&app.state.token_keys.sign_token(&claims).unwrap());
 
-    let body = client.post("/auth/refresh", json!({})).await.expect_status(200);
+    let body = client
+        .post("/auth/refresh", json!({}))
+        .await
+        .expect_status(200);
 
-    let renewed = app.state.token_keys.verify_token(body["token"].as_str().unwrap()).unwrap();
+    let renewed = app
+        .state
+        .token_keys
+        .verify_token(body["token"].as_str().unwrap())
+        .unwrap();
     let expected_expiry = (Utc::now() + TimeDelta::days(30)).timestamp();
     assert!(renewed.expires_at.abs_diff(expected_expiry) < 60);
 }

@@ -9,6 +9,7 @@ use tempfile::TempDir;
 use tokio::sync::{Semaphore, SemaphorePermit};
 use wildweek_server::config::Config;
 use wildweek_server::jobs::{self, Job};
+use wildweek_server::notifications::drain_outbox;
 use wildweek_server::server::start_http_server;
 use wildweek_server::state::AppState;
 
@@ -65,6 +66,26 @@ impl TestApp {
             _upload_directory: upload_directory,
             _permit: permit,
         }
+    }
+
+    /// Returns the tables that have `text` in any column of any row, ignoring case.
+    pub async fn find_tables_containing(&self, text: &str) -> Vec<String> {
+        sqlx::query_scalar(
+            "SELECT tablename::text FROM pg_tables
+             WHERE schemaname = 'public'
+               AND table_to_xml(format('public.%I', tablename)::regclass, false, false, '')::text
+                   ILIKE '%' || $1 || '%'
+             ORDER BY tablename",
+        )
+        .bind(text)
+        .fetch_all(&self.pool)
+        .await
+        .unwrap()
+    }
+
+    /// Delivers every push and email that is due.
+    pub async fn drain_outbox(&self) {
+        drain_outbox(&self.state).await.unwrap();
     }
 
     pub async fn run_job(&self, job: Job) {
