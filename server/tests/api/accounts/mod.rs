@@ -1,7 +1,4 @@
 mod change_password;
-mod deletion;
-mod deletion_of_adventurer;
-mod deletion_of_organizer;
 mod forgot_password;
 mod login;
 mod profile;
