@@ -1145,8 +1145,7 @@ export interface components {
              *     outside the window's radius or dates.
              */
             isResponse: boolean;
-            /** @example 2027-03-21T09:00 */
-            localStart: string;
+            localStart: components["schemas"]["LocalDateTime"];
             /** Format: int32 */
             remainingCapacity: number;
             /** Format: date-time */
@@ -1327,8 +1326,7 @@ export interface components {
                  *     outside the window's radius or dates.
                  */
                 isResponse: boolean;
-                /** @example 2027-03-21T09:00 */
-                localStart: string;
+                localStart: components["schemas"]["LocalDateTime"];
                 /** Format: int32 */
                 remainingCapacity: number;
                 /** Format: date-time */
@@ -1507,8 +1505,7 @@ export interface components {
             capacity: number;
             /** Format: uuid */
             id: string;
-            /** @example 2027-03-21T09:00 */
-            localStart: string;
+            localStart: components["schemas"]["LocalDateTime"];
         };
         PushTokenRequest: {
             token: string;

@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::{ActivityStatus, LockedActivity};
 use crate::error::ApiError;
+use crate::matching::{ListingEvent, announce_sessions};
 
 /// Any change is allowed except a return to draft. Setting the current status does nothing.
 pub async fn change_status(
@@ -16,7 +17,7 @@ pub async fn change_status(
         return Ok(());
     }
     match status {
-        ActivityStatus::Published => publish_activity(connection, activity.id).await,
+        ActivityStatus::Published => publish_activity(connection, activity).await,
         ActivityStatus::Archived => Ok(archive_activity(connection, activity.id).await?),
         ActivityStatus::Draft => Err(ApiError::conflict(
             "invalid_status_change",
@@ -27,17 +28,24 @@ pub async fn change_status(
 
 async fn publish_activity(
     connection: &mut PgConnection,
-    activity_id: Uuid,
+    activity: &LockedActivity,
 ) -> Result<(), ApiError> {
-    sqlx::query!(
-        "UPDATE activities
-         SET status = 'published', first_published_at = coalesce(first_published_at, now())
-         WHERE id = $1",
-        activity_id,
+    // now() is constant within a transaction, so it equals only a value that this one has set.
+    let is_first_publication = sqlx::query_scalar!(
+        r#"UPDATE activities
+           SET status = 'published', first_published_at = coalesce(first_published_at, now())
+           WHERE id = $1
+           RETURNING first_published_at = now() AS "is_first_publication!""#,
+        activity.id,
     )
-    .execute(connection)
+    .fetch_one(&mut *connection)
     .await?;
-    Ok(())
+    let event = if is_first_publication {
+        ListingEvent::FirstPublished
+    } else {
+        ListingEvent::Changed
+    };
+    Ok(announce_sessions(connection, activity.id, event).await?)
 }
 
 async fn archive_activity(connection: &mut PgConnection, activity_id: Uuid) -> sqlx::Result<()> {

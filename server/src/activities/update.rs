@@ -17,6 +17,7 @@ use crate::error::ApiError;
 use crate::extract::{ValidJson, deserialize_nullable};
 use crate::geo::Point;
 use crate::geocode::find_time_zone;
+use crate::matching::{ListingEvent, announce_sessions};
 use crate::money::normalize_price;
 use crate::sessions::notify_meeting_point_changed;
 use crate::state::AppState;
@@ -86,6 +87,12 @@ pub async fn update_activity(
         describe_change(MeetingPoint::from(&previous), MeetingPoint::from(&updated))
     {
         notify_meeting_point_changed(&mut transaction, *id, &change).await?;
+    }
+    let has_new_audience =
+        (updated.r#type, updated.lat, updated.lng) != (previous.r#type, previous.lat, previous.lng);
+    // Publishing in this request has already announced the new values.
+    if has_new_audience && previous.status == ActivityStatus::Published {
+        announce_sessions(&mut transaction, *id, ListingEvent::Changed).await?;
     }
     transaction.commit().await?;
 

@@ -16,6 +16,7 @@ use crate::auth::Adventurer;
 use crate::error::ApiError;
 use crate::extract::ValidQuery;
 use crate::pagination::{FETCH_LIMIT, Page, PageQuery, decode_cursor};
+use crate::sessions::LocalDateTime;
 use crate::state::AppState;
 use crate::uploads::{Photo, StoredPhoto, UploadUrls};
 
@@ -24,8 +25,7 @@ use crate::uploads::{Photo, StoredPhoto, UploadUrls};
 struct MatchingSession {
     id: Uuid,
     start: DateTime<Utc>,
-    #[schema(example = "2027-03-21T09:00")]
-    local_start: String,
+    local_start: LocalDateTime,
     time_zone: String,
     remaining_capacity: i32,
     /// From the window's centre to the meeting point.
@@ -81,7 +81,7 @@ async fn fetch_sessions(
     let (after_start, after_id) = after.unzip();
     sqlx::query!(
         r#"SELECT sessions.id, starts_at, activities.time_zone,
-                  to_char(starts_at AT TIME ZONE activities.time_zone, 'YYYY-MM-DD"T"HH24:MI') AS "local_start!",
+                  starts_at AT TIME ZONE activities.time_zone AS "local_start!: LocalDateTime",
                   capacity - booked AS "remaining_capacity!",
                   distance_km(availability.lat, availability.lng, activities.lat, activities.lng)
                       AS "distance_km!",

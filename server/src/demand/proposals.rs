@@ -16,6 +16,7 @@ use crate::auth::Organizer;
 use crate::error::ApiError;
 use crate::extract::ValidQuery;
 use crate::pagination::{FETCH_LIMIT, Page, PageQuery, decode_cursor};
+use crate::sessions::LocalDateTime;
 use crate::state::AppState;
 
 #[derive(Serialize, ToSchema)]
@@ -40,8 +41,7 @@ struct Proposal {
 #[serde(rename_all = "camelCase")]
 struct ProposalSession {
     id: Uuid,
-    #[schema(example = "2027-03-21T09:00")]
-    local_start: String,
+    local_start: LocalDateTime,
     capacity: i32,
     booked: i32,
 }

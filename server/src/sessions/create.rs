@@ -15,6 +15,7 @@ use crate::activities::{LockedActivity, lock_activity};
 use crate::auth::Organizer;
 use crate::error::ApiError;
 use crate::extract::ValidJson;
+use crate::matching::{ListingEvent, announce_sessions};
 use crate::state::AppState;
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -78,6 +79,8 @@ pub async fn create_session(
         demand_key,
     )
     .await?;
+    let event = ListingEvent::SessionsScheduled(&[session_id]);
+    announce_sessions(&mut transaction, activity.id, event).await?;
     let session = fetch_session(&mut *transaction, organizer.company_id, session_id).await?;
     transaction.commit().await?;
 

@@ -15,6 +15,7 @@ use crate::accounts::lock_user;
 use crate::auth::Organizer;
 use crate::error::ApiError;
 use crate::extract::ValidJson;
+use crate::matching::{ListingEvent, announce_sessions};
 use crate::state::AppState;
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -74,6 +75,10 @@ pub async fn update_session(
     save_changes(&mut transaction, *id, start, &request).await?;
     let session = fetch_session(&mut *transaction, organizer.company_id, *id).await?;
     notify_schedule_changed(&mut transaction, &previous, &session).await?;
+    if session.start != previous.start {
+        let event = ListingEvent::SessionsScheduled(&[session.id]);
+        announce_sessions(&mut transaction, session.activity_id, event).await?;
+    }
     transaction.commit().await?;
 
     Ok(Json(session))
