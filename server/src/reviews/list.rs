@@ -8,6 +8,7 @@ use uuid::Uuid;
 use super::model::Review;
 use super::queries::{ReviewScope, fetch_review_page};
 use super::ratings::{RatingSummary, fetch_activity_summary, fetch_company_summary};
+use crate::activities::require_visible_activity;
 use crate::auth::{Adventurer, AuthenticatedUser};
 use crate::companies::fetch_company;
 use crate::error::ApiError;
@@ -60,7 +61,7 @@ pub async fn list_activity_reviews(
     ValidQuery(query): ValidQuery<PageQuery>,
 ) -> Result<Json<ReviewPage>, ApiError> {
     let mut connection = state.pool.acquire().await?;
-    check_activity_visible(&mut connection, *id, caller.company_id).await?;
+    require_visible_activity(&mut *connection, caller, *id).await?;
     let scope = ReviewScope::Activity(*id);
     let page = load_page(&mut connection, &state.upload_urls, scope, &query).await?;
     let summary = fetch_activity_summary(&mut connection, *id).await?;
@@ -94,21 +95,4 @@ async fn load_page(
     let rows = fetch_review_page(connection, scope, cursor).await?;
     let page = Page::from_rows(rows, |row| (row.created_at, row.id));
     Ok(page.map(|row| Review::from_row(row, urls)))
-}
-
-/// The reviews of an archived activity stay public, as they are in its company's list.
-async fn check_activity_visible(
-    connection: &mut PgConnection,
-    activity_id: Uuid,
-    viewer_company_id: Option<Uuid>,
-) -> Result<(), ApiError> {
-    sqlx::query!(
-        "SELECT id FROM activities WHERE id = $1 AND (first_published_at IS NOT NULL OR company_id = $2)",
-        activity_id,
-        viewer_company_id,
-    )
-    .fetch_optional(connection)
-    .await?
-    .ok_or(ApiError::NotFound)?;
-    Ok(())
 }

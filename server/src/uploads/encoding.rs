@@ -25,11 +25,20 @@ pub struct EncodedPhoto {
 #[derive(Debug, thiserror::Error)]
 pub enum EncodingError {
     #[error("content is not a decodable JPEG, PNG or WebP image: {0}")]
-    InvalidImage(#[from] ImageError),
-    #[error("dimensions {width}x{height} exceed the decoding limits")]
-    TooManyPixels { width: u32, height: u32 },
+    InvalidImage(ImageError),
+    #[error("dimensions exceed MAX_PIXEL_COUNT or MAX_DECODED_BYTES")]
+    TooLarge,
     #[error(transparent)]
     Internal(#[from] anyhow::Error),
+}
+
+impl From<ImageError> for EncodingError {
+    fn from(error: ImageError) -> Self {
+        match error {
+            ImageError::Limits(_) => Self::TooLarge,
+            _ => Self::InvalidImage(error),
+        }
+    }
 }
 
 pub fn encode_photo(content: &[u8]) -> Result<EncodedPhoto, EncodingError> {
@@ -58,7 +67,7 @@ fn inspect_header(content: &[u8]) -> Result<Orientation, EncodingError> {
     let (width, height) = decoder.dimensions();
     let pixel_count = u64::from(width) * u64::from(height);
     if pixel_count > MAX_PIXEL_COUNT || decoder.total_bytes() > MAX_DECODED_BYTES {
-        return Err(EncodingError::TooManyPixels { width, height });
+        return Err(EncodingError::TooLarge);
     }
     Ok(decoder.orientation()?)
 }

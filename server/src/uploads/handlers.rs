@@ -18,9 +18,15 @@ use super::queries::insert_upload;
 use super::urls::{Photo, UploadFile};
 use crate::auth::AuthenticatedUser;
 use crate::error::ApiError;
+use crate::rate_limit::{AttemptCounter, RateLimit};
 use crate::state::AppState;
 
 const MAX_FILE_BYTES: usize = 10 * 1024 * 1024;
+const UPLOAD_RATE_LIMIT: RateLimit = RateLimit {
+    name: "upload",
+    max_attempt_count: 60,
+    window_seconds: 10 * 60,
+};
 const QUEUE_TIMEOUT: Duration = Duration::from_secs(30);
 /// A file name is never reused, so a client can keep the file for good.
 const CACHE_CONTROL: &str = "public, max-age=31536000, immutable";
@@ -36,9 +42,7 @@ pub struct UploadForm {
 }
 
 pub fn build_multipart_config() -> MultipartFormConfig {
-    MultipartFormConfig::default()
-        .total_limit(MAX_FILE_BYTES)
-        .error_handler(|error, _| convert_multipart_error(error).into())
+    MultipartFormConfig::default().total_limit(MAX_FILE_BYTES)
 }
 
 /// Upload a photo. It is deleted unless a record refers to it a day later.
@@ -51,8 +55,17 @@ pub fn build_multipart_config() -> MultipartFormConfig {
 pub async fn create_upload(
     caller: AuthenticatedUser,
     state: Data<AppState>,
-    MultipartForm(form): MultipartForm<UploadForm>,
+    // The config's error handler is not called for a wrong content type.
+    form: actix_web::Result<MultipartForm<UploadForm>>,
 ) -> Result<HttpResponse, ApiError> {
+    AttemptCounter::new(
+        &state.config,
+        UPLOAD_RATE_LIMIT,
+        &caller.user_id.to_string(),
+    )
+    .record_attempt(&state.pool)
+    .await?;
+    let MultipartForm(form) = form.map_err(convert_multipart_error)?;
     let encoded = encode_in_background(form.file).await?;
     // The row comes first, because the cleanup finds files only through their rows.
     let photo = insert_upload(&state.pool, caller.user_id, &encoded.blurhash).await?;
@@ -102,13 +115,13 @@ async fn encode_in_background(upload: TempFile) -> Result<EncodedPhoto, ApiError
     .context("photo task panicked")?
 }
 
-fn convert_multipart_error(error: MultipartError) -> ApiError {
-    match error {
-        MultipartError::Payload(PayloadError::Overflow) => {
+fn convert_multipart_error(error: actix_web::Error) -> ApiError {
+    match error.as_error() {
+        Some(MultipartError::Payload(PayloadError::Overflow)) => {
             ApiError::PayloadTooLarge { limit: "10 MiB" }
         }
-        MultipartError::MissingField(_) => ApiError::invalid_field("file", "Choose a photo."),
-        MultipartError::Field { source, .. } => {
+        Some(MultipartError::MissingField(_)) => ApiError::invalid_field("file", "Choose a photo."),
+        Some(MultipartError::Field { source, .. }) => {
             anyhow::anyhow!("cannot write the temporary file: {source}").into()
         }
         _ => ApiError::MalformedRequest,
@@ -118,9 +131,7 @@ fn convert_multipart_error(error: MultipartError) -> ApiError {
 fn convert_encoding_error(error: EncodingError) -> ApiError {
     let message = match error {
         EncodingError::InvalidImage(_) => "We couldn't read that photo. Use a JPEG, PNG or WebP.",
-        EncodingError::TooManyPixels { .. } => {
-            "That photo is too large. The limit is 64 megapixels."
-        }
+        EncodingError::TooLarge => "That photo is too large. The limit is 64 megapixels.",
         EncodingError::Internal(cause) => return cause.into(),
     };
     ApiError::invalid_field("file", message)

@@ -1,1 +1,4 @@
-
+mod fixture;
+mod lists;
+mod ratings;
+mod write;

@@ -1,1 +1,4 @@
-
+mod cleanup;
+mod encoding;
+mod limits;
+mod serving;
