@@ -1,60 +1,4 @@
 export interface paths {
-    "/activities": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** List the matching activities, the nearest first. */
-        get: operations["search_activities"];
-        put?: never;
-        /** Create an activity and, if given, its first session. Both are saved or neither is. */
-        post: operations["create_activity"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/activities/pins": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** List a map pin for every matching activity, in one page. */
-        get: operations["list_activity_pins"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/activities/{id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** Get an activity. One that is not published is visible to its owner and to those who booked it. */
-        get: operations["get_activity"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        /**
-         * Edit, publish or archive an activity.
-         * @description A new meeting point is announced to everyone who has booked an upcoming session.
-         */
-        patch: operations["update_activity"];
-        trace?: never;
-    };
     "/activities/{id}/reviews": {
         parameters: {
             query?: never;
@@ -305,23 +249,6 @@ export interface paths {
         patch: operations["update_company"];
         trace?: never;
     };
-    "/companies/{id}/activities": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** List a company's activities, the newest first. Only its owner sees unpublished ones. */
-        get: operations["list_company_activities"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
     "/companies/{id}/reviews": {
         parameters: {
             query?: never;
@@ -348,6 +275,23 @@ export interface paths {
         };
         /** List the currencies that a company can choose. */
         get: operations["list_currencies"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/dashboard": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get everything that the caller's Dashboard shows. */
+        get: operations["get_dashboard"];
         put?: never;
         post?: never;
         delete?: never;
@@ -538,6 +482,23 @@ export interface paths {
         };
         /** List the caller's reviews, newest first. */
         get: operations["list_own_reviews"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/statistics": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Count the caller's trips, reviews and follows. */
+        get: operations["get_statistics"];
         put?: never;
         post?: never;
         delete?: never;
@@ -761,91 +722,12 @@ export interface components {
             /** @description A sentence fit to show. */
             detail: string;
         };
-        Activity: {
-            company: components["schemas"]["CompanySummary"];
-            /** Format: uuid */
-            companyId: string;
-            coverPhoto: components["schemas"]["Photo"] | null;
-            /** @description ISO 4217. It is the company's currency at the time the activity was created. */
-            currency: string;
-            /** @description The demand cell that the activity was created to answer. Only its owner receives it. */
-            demandKey: string | null;
-            description: string;
-            difficulty: components["schemas"]["Difficulty"];
-            /** Format: uuid */
-            id: string;
-            /** Format: double */
-            lat: number;
-            /** Format: double */
-            lng: number;
-            meetingInstructions: string | null;
-            photoUrls: string[];
-            /** @description The cover first. */
-            photos: components["schemas"]["Photo"][];
-            placeName: string;
-            pricePerPerson: string;
-            /**
-             * Format: uuid
-             * @description The first proposal that the activity made.
-             */
-            proposalId: string | null;
-            /** Format: double */
-            ratingAvg: number;
-            /** Format: int32 */
-            ratingCount: number;
-            status: components["schemas"]["ActivityStatus"];
-            /** @description The IANA time zone of the meeting point. */
-            timeZone: string;
-            title: string;
-            type: components["schemas"]["ActivityType"];
-        };
-        ActivityPin: {
-            currency: string;
-            /** Format: uuid */
-            id: string;
-            /** Format: double */
-            lat: number;
-            /** Format: double */
-            lng: number;
-            pricePerPerson: string;
-            title: string;
-            type: components["schemas"]["ActivityType"];
-        };
         ActivitySession: components["schemas"]["Session"] & {
             /**
              * Format: uuid
              * @description The caller's active booking of this session.
              */
             bookingId: string | null;
-        };
-        /** @enum {string} */
-        ActivityStatus: "draft" | "published" | "archived";
-        ActivitySummary: {
-            coverPhoto: components["schemas"]["Photo"] | null;
-            currency: string;
-            difficulty: components["schemas"]["Difficulty"];
-            /**
-             * Format: double
-             * @description From the centre of the search. `null` outside a search.
-             */
-            distanceKm: number | null;
-            /** Format: uuid */
-            id: string;
-            /** Format: double */
-            lat: number;
-            /** Format: double */
-            lng: number;
-            nextSession: components["schemas"]["NextSession"] | null;
-            placeName: string;
-            pricePerPerson: string;
-            /** Format: double */
-            ratingAvg: number;
-            /** Format: int32 */
-            ratingCount: number;
-            status: components["schemas"]["ActivityStatus"];
-            timeZone: string;
-            title: string;
-            type: components["schemas"]["ActivityType"];
         };
         /** @enum {string} */
         ActivityType: "hiking" | "climbing" | "kayaking" | "cycling" | "camping" | "skiing" | "wildlife" | "other";
@@ -943,26 +825,6 @@ export interface components {
             /** Format: int32 */
             ratingCount: number;
         };
-        CreateActivityRequest: {
-            /** @description The demand cell that the activity answers. */
-            demandKey?: string | null;
-            description?: string;
-            difficulty: components["schemas"]["Difficulty"];
-            firstSession?: components["schemas"]["SessionSchedule"] | null;
-            /** Format: double */
-            lat: number;
-            /** Format: double */
-            lng: number;
-            meetingInstructions?: string | null;
-            /** @description URLs of the caller's own uploads, the cover first. */
-            photoUrls?: string[];
-            placeName: string;
-            /** @description 0 to 100000000, with no more decimal places than the company's currency has. */
-            pricePerPerson: string;
-            status?: components["schemas"]["InitialStatus"];
-            title: string;
-            type: components["schemas"]["ActivityType"];
-        };
         CreateAvailabilityRequest: {
             /**
              * Format: date
@@ -1013,6 +875,33 @@ export interface components {
             code: string;
             /** @description The English name. */
             name: string;
+        };
+        Dashboard: {
+            companyName: string;
+            firstSteps: components["schemas"]["FirstSteps"];
+            newReviews: components["schemas"]["Review"][];
+            newestBookings: components["schemas"]["NewestBooking"][];
+            /** @description Demand cells near the company's activities that no session covers. */
+            openDemandCount: number;
+            /**
+             * Format: date
+             * @description In the time zone of the company's newest activity.
+             */
+            today: string;
+            /**
+             * Format: int64
+             * @description Bookings on the sessions that start within the next 7 days.
+             */
+            upcomingBookingCount: number;
+            week: components["schemas"]["WeekOccupancy"];
+        };
+        DayOccupancy: {
+            /** Format: int64 */
+            booked: number;
+            /** Format: int64 */
+            capacity: number;
+            /** Format: date */
+            date: string;
         };
         DemandCell: {
             /** Format: int32 */
@@ -1072,8 +961,13 @@ export interface components {
             /** Format: date */
             weekStart: string;
         };
-        /** @enum {string} */
-        Difficulty: "easy" | "moderate" | "hard";
+        /** @description What the company has done so far. */
+        FirstSteps: {
+            hasBooking: boolean;
+            hasPublishedActivity: boolean;
+            hasSession: boolean;
+            isSetUp: boolean;
+        };
         Follow: {
             /** Format: uuid */
             companyId: string;
@@ -1104,8 +998,6 @@ export interface components {
         Health: {
             status: string;
         };
-        /** @enum {string} */
-        InitialStatus: "draft" | "published";
         /**
          * @description A date and time of day in the activity's time zone.
          * @example 2027-03-21T09:00
@@ -1145,7 +1037,8 @@ export interface components {
              *     outside the window's radius or dates.
              */
             isResponse: boolean;
-            localStart: components["schemas"]["LocalDateTime"];
+            /** @example 2027-03-21T09:00 */
+            localStart: string;
             /** Format: int32 */
             remainingCapacity: number;
             /** Format: date-time */
@@ -1156,16 +1049,19 @@ export interface components {
             /** Format: double */
             distanceKm: number;
         };
-        NextSession: {
-            /** Format: int32 */
-            durationMin: number;
+        NewestBooking: {
+            activityTitle: string;
+            avatarUrl?: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            displayName: string;
             /** Format: uuid */
             id: string;
-            localStart: components["schemas"]["LocalDateTime"];
+            localStart: string;
             /** Format: int32 */
-            remainingCapacity: number;
-            /** Format: date-time */
-            start: string;
+            participants: number;
+            /** Format: uuid */
+            sessionId: string;
         };
         /** @enum {string} */
         NotificationKind: "booking_confirmed" | "booking_cancelled" | "session_cancelled" | "session_changed" | "new_activity" | "availability_match";
@@ -1175,21 +1071,6 @@ export interface components {
             /** Format: int64 */
             unreadCount: number;
         };
-        Page_ActivityPin: {
-            items: {
-                currency: string;
-                /** Format: uuid */
-                id: string;
-                /** Format: double */
-                lat: number;
-                /** Format: double */
-                lng: number;
-                pricePerPerson: string;
-                title: string;
-                type: components["schemas"]["ActivityType"];
-            }[];
-            nextCursor: string | null;
-        };
         Page_ActivitySession: {
             items: (components["schemas"]["Session"] & {
                 /**
@@ -1198,36 +1079,6 @@ export interface components {
                  */
                 bookingId: string | null;
             })[];
-            nextCursor: string | null;
-        };
-        Page_ActivitySummary: {
-            items: {
-                coverPhoto: components["schemas"]["Photo"] | null;
-                currency: string;
-                difficulty: components["schemas"]["Difficulty"];
-                /**
-                 * Format: double
-                 * @description From the centre of the search. `null` outside a search.
-                 */
-                distanceKm: number | null;
-                /** Format: uuid */
-                id: string;
-                /** Format: double */
-                lat: number;
-                /** Format: double */
-                lng: number;
-                nextSession: components["schemas"]["NextSession"] | null;
-                placeName: string;
-                pricePerPerson: string;
-                /** Format: double */
-                ratingAvg: number;
-                /** Format: int32 */
-                ratingCount: number;
-                status: components["schemas"]["ActivityStatus"];
-                timeZone: string;
-                title: string;
-                type: components["schemas"]["ActivityType"];
-            }[];
             nextCursor: string | null;
         };
         Page_Availability: {
@@ -1326,7 +1177,8 @@ export interface components {
                  *     outside the window's radius or dates.
                  */
                 isResponse: boolean;
-                localStart: components["schemas"]["LocalDateTime"];
+                /** @example 2027-03-21T09:00 */
+                localStart: string;
                 /** Format: int32 */
                 remainingCapacity: number;
                 /** Format: date-time */
@@ -1505,7 +1357,8 @@ export interface components {
             capacity: number;
             /** Format: uuid */
             id: string;
-            localStart: components["schemas"]["LocalDateTime"];
+            /** @example 2027-03-21T09:00 */
+            localStart: string;
         };
         PushTokenRequest: {
             token: string;
@@ -1610,13 +1463,6 @@ export interface components {
             status: components["schemas"]["SessionStatus"];
             timeZone: string;
         };
-        SessionSchedule: {
-            /** Format: int32 */
-            capacity: number;
-            /** Format: int32 */
-            durationMin: number;
-            localStart: components["schemas"]["LocalDateTime"];
-        };
         /** @enum {string} */
         SessionStatus: "scheduled" | "cancelled" | "completed";
         SessionWithRoster: components["schemas"]["Session"] & {
@@ -1628,6 +1474,17 @@ export interface components {
             count: number;
             /** Format: int32 */
             stars: number;
+        };
+        Statistics: {
+            /** Format: int64 */
+            followCount: number;
+            /** Format: int64 */
+            reviewCount: number;
+            /**
+             * Format: int64
+             * @description Confirmed and completed bookings.
+             */
+            tripCount: number;
         };
         Trip: components["schemas"]["Booking"] & {
             activity: components["schemas"]["TripActivity"];
@@ -1662,25 +1519,6 @@ export interface components {
             /** Format: int32 */
             stars: number;
             text: string;
-        };
-        /** @description An absent field keeps its value. */
-        UpdateActivityRequest: {
-            description?: string | null;
-            difficulty?: components["schemas"]["Difficulty"] | null;
-            /** Format: double */
-            lat?: number | null;
-            /** Format: double */
-            lng?: number | null;
-            /** @description `null` or an empty string removes them. */
-            meetingInstructions?: string | null;
-            /** @description Replaces all photos. URLs of the caller's own uploads, the cover first. */
-            photoUrls?: string[] | null;
-            placeName?: string | null;
-            /** @description 0 to 100000000, with no more decimal places than the activity's currency has. */
-            pricePerPerson?: string | null;
-            status?: components["schemas"]["ActivityStatus"] | null;
-            title?: string | null;
-            type?: components["schemas"]["ActivityType"] | null;
         };
         /** @description An absent field keeps its value. The limits are those of `CreateAvailabilityRequest`. */
         UpdateAvailabilityRequest: {
@@ -1753,6 +1591,16 @@ export interface components {
             pushEnabled: boolean;
             role: components["schemas"]["Role"];
         };
+        /** @description Seats in the week of `today`, Monday to Sunday. */
+        WeekOccupancy: {
+            /** Format: int64 */
+            booked: number;
+            /** Format: int64 */
+            capacity: number;
+            days: components["schemas"]["DayOccupancy"][];
+            /** Format: date */
+            start: string;
+        };
     };
     responses: {
         /** @description The request failed. `code` says why. */
@@ -1772,140 +1620,6 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
-    search_activities: {
-        parameters: {
-            query: {
-                lat: number;
-                lng: number;
-                /** @description In km. */
-                radius?: number;
-                type?: components["schemas"]["ActivityType"];
-                /** @description The first day on which a session may start, in the activity's time zone. */
-                from?: string;
-                /** @description The last day on which a session may start, in the activity's time zone. */
-                to?: string;
-                /** @description The `nextCursor` of the previous page. */
-                cursor?: string;
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Page_ActivitySummary"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
-    create_activity: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["CreateActivityRequest"];
-            };
-        };
-        responses: {
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Activity"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
-    list_activity_pins: {
-        parameters: {
-            query: {
-                lat: number;
-                lng: number;
-                /** @description In km. */
-                radius?: number;
-                type?: components["schemas"]["ActivityType"];
-                /** @description The first day on which a session may start, in the activity's time zone. */
-                from?: string;
-                /** @description The last day on which a session may start, in the activity's time zone. */
-                to?: string;
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Page_ActivityPin"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
-    get_activity: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: string;
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Activity"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
-    update_activity: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: string;
-            };
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["UpdateActivityRequest"];
-            };
-        };
-        responses: {
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Activity"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
     list_activity_reviews: {
         parameters: {
             query?: {
@@ -2383,33 +2097,6 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
-    list_company_activities: {
-        parameters: {
-            query?: {
-                /** @description Without it, every status that the caller may see. */
-                status?: components["schemas"]["ActivityStatus"];
-                /** @description The `nextCursor` of the previous page. */
-                cursor?: string;
-            };
-            header?: never;
-            path: {
-                id: string;
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Page_ActivitySummary"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
     list_company_reviews: {
         parameters: {
             query?: {
@@ -2450,6 +2137,26 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_Currency"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    get_dashboard: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Dashboard"];
                 };
             };
             default: components["responses"]["Problem"];
@@ -2776,6 +2483,26 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_Review"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    get_statistics: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Statistics"];
                 };
             };
             default: components["responses"]["Problem"];
