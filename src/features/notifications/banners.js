@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const STORAGE_KEY = 'notification-check';
+// Several pages, so that an id is forgotten only long after it has left the newest page.
+const MAX_REMEMBERED_IDS = 200;
 
 async function readLastCheck() {
   return JSON.parse(await AsyncStorage.getItem(STORAGE_KEY)) ?? { pushEnabled: false, ids: [] };
@@ -17,7 +19,7 @@ export async function displayNewBanners(service, { items, pushEnabled }) {
   const lastCheck = await readLastCheck();
   // Ids, not a timestamp: transactions can commit in another order than they were stamped in.
   const newItems = items.filter(({ id }) => !lastCheck.ids.includes(id));
-  const ids = [...newItems.map(({ id }) => id), ...lastCheck.ids].slice(0, 2 * items.length);
+  const ids = [...newItems.map(({ id }) => id), ...lastCheck.ids].slice(0, MAX_REMEMBERED_IDS);
   await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ pushEnabled, ids }));
 
   if (!pushEnabled || !lastCheck.pushEnabled) return;

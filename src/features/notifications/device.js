@@ -2,6 +2,7 @@ import { useAuthStore } from '../../api/authStore';
 import { fetchJson } from '../../api/client';
 import { displayNewBanners, forgetLastCheck } from './banners';
 import { enqueueDeviceTask, enqueueUserTask } from './deviceQueue';
+import { syncReminders } from './reminders';
 
 /** @typedef {import('../../platform/contract').Platform} Platform */
 
@@ -15,6 +16,11 @@ export async function checkNotifications(platform) {
   const page = await fetchJson('/notifications');
   await enqueueUserTask(userId, () => displayNewBanners(platform.notifications, page));
   return page;
+}
+
+/** @param {Platform} platform */
+export function updateReminders(platform, userId, trips) {
+  return enqueueUserTask(userId, () => syncReminders(platform.notifications, trips));
 }
 
 /**

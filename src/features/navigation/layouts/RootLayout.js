@@ -11,8 +11,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useAuthStore } from '../../../api/authStore';
 import { QueryProvider } from '../../../api/QueryProvider';
 import { ToastOutlet } from '../../../components/ui';
+import { usePlatform } from '../../../platform';
 import { colors, fontAssets } from '../../../theme';
 import { useRestoredLogin } from '../../auth/useRestoredLogin';
+import { clearDeviceNotifications } from '../../notifications/device';
 import { useRememberGuestLinks } from '../pendingHref';
 import { STACK_OPTIONS } from './stackOptions';
 
@@ -22,8 +24,12 @@ SplashScreen.preventAutoHideAsync();
 
 function RootStack() {
   const isLoggedIn = useAuthStore((state) => state.token !== null);
+  const platform = usePlatform();
   useRememberGuestLinks();
   useEffect(() => SplashScreen.hide(), []);
+  useEffect(() => {
+    if (!isLoggedIn) clearDeviceNotifications(platform);
+  }, [isLoggedIn, platform]);
 
   // When a guard removes the current screen, the stack falls back to the first one that is left.
   return (

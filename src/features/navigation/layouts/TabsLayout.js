@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 
 import { useAuthStore } from '../../../api/authStore';
 import { colors } from '../../../theme';
+import { useNotificationPolling } from '../../notifications/api';
 import { PillTabBar } from '../components/PillTabBar';
 import { TABS_BY_ROLE } from '../tabs';
 
@@ -9,13 +10,18 @@ const TAB_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: colors.
 
 export function TabsLayout() {
   const role = useAuthStore((state) => state.role);
+  const badgeCounts = { notifications: useNotificationPolling() };
 
   return (
     <Tabs screenOptions={TAB_OPTIONS} tabBar={(props) => <PillTabBar {...props} />}>
       {Object.entries(TABS_BY_ROLE).map(([tabRole, tabs]) => (
         <Tabs.Protected key={tabRole} guard={tabRole === role}>
           {tabs.map(({ name, title, icon }) => (
-            <Tabs.Screen key={name} name={name} options={{ title, icon }} />
+            <Tabs.Screen
+              key={name}
+              name={name}
+              options={{ title, icon, tabBarBadge: badgeCounts[name] }}
+            />
           ))}
         </Tabs.Protected>
       ))}

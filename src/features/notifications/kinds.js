@@ -1,0 +1,19 @@
+/** The icon of each kind of notification, and the route under which its target id opens. */
+const KINDS = {
+  booking_confirmed: { icon: 'check', route: '/bookings' },
+  booking_cancelled: { icon: 'x', route: '/bookings' },
+  session_cancelled: { icon: 'x', route: '/bookings', tone: 'danger' },
+  session_changed: { icon: 'clock', route: '/bookings', tone: 'warning' },
+  new_activity: { icon: 'flag', route: '/activities' },
+  availability_match: { icon: 'calendar', route: '/activities' },
+  trip_reminder: { route: '/bookings' },
+};
+
+/** An installed app can be older than the server, and so be sent a kind that it does not know. */
+export function getKindAppearance(kind) {
+  return { icon: 'bell', tone: 'accent', ...KINDS[kind] };
+}
+
+export function getTargetHref({ kind, targetId }) {
+  return KINDS[kind] ? `${KINDS[kind].route}/${targetId}` : '/notifications';
+}
