@@ -1,4 +1,60 @@
 export interface paths {
+    "/activities": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the matching activities, the nearest first. */
+        get: operations["search_activities"];
+        put?: never;
+        /** Create an activity and, if given, its first session. Both are saved or neither is. */
+        post: operations["create_activity"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/activities/pins": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a map pin for every matching activity, in one page. */
+        get: operations["list_activity_pins"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/activities/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get an activity. One that is not published is visible to its owner and to those who booked it. */
+        get: operations["get_activity"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /**
+         * Edit, publish or archive an activity.
+         * @description A new meeting point is announced to everyone who has booked an upcoming session.
+         */
+        patch: operations["update_activity"];
+        trace?: never;
+    };
     "/activities/{id}/reviews": {
         parameters: {
             query?: never;
@@ -249,6 +305,23 @@ export interface paths {
         patch: operations["update_company"];
         trace?: never;
     };
+    "/companies/{id}/activities": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a company's activities, the newest first. Only its owner sees unpublished ones. */
+        get: operations["list_company_activities"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/companies/{id}/reviews": {
         parameters: {
             query?: never;
@@ -275,23 +348,6 @@ export interface paths {
         };
         /** List the currencies that a company can choose. */
         get: operations["list_currencies"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/dashboard": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** Get everything that the caller's Dashboard shows. */
-        get: operations["get_dashboard"];
         put?: never;
         post?: never;
         delete?: never;
@@ -432,6 +488,29 @@ export interface paths {
         get: operations["get_me"];
         put?: never;
         post?: never;
+        /**
+         * Delete the caller's account.
+         * @description Future bookings are cancelled and reviews are anonymized. For an Organizer, activities are
+         *     archived and future sessions are cancelled, with notice to those who booked.
+         */
+        delete: operations["delete_account"];
+        options?: never;
+        head?: never;
+        /** Change the caller's name, photo or push setting. */
+        patch: operations["update_me"];
+        trace?: never;
+    };
+    "/me/deletion-preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Count what deleting the caller's account would cancel. */
+        get: operations["get_deletion_preview"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -482,23 +561,6 @@ export interface paths {
         };
         /** List the caller's reviews, newest first. */
         get: operations["list_own_reviews"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/me/statistics": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** Count the caller's trips, reviews and follows. */
-        get: operations["get_statistics"];
         put?: never;
         post?: never;
         delete?: never;
@@ -722,12 +784,91 @@ export interface components {
             /** @description A sentence fit to show. */
             detail: string;
         };
+        Activity: {
+            company: components["schemas"]["CompanySummary"];
+            /** Format: uuid */
+            companyId: string;
+            coverPhoto: components["schemas"]["Photo"] | null;
+            /** @description ISO 4217. It is the company's currency at the time the activity was created. */
+            currency: string;
+            /** @description The demand cell that the activity was created to answer. Only its owner receives it. */
+            demandKey: string | null;
+            description: string;
+            difficulty: components["schemas"]["Difficulty"];
+            /** Format: uuid */
+            id: string;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            meetingInstructions: string | null;
+            photoUrls: string[];
+            /** @description The cover first. */
+            photos: components["schemas"]["Photo"][];
+            placeName: string;
+            pricePerPerson: string;
+            /**
+             * Format: uuid
+             * @description The first proposal that the activity made.
+             */
+            proposalId: string | null;
+            /** Format: double */
+            ratingAvg: number;
+            /** Format: int32 */
+            ratingCount: number;
+            status: components["schemas"]["ActivityStatus"];
+            /** @description The IANA time zone of the meeting point. */
+            timeZone: string;
+            title: string;
+            type: components["schemas"]["ActivityType"];
+        };
+        ActivityPin: {
+            currency: string;
+            /** Format: uuid */
+            id: string;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            pricePerPerson: string;
+            title: string;
+            type: components["schemas"]["ActivityType"];
+        };
         ActivitySession: components["schemas"]["Session"] & {
             /**
              * Format: uuid
              * @description The caller's active booking of this session.
              */
             bookingId: string | null;
+        };
+        /** @enum {string} */
+        ActivityStatus: "draft" | "published" | "archived";
+        ActivitySummary: {
+            coverPhoto: components["schemas"]["Photo"] | null;
+            currency: string;
+            difficulty: components["schemas"]["Difficulty"];
+            /**
+             * Format: double
+             * @description From the centre of the search. Absent outside a search.
+             */
+            distanceKm?: number | null;
+            /** Format: uuid */
+            id: string;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            nextSession: components["schemas"]["NextSession"] | null;
+            placeName: string;
+            pricePerPerson: string;
+            /** Format: double */
+            ratingAvg: number;
+            /** Format: int32 */
+            ratingCount: number;
+            status: components["schemas"]["ActivityStatus"];
+            timeZone: string;
+            title: string;
+            type: components["schemas"]["ActivityType"];
         };
         /** @enum {string} */
         ActivityType: "hiking" | "climbing" | "kayaking" | "cycling" | "camping" | "skiing" | "wildlife" | "other";
@@ -825,6 +966,26 @@ export interface components {
             /** Format: int32 */
             ratingCount: number;
         };
+        CreateActivityRequest: {
+            /** @description The demand cell that the activity answers. */
+            demandKey?: string | null;
+            description?: string;
+            difficulty: components["schemas"]["Difficulty"];
+            firstSession?: components["schemas"]["SessionSchedule"] | null;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            meetingInstructions?: string | null;
+            /** @description URLs of the caller's own uploads, the cover first. */
+            photoUrls?: string[];
+            placeName: string;
+            /** @description 0 to 100000000, with no more decimal places than the company's currency has. */
+            pricePerPerson: string;
+            status?: components["schemas"]["InitialStatus"];
+            title: string;
+            type: components["schemas"]["ActivityType"];
+        };
         CreateAvailabilityRequest: {
             /**
              * Format: date
@@ -876,32 +1037,21 @@ export interface components {
             /** @description The English name. */
             name: string;
         };
-        Dashboard: {
-            companyName: string;
-            firstSteps: components["schemas"]["FirstSteps"];
-            newReviews: components["schemas"]["Review"][];
-            newestBookings: components["schemas"]["NewestBooking"][];
-            /** @description Demand cells near the company's activities that no session covers. */
-            openDemandCount: number;
-            /**
-             * Format: date
-             * @description In the time zone of the company's newest activity.
-             */
-            today: string;
+        DeleteAccountRequest: {
+            /** Format: password */
+            password: string;
+        };
+        DeletionPreview: {
             /**
              * Format: int64
-             * @description Bookings on the sessions that start within the next 7 days.
+             * @description The future bookings of the caller, or of the caller's company.
              */
-            upcomingBookingCount: number;
-            week: components["schemas"]["WeekOccupancy"];
-        };
-        DayOccupancy: {
-            /** Format: int64 */
-            booked: number;
-            /** Format: int64 */
-            capacity: number;
-            /** Format: date */
-            date: string;
+            bookingCount: number;
+            /**
+             * Format: int64
+             * @description The future sessions of the caller's company.
+             */
+            sessionCount: number;
         };
         DemandCell: {
             /** Format: int32 */
@@ -961,13 +1111,8 @@ export interface components {
             /** Format: date */
             weekStart: string;
         };
-        /** @description What the company has done so far. */
-        FirstSteps: {
-            hasBooking: boolean;
-            hasPublishedActivity: boolean;
-            hasSession: boolean;
-            isSetUp: boolean;
-        };
+        /** @enum {string} */
+        Difficulty: "easy" | "moderate" | "hard";
         Follow: {
             /** Format: uuid */
             companyId: string;
@@ -998,6 +1143,8 @@ export interface components {
         Health: {
             status: string;
         };
+        /** @enum {string} */
+        InitialStatus: "draft" | "published";
         /**
          * @description A date and time of day in the activity's time zone.
          * @example 2027-03-21T09:00
@@ -1049,19 +1196,16 @@ export interface components {
             /** Format: double */
             distanceKm: number;
         };
-        NewestBooking: {
-            activityTitle: string;
-            avatarUrl?: string | null;
-            /** Format: date-time */
-            createdAt: string;
-            displayName: string;
+        NextSession: {
+            /** Format: int32 */
+            durationMin: number;
             /** Format: uuid */
             id: string;
-            localStart: string;
+            localStart: components["schemas"]["LocalDateTime"];
             /** Format: int32 */
-            participants: number;
-            /** Format: uuid */
-            sessionId: string;
+            remainingCapacity: number;
+            /** Format: date-time */
+            start: string;
         };
         /** @enum {string} */
         NotificationKind: "booking_confirmed" | "booking_cancelled" | "session_cancelled" | "session_changed" | "new_activity" | "availability_match";
@@ -1071,6 +1215,21 @@ export interface components {
             /** Format: int64 */
             unreadCount: number;
         };
+        Page_ActivityPin: {
+            items: {
+                currency: string;
+                /** Format: uuid */
+                id: string;
+                /** Format: double */
+                lat: number;
+                /** Format: double */
+                lng: number;
+                pricePerPerson: string;
+                title: string;
+                type: components["schemas"]["ActivityType"];
+            }[];
+            nextCursor: string | null;
+        };
         Page_ActivitySession: {
             items: (components["schemas"]["Session"] & {
                 /**
@@ -1079,6 +1238,36 @@ export interface components {
                  */
                 bookingId: string | null;
             })[];
+            nextCursor: string | null;
+        };
+        Page_ActivitySummary: {
+            items: {
+                coverPhoto: components["schemas"]["Photo"] | null;
+                currency: string;
+                difficulty: components["schemas"]["Difficulty"];
+                /**
+                 * Format: double
+                 * @description From the centre of the search. Absent outside a search.
+                 */
+                distanceKm?: number | null;
+                /** Format: uuid */
+                id: string;
+                /** Format: double */
+                lat: number;
+                /** Format: double */
+                lng: number;
+                nextSession: components["schemas"]["NextSession"] | null;
+                placeName: string;
+                pricePerPerson: string;
+                /** Format: double */
+                ratingAvg: number;
+                /** Format: int32 */
+                ratingCount: number;
+                status: components["schemas"]["ActivityStatus"];
+                timeZone: string;
+                title: string;
+                type: components["schemas"]["ActivityType"];
+            }[];
             nextCursor: string | null;
         };
         Page_Availability: {
@@ -1463,6 +1652,13 @@ export interface components {
             status: components["schemas"]["SessionStatus"];
             timeZone: string;
         };
+        SessionSchedule: {
+            /** Format: int32 */
+            capacity: number;
+            /** Format: int32 */
+            durationMin: number;
+            localStart: components["schemas"]["LocalDateTime"];
+        };
         /** @enum {string} */
         SessionStatus: "scheduled" | "cancelled" | "completed";
         SessionWithRoster: components["schemas"]["Session"] & {
@@ -1474,17 +1670,6 @@ export interface components {
             count: number;
             /** Format: int32 */
             stars: number;
-        };
-        Statistics: {
-            /** Format: int64 */
-            followCount: number;
-            /** Format: int64 */
-            reviewCount: number;
-            /**
-             * Format: int64
-             * @description Confirmed and completed bookings.
-             */
-            tripCount: number;
         };
         Trip: components["schemas"]["Booking"] & {
             activity: components["schemas"]["TripActivity"];
@@ -1520,6 +1705,25 @@ export interface components {
             stars: number;
             text: string;
         };
+        /** @description An absent field keeps its value. */
+        UpdateActivityRequest: {
+            description?: string | null;
+            difficulty?: components["schemas"]["Difficulty"] | null;
+            /** Format: double */
+            lat?: number | null;
+            /** Format: double */
+            lng?: number | null;
+            /** @description `null` or an empty string removes them. */
+            meetingInstructions?: string | null;
+            /** @description Replaces all photos. URLs of the caller's own uploads, the cover first. */
+            photoUrls?: string[] | null;
+            placeName?: string | null;
+            /** @description 0 to 100000000, with no more decimal places than the activity's currency has. */
+            pricePerPerson?: string | null;
+            status?: components["schemas"]["ActivityStatus"] | null;
+            title?: string | null;
+            type?: components["schemas"]["ActivityType"] | null;
+        };
         /** @description An absent field keeps its value. The limits are those of `CreateAvailabilityRequest`. */
         UpdateAvailabilityRequest: {
             /** Format: date */
@@ -1551,6 +1755,13 @@ export interface components {
             logoUrl?: string | null;
             name?: string | null;
         };
+        /** @description An absent field keeps its value. */
+        UpdateMeRequest: {
+            /** @description The URL of one of the caller's uploads, or `null` to remove the photo. */
+            avatarUrl?: string | null;
+            displayName?: string | null;
+            pushEnabled?: boolean | null;
+        };
         /** @description An absent field is left unchanged. */
         UpdateReviewRequest: {
             /** Format: int32 */
@@ -1580,6 +1791,7 @@ export interface components {
             file: string;
         };
         User: {
+            avatarUrl?: string | null;
             /** Format: uuid */
             companyId?: string | null;
             /** Format: date-time */
@@ -1590,16 +1802,6 @@ export interface components {
             id: string;
             pushEnabled: boolean;
             role: components["schemas"]["Role"];
-        };
-        /** @description Seats in the week of `today`, Monday to Sunday. */
-        WeekOccupancy: {
-            /** Format: int64 */
-            booked: number;
-            /** Format: int64 */
-            capacity: number;
-            days: components["schemas"]["DayOccupancy"][];
-            /** Format: date */
-            start: string;
         };
     };
     responses: {
@@ -1620,6 +1822,140 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
+    search_activities: {
+        parameters: {
+            query: {
+                lat: number;
+                lng: number;
+                /** @description In km. */
+                radius?: number;
+                type?: components["schemas"]["ActivityType"];
+                /** @description The first day on which a session may start, in the activity's time zone. */
+                from?: string;
+                /** @description The last day on which a session may start, in the activity's time zone. */
+                to?: string;
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ActivitySummary"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    create_activity: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateActivityRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Activity"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    list_activity_pins: {
+        parameters: {
+            query: {
+                lat: number;
+                lng: number;
+                /** @description In km. */
+                radius?: number;
+                type?: components["schemas"]["ActivityType"];
+                /** @description The first day on which a session may start, in the activity's time zone. */
+                from?: string;
+                /** @description The last day on which a session may start, in the activity's time zone. */
+                to?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ActivityPin"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    get_activity: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Activity"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    update_activity: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UpdateActivityRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Activity"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
     list_activity_reviews: {
         parameters: {
             query?: {
@@ -2097,6 +2433,33 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
+    list_company_activities: {
+        parameters: {
+            query?: {
+                /** @description Without it, every status that the caller may see. */
+                status?: components["schemas"]["ActivityStatus"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ActivitySummary"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
     list_company_reviews: {
         parameters: {
             query?: {
@@ -2137,26 +2500,6 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_Currency"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
-    get_dashboard: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Dashboard"];
                 };
             };
             default: components["responses"]["Problem"];
@@ -2397,6 +2740,72 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
+    delete_account: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DeleteAccountRequest"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    update_me: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UpdateMeRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    get_deletion_preview: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeletionPreview"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
     change_password: {
         parameters: {
             query?: never;
@@ -2483,26 +2892,6 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_Review"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
-    get_statistics: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Statistics"];
                 };
             };
             default: components["responses"]["Problem"];
