@@ -6,7 +6,7 @@ import { queryKeys } from '../../api/queryKeys';
 import { useAllPages } from '../../api/useAllPages';
 import { useInvalidate } from '../../api/useInvalidate';
 import { usePagedQuery } from '../../api/usePagedQuery';
-import { getToday, shiftDate } from '../../lib/calendarDates';
+import { getToday, getWeekRange, shiftDate } from '../../lib/calendarDates';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 /** @typedef {Schemas['Session']} Session */
@@ -34,11 +34,13 @@ export function useCompanySessionsQuery(range) {
   return useAllPages(usePagedQuery({ queryKey, path: '/sessions', params: range }));
 }
 
-/** Keeps the rosters of today and the next two days in the cache, for use without a connection. */
-export function usePrefetchedRosters() {
-  const today = getToday();
-  const params = { from: today, to: shiftDate(today, OFFLINE_ROSTER_DAY_COUNT) };
-  useAllPages(usePagedQuery({ queryKey: ROSTERS_KEY, path: '/rosters', params }));
+/** Keeps the rosters of today and the next two days, and their calendar weeks, readable offline. */
+export function usePrefetchedSchedule() {
+  const from = getToday();
+  const to = shiftDate(from, OFFLINE_ROSTER_DAY_COUNT);
+  useAllPages(usePagedQuery({ queryKey: ROSTERS_KEY, path: '/rosters', params: { from, to } }));
+  useCompanySessionsQuery(getWeekRange(from));
+  useCompanySessionsQuery(getWeekRange(to));
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<SessionWithRoster>} */

@@ -1,0 +1,1 @@
+export { AddSessionScreen as default } from '../../../../src/features/sessions/screens/AddSessionScreen';

@@ -1,0 +1,33 @@
+import { getDatePart } from '../../lib/calendarDates';
+import { isCancelled, sumPlaces } from './sessionState';
+
+/** The local dates on which a session runs, for the dots of a calendar. */
+export function listSessionDates(sessions) {
+  const running = sessions.filter((session) => !isCancelled(session));
+  return [...new Set(running.map((session) => getDatePart(session.localStart)))];
+}
+
+function buildDayItems(date, sessions) {
+  const rows = sessions.map((session, index) => ({
+    key: session.id,
+    kind: 'session',
+    session,
+    isFirst: index === 0,
+    isLast: index === sessions.length - 1,
+  }));
+  return [{ key: date, kind: 'day', date, places: sumPlaces(sessions) }, ...rows];
+}
+
+/** The list rows for `sessions` from `firstDate` on: each local date, followed by its sessions. */
+export function buildAgendaItems(sessions, firstDate) {
+  const shown = sessions
+    .filter((session) => getDatePart(session.localStart) >= firstDate)
+    .sort((first, second) => first.localStart.localeCompare(second.localStart));
+  const dates = new Set(shown.map((session) => getDatePart(session.localStart)));
+  return [...dates].flatMap((date) =>
+    buildDayItems(
+      date,
+      shown.filter((session) => session.localStart.startsWith(date)),
+    ),
+  );
+}

@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import { Badge, Card, Column, ProgressBar, Row, Text } from '../../../components/ui';
+import { colors } from '../../../theme';
+import { hasEnded, hasStarted } from '../sessionState';
+import { formatPlacesLeft } from '../sessionText';
+
+function describeState(session) {
+  if (hasEnded(session)) return 'Completed';
+  if (hasStarted(session)) return 'Happening now';
+  return formatPlacesLeft(session.remainingCapacity);
+}
+
+/** @param {{ session: import('../api').Session }} props */
+export function OccupancyTile({ session }) {
+  return (
+    <Card tone="dark">
+      <Row wrap justify="space-between">
+        <Column gap="xxs">
+          <Text variant="label" color="accent">
+            Places
+          </Text>
+          <Text variant="title" color="textInverse">
+            {session.booked}
+            <Text variant="rowTitle" weight="medium" color="textInverseSecondary">
+              {` of ${session.capacity} filled`}
+            </Text>
+          </Text>
+        </Column>
+        <Badge label={describeState(session)} tone="accent" />
+      </Row>
+      <ProgressBar
+        value={session.booked}
+        max={session.capacity}
+        color="accent"
+        style={styles.track}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { backgroundColor: colors.surfaceInverseMuted },
+});

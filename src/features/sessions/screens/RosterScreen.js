@@ -1,0 +1,148 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import {
+  Avatar,
+  EmptyCard,
+  GroupLabel,
+  hasQueryContent,
+  ListItem,
+  ListScreen,
+  Notice,
+  Row,
+  RowGroupItem,
+  RowsSkeleton,
+  Skeleton,
+  WriteButton,
+} from '../../../components/ui';
+import { formatInstant } from '../../../lib/dates';
+import { formatPrice, multiplyPrice } from '../../../lib/money';
+import { formatCount, joinDetails } from '../../../lib/text';
+import { useSessionQuery } from '../api';
+import { CancelSessionSheet } from '../components/CancelSessionSheet';
+import { OccupancyTile } from '../components/OccupancyTile';
+import { SessionSummary } from '../components/SessionSummary';
+import { hasEnded, hasStarted, isCancelled } from '../sessionState';
+
+const SKELETON = (
+  <>
+    <Skeleton height={80} />
+    <Skeleton height={100} />
+    <RowsSkeleton />
+  </>
+);
+
+function RosterRow({ entry }) {
+  const total = multiplyPrice(entry.pricePerPerson, entry.participants);
+  return (
+    <ListItem
+      leading={<Avatar name={entry.displayName} url={entry.avatarUrl} />}
+      title={entry.displayName}
+      subtitle={joinDetails(
+        formatCount(entry.participants, 'place'),
+        `booked ${formatInstant(entry.createdAt)}`,
+      )}
+      meta={formatPrice(total, entry.currency)}
+    />
+  );
+}
+
+function RosterHeader({ session }) {
+  const { roster, cancellationReason } = session;
+  return (
+    <>
+      <SessionSummary session={session} />
+      {isCancelled(session) ? (
+        <Notice
+          tone="danger"
+          icon="x-circle"
+          title="You cancelled this session"
+          message={cancellationReason && `“${cancellationReason}”`}
+        />
+      ) : (
+        <OccupancyTile session={session} />
+      )}
+      {roster.length > 0 && (
+        <GroupLabel title="Guests" meta={formatCount(roster.length, 'booking')} />
+      )}
+    </>
+  );
+}
+
+function EmptyRoster({ session }) {
+  if (!isCancelled(session) && !hasStarted(session)) {
+    return (
+      <EmptyCard
+        icon="users"
+        title="No bookings yet"
+        message="Guests appear here as soon as they book."
+      />
+    );
+  }
+  const params = { activityId: session.activityId };
+  return (
+    <EmptyCard
+      icon="users"
+      title={isCancelled(session) ? 'Anyone who had booked was told' : 'Nobody booked this session'}
+      actions={[
+        {
+          label: 'Add another date',
+          onPress: () => router.push({ pathname: '/sessions/new', params }),
+        },
+      ]}
+    />
+  );
+}
+
+function RosterActions({ session, onCancel }) {
+  return (
+    <Row>
+      <WriteButton fill label="Cancel session" variant="dangerMuted" onPress={onCancel} />
+      {!hasStarted(session) && (
+        <WriteButton
+          fill
+          label="Edit"
+          onPress={() => router.push(`/sessions/${session.id}/edit`)}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function RosterScreen() {
+  const { id } = useLocalSearchParams();
+  const query = useSessionQuery(id);
+  const [isCancelling, setIsCancelling] = useState(false);
+  const session = hasQueryContent(query) ? query.data : undefined;
+  const hasActions = session && !isCancelled(session) && !hasEnded(session);
+
+  return (
+    <ListScreen
+      isGrouped
+      title="Roster"
+      subject="this roster"
+      query={query}
+      skeleton={SKELETON}
+      listHeader={session && <RosterHeader session={session} />}
+      items={session?.roster}
+      keyExtractor={(entry) => entry.bookingId}
+      renderItem={({ item, index }) => (
+        <RowGroupItem isFirst={index === 0} isLast={index === session.roster.length - 1}>
+          <RosterRow entry={item} />
+        </RowGroupItem>
+      )}
+      empty={<EmptyRoster session={session} />}
+      footer={
+        hasActions && <RosterActions session={session} onCancel={() => setIsCancelling(true)} />
+      }
+    >
+      {session && (
+        <CancelSessionSheet
+          session={session}
+          isOpen={isCancelling}
+          onClose={() => setIsCancelling(false)}
+        />
+      )}
+    </ListScreen>
+  );
+}
