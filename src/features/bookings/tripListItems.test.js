@@ -1,0 +1,33 @@
+import { buildTripListItems } from './tripListItems';
+
+const CONFIRMED = { id: 'a', status: 'confirmed' };
+
+function describeItems(upcomingTrips, pastTrips) {
+  return buildTripListItems(upcomingTrips, pastTrips).map((item) => item.title ?? item.kind);
+}
+
+test('only the first upcoming trip gets the large card', () => {
+  expect(describeItems([CONFIRMED, { ...CONFIRMED, id: 'b' }], [])).toEqual([
+    'Upcoming',
+    'next',
+    'Later',
+    'upcoming',
+  ]);
+});
+
+test('upcoming trips are listed while the past ones are unavailable', () => {
+  expect(describeItems([CONFIRMED], undefined)).toEqual([
+    'Upcoming',
+    'next',
+    'Past',
+    'pastPending',
+  ]);
+});
+
+test('the past section says so when it holds a cancelled trip', () => {
+  expect(describeItems([], [{ id: 'b', status: 'cancelled' }])).toContain('Past and cancelled');
+});
+
+test('the list is empty without any trip', () => {
+  expect(describeItems([], [])).toEqual([]);
+});

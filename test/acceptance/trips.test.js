@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+
+import { createBookedTrip, registerAdventurer } from '../support/builders';
+import { press } from '../support/interactions';
+import { goOffline } from '../support/network';
+import { renderApp, restartApp, waitUntilStored } from '../support/renderApp';
+
+function openTrip({ adventurer, booking }) {
+  return renderApp({ account: adventurer, path: `/bookings/${booking.id}` });
+}
+
+function fetchSession({ organizer, session }) {
+  return organizer.api.get(`/sessions/${session.id}`);
+}
+
+test('an Adventurer without trips is invited to book one', async () => {
+  await renderApp({ account: await registerAdventurer(), path: '/profile' });
+
+  expect(await screen.findByText('Book your first adventure')).toBeOnTheScreen();
+});
+
+test('changing the party size updates the trip and the session', async () => {
+  const trip = await createBookedTrip();
+  await openTrip(trip);
+
+  await press('Change party size');
+  await press('More participants');
+  await press('Save');
+
+  expect(await screen.findByText('Pay €90 to Ridge Trails Co directly')).toBeOnTheScreen();
+  expect(await fetchSession(trip)).toMatchObject({ booked: 2 });
+});
+
+test('cancelling a trip asks first and frees its places', async () => {
+  const trip = await createBookedTrip();
+  await openTrip(trip);
+
+  await press('Cancel booking');
+  await press('Yes, cancel');
+
+  expect(await screen.findByText('You cancelled this booking')).toBeOnTheScreen();
+  expect(await fetchSession(trip)).toMatchObject({ booked: 0 });
+});
+
+test('a trip whose session was cancelled shows the reason and offers a window', async () => {
+  const trip = await createBookedTrip();
+  await trip.organizer.api.post(`/sessions/${trip.session.id}/cancel`, { reason: 'Storms.' });
+
+  await openTrip(trip);
+
+  expect(await screen.findByText('“Storms.”')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add availability' })).toBeOnTheScreen();
+});
+
+test('a trip that was only listed opens with its meeting point after an offline cold start', async () => {
+  const { adventurer } = await createBookedTrip();
+  const app = await renderApp({ account: adventurer, path: '/profile' });
+  await waitUntilStored('Dawn Ridge Hike');
+  await goOffline();
+
+  await restartApp(app, { path: '/profile' });
+  await press(/Dawn Ridge Hike/);
+
+  expect(await screen.findByText('Fløyen, Bergen')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeDisabled();
+});
