@@ -20,7 +20,7 @@ const CREDITS = [
   {
     icon: 'map',
     title: 'Maps',
-    subtitle: '© Mapbox, with data © OpenStreetMap contributors',
+    subtitle: '© Mapbox, © OpenStreetMap contributors',
     url: 'https://www.mapbox.com/about/maps',
   },
   {
@@ -32,7 +32,7 @@ const CREDITS = [
   {
     icon: 'clock',
     title: 'Time zones',
-    subtitle: 'timezone-boundary-builder, © OpenStreetMap contributors, ODbL',
+    subtitle: 'timezone-boundary-builder, from OpenStreetMap data, ODbL',
     url: 'https://github.com/evansiroky/timezone-boundary-builder',
   },
   {

@@ -87,7 +87,7 @@ function TownList({ towns, onSelect }) {
   );
 }
 
-function TownSearch({ onSelect }) {
+function TownSearch({ inputRef, onSelect }) {
   const [text, setText] = useState('');
   const searchText = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
   const query = useTownSearchQuery(searchText);
@@ -95,7 +95,7 @@ function TownSearch({ onSelect }) {
   return (
     <>
       <Input
-        autoFocus
+        ref={inputRef}
         label="Town"
         icon="search"
         placeholder="Search for a town"
@@ -128,14 +128,22 @@ function TownSearch({ onSelect }) {
  * }} props
  */
 export function TownSearchSheet({ isOpen, onClose, onSelect, title = 'Where to?' }) {
+  const inputRef = useRef(null);
+
   function selectTown(town) {
     onSelect(town);
     onClose();
   }
 
   return (
-    <ModalSheet isFullHeight isOpen={isOpen} onClose={onClose} title={title}>
-      <TownSearch onSelect={selectTown} />
+    <ModalSheet
+      isFullHeight
+      isOpen={isOpen}
+      onClose={onClose}
+      onOpened={() => inputRef.current?.focus()}
+      title={title}
+    >
+      <TownSearch inputRef={inputRef} onSelect={selectTown} />
     </ModalSheet>
   );
 }

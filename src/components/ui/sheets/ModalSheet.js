@@ -40,6 +40,7 @@ function ModalContainer({ children }) {
 
 function OpenSheet({
   onClose,
+  onOpened,
   title,
   footer,
   isFullHeight = false,
@@ -63,6 +64,7 @@ function OpenSheet({
     <BottomSheetModal
       ref={sheetRef}
       onDismiss={handleDismiss}
+      onChange={(index) => index === 0 && onOpened?.()}
       stackBehavior="push"
       topInset={insets.top + spacing.sm}
       enableDynamicSizing={!isFullHeight}
@@ -106,11 +108,13 @@ function OpenSheet({
 /**
  * A bottom sheet over the whole app, as tall as its content. `onClose` must set `isOpen` to false.
  * Children mount on each opening, in a portal: contexts from the screen (FormProvider, the route)
- * do not reach them, and the state of a text input belongs in a child.
+ * do not reach them, and the state of a text input belongs in a child. Focus an input in
+ * `onOpened`: `autoFocus` would raise the keyboard while the sheet is still moving.
  *
  * @param {{
  *   isOpen: boolean,
  *   onClose: () => void,
+ *   onOpened?: () => void,
  *   title: string,
  *   footer?: import('react').ReactNode,
  *   isFullHeight?: boolean,

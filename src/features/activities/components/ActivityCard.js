@@ -11,16 +11,17 @@ import { DIFFICULTY_LABELS } from '../activityTypes';
 import { ActivityPhoto } from './ActivityPhoto';
 
 const FEW_PLACES = 3;
+const NARROW_SCREEN_WIDTH = 380;
 const PHOTO_WIDTH_RATIO = 0.267;
 
-function NextSession({ session }) {
+function NextSession({ session, isNarrow }) {
   if (!session) return <Text variant="caption">No open sessions</Text>;
 
   // Non-breaking spaces make the count wrap as a whole.
   const places = formatCount(session.remainingCapacity, 'place').replace(' ', '\u00A0');
   return (
     <Text variant="caption">
-      {`${formatLocalDateTime(session.localStart)} · `}
+      {`${formatLocalDateTime(session.localStart)}${isNarrow ? '\n' : ' · '}`}
       {session.remainingCapacity <= FEW_PLACES ? (
         <Text variant="caption" weight="bold" color="warning">{`${places}\u00A0left`}</Text>
       ) : (
@@ -70,7 +71,7 @@ export function ActivityCard({ activity, onPress, badge }) {
           {title}
         </Text>
         <Text variant="caption">{details}</Text>
-        <NextSession session={nextSession} />
+        <NextSession session={nextSession} isNarrow={width < NARROW_SCREEN_WIDTH} />
         <Row wrap justify="space-between" gap="xs" style={styles.priceRow}>
           <Price amount={activity.pricePerPerson} currency={activity.currency} />
           {badge ?? <Rating average={activity.ratingAvg} count={activity.ratingCount} />}

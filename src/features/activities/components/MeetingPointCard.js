@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Column, Row, showErrorToast, Text } from '../../../components/ui';
-import { openDirections } from '../../../lib/directions';
+import { Card, Column, Row, Text } from '../../../components/ui';
 import { usePlatform } from '../../../platform';
 import { radii, spacing } from '../../../theme';
 import { getPinIcon } from '../activityTypes';
+import { DirectionsButton } from './DirectionsButton';
 
 const MAP_RADIUS_KM = 2;
 
@@ -37,12 +37,6 @@ function MeetingPointMap({ activity: { id, lat, lng, type, placeName } }) {
 export function MeetingPointCard({ activity }) {
   const { map } = usePlatform();
 
-  function showDirections() {
-    openDirections(activity).catch(() =>
-      showErrorToast({ message: "We couldn't open a maps app." }),
-    );
-  }
-
   return (
     <Card padding="sm" gap="none">
       {map.isAvailable && <MeetingPointMap activity={activity} />}
@@ -51,13 +45,7 @@ export function MeetingPointCard({ activity }) {
           <Column fill>
             <Text variant="rowTitle">{activity.placeName}</Text>
           </Column>
-          <Button
-            variant="muted"
-            size="small"
-            icon="map-pin"
-            label="Directions"
-            onPress={showDirections}
-          />
+          <DirectionsButton destination={activity} />
         </Row>
         {activity.meetingInstructions ? <Text>{activity.meetingInstructions}</Text> : null}
       </Column>

@@ -62,7 +62,7 @@ export function ResultList({
     <FlashList
       ref={listRef}
       testID="explore-results"
-      data={listQuery.data?.items}
+      data={listQuery.data?.items ?? []}
       keyExtractor={getActivityId}
       renderItem={renderActivity}
       onEndReached={listQuery.loadMore}

@@ -1,0 +1,88 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { useAuthStore } from '../../../api/authStore';
+import { Heading, HeroScreen, navigateBack, Notice, RowGroup } from '../../../components/ui';
+import { ActivitySessionList } from '../../bookings/components/ActivitySessionList';
+import { BookingBar } from '../../bookings/components/BookingBar';
+import { BookingSheet } from '../../bookings/components/BookingSheet';
+import { useSessionSelection } from '../../bookings/useSessionSelection';
+import { CompanyRow } from '../../companies/components/CompanyRow';
+import { ReviewPreview } from '../../reviews/components/ReviewPreview';
+import { useReviewsQuery } from '../../reviews/api';
+import { useActivityQuery } from '../api';
+import { ActivityGallery } from '../components/ActivityGallery';
+import { ActivitySummary } from '../components/ActivitySummary';
+import { MeetingPointCard } from '../components/MeetingPointCard';
+
+const GONE = {
+  title: 'This activity is no longer available',
+  message: 'The organizer has taken it off Wildweek.',
+  actions: [{ label: 'Go back', onPress: navigateBack }],
+};
+
+function StatusNotice({ activity }) {
+  const isOwner = useAuthStore((state) => state.companyId === activity.companyId);
+  if (activity.status === 'archived') {
+    return (
+      <Notice
+        tone="warning"
+        icon="archive"
+        title="No longer offered"
+        message="Existing bookings still stand, but it takes no new ones."
+      />
+    );
+  }
+  if (!isOwner) return null;
+  const message =
+    activity.status === 'draft'
+      ? 'Adventurers will see this page once you publish it.'
+      : 'This is how adventurers see your activity.';
+  return <Notice icon="eye" title="Preview" message={message} />;
+}
+
+export function ActivityDetailScreen() {
+  const { id, sessionId, book } = useLocalSearchParams();
+  const query = useActivityQuery(id);
+  // Sessions and reviews load beside the activity, not after it.
+  const selection = useSessionSelection(id, { sessionId, book });
+  const reviewsQuery = useReviewsQuery({ activityId: id });
+  const activity = query.data;
+  const isOffered = activity?.status !== 'archived';
+
+  async function refresh() {
+    const [result] = await Promise.all([
+      query.refetch(),
+      selection.query.refetch(),
+      reviewsQuery.refetch(),
+    ]);
+    return result;
+  }
+
+  return (
+    <HeroScreen
+      query={query}
+      subject="this activity"
+      gone={GONE}
+      onRefresh={refresh}
+      title={activity?.title}
+      isHeroLight={activity?.photos.length === 0}
+      hero={<ActivityGallery activity={activity} />}
+      footer={isOffered && <BookingBar activity={activity} selection={selection} />}
+    >
+      {() => (
+        <>
+          <StatusNotice activity={activity} />
+          <ActivitySummary activity={activity} durationMin={selection.session?.durationMin} />
+          <RowGroup>
+            <CompanyRow company={activity.company} />
+          </RowGroup>
+          {isOffered && <ActivitySessionList selection={selection} />}
+          <Heading title="Meeting point" />
+          <MeetingPointCard activity={activity} />
+          <ReviewPreview activityId={id} />
+          {isOffered && <BookingSheet activity={activity} selection={selection} />}
+        </>
+      )}
+    </HeroScreen>
+  );
+}
