@@ -36,6 +36,7 @@ export { HeroScreen } from './screens/HeroScreen';
 export { CardSeparator, ListScreen } from './screens/ListScreen';
 export { ScreenFooter } from './screens/ScreenFrame';
 export { StackScreen, TabScreen } from './screens/ScrollScreens';
+export { TabFormScreen } from './screens/TabFormScreen';
 export { useRefreshControl } from './screens/useRefreshControl';
 export { useTabBarInsets } from './screens/useTabBarInsets';
 export { SegmentedControl } from './SegmentedControl';

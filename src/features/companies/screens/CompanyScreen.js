@@ -1,5 +1,53 @@
-import { TabScreen } from '../../../components/ui';
+import { useAuthStore } from '../../../api/authStore';
+import {
+  CardSkeleton,
+  hasQueryContent,
+  QueryView,
+  Skeleton,
+  TabHeader,
+  TabScreen,
+} from '../../../components/ui';
+import { useCompanyActivitiesQuery } from '../../activity-editor/api';
+import { CompanyActivityList } from '../../activity-editor/components/CompanyActivityList';
+import { SettingsButton } from '../../profile/components/SettingsButton';
+import { useOwnCompanyQuery } from '../api';
+import { CompanySetup } from '../components/CompanySetup';
+import { StorefrontCard } from '../components/StorefrontCard';
+
+const HEADER = <TabHeader eyebrow="Your storefront" title="Company" actions={<SettingsButton />} />;
+
+const SKELETON = (
+  <>
+    <Skeleton height={280} />
+    <CardSkeleton count={2} />
+  </>
+);
 
 export function CompanyScreen() {
-  return <TabScreen title="Company" />;
+  const query = useOwnCompanyQuery();
+  // The activities load beside the company, not after it.
+  useCompanyActivitiesQuery(
+    useAuthStore((state) => state.companyId),
+    'published',
+  );
+
+  if (!hasQueryContent(query)) {
+    return (
+      <TabScreen header={HEADER} query={query}>
+        <QueryView query={query} subject="your company" skeleton={SKELETON} />
+      </TabScreen>
+    );
+  }
+  if (!query.data.currency) return <CompanySetup company={query.data} />;
+  return (
+    <CompanyActivityList
+      onRefresh={query.refetch}
+      header={
+        <>
+          {HEADER}
+          <StorefrontCard company={query.data} />
+        </>
+      }
+    />
+  );
 }

@@ -1,0 +1,40 @@
+import { Avatar, Column, Row, Skeleton, Text } from '../../../components/ui';
+import { formatCount, joinDetails } from '../../../lib/text';
+import { useMeQuery } from '../../auth/api';
+import { useStatisticsQuery } from '../api';
+import { SettingsButton } from './SettingsButton';
+
+const AVATAR_SIZE = 68;
+
+function formatStatistics({ tripCount, reviewCount, followCount }) {
+  return joinDetails(
+    formatCount(tripCount, 'trip'),
+    formatCount(reviewCount, 'review'),
+    `following\u00A0${followCount}`,
+  );
+}
+
+/** The list below reports a failure to load, so this only leaves out what it lacks. */
+export function ProfileHeader() {
+  const user = useMeQuery().data;
+  const statisticsQuery = useStatisticsQuery();
+  return (
+    <Row gap="md">
+      {user ? (
+        <Avatar name={user.displayName} url={user.avatarUrl} size={AVATAR_SIZE} tone="accent" />
+      ) : (
+        <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius="round" />
+      )}
+      <Column fill gap="xxs">
+        <Text variant="title" role="heading" numberOfLines={2}>
+          {user?.displayName ?? 'Profile'}
+        </Text>
+        {statisticsQuery.data && (
+          <Text variant="caption">{formatStatistics(statisticsQuery.data)}</Text>
+        )}
+        {statisticsQuery.isLoading && <Skeleton width="70%" />}
+      </Column>
+      <SettingsButton />
+    </Row>
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+
+import { Card, Column, EmptyCard, Icon, ListScreen, Row, Text } from '../../../components/ui';
+import { useOwnReviewsQuery } from '../api';
+import { ReviewBody } from './ReviewCard';
+import { ReviewSkeleton } from './ReviewSkeleton';
+
+function OwnReviewCard({ review }) {
+  return (
+    <Card
+      accessibilityHint="Opens the review to edit or delete it"
+      onPress={() => router.push(`/bookings/${review.bookingId}/review`)}
+    >
+      <Row gap="md" align="flex-start">
+        <Column fill>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {review.activityTitle}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {review.companyName}
+          </Text>
+        </Column>
+        <Icon name="edit-2" size={18} />
+      </Row>
+      <ReviewBody review={review} />
+    </Card>
+  );
+}
+
+/**
+ * The My Reviews section of Profile, as a whole tab screen under `header`.
+ *
+ * @param {{ header: import('react').ReactNode, onShowTrips: () => void }} props
+ */
+export function OwnReviewList({ header, onShowTrips }) {
+  return (
+    <ListScreen
+      isTab
+      header={header}
+      query={useOwnReviewsQuery()}
+      subject="your reviews"
+      renderItem={({ item }) => <OwnReviewCard review={item} />}
+      skeleton={<ReviewSkeleton />}
+      empty={
+        <EmptyCard
+          icon="star"
+          title="No reviews yet"
+          message="After a trip, tell others how it was."
+          actions={[{ label: 'See your trips', onPress: onShowTrips }]}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,127 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import constraints from '../../../api/constraints.json';
+import { setServerErrors } from '../../../api/formErrors';
+import { buildTextSchema } from '../../../api/textSchema';
+import {
+  ConfirmSheet,
+  FormScreen,
+  ListItem,
+  navigateBack,
+  RowGroup,
+  showToast,
+  SubmitButton,
+  TextField,
+  WriteButton,
+} from '../../../components/ui';
+import { formatDayMonth } from '../../../lib/dates';
+import { joinDetails } from '../../../lib/text';
+import { ActivityPhoto } from '../../activities/components/ActivityPhoto';
+import { useDeleteReviewMutation, useSaveReviewMutation } from '../api';
+import { StarsField } from './StarsField';
+
+const limits = constraints.CreateReviewRequest;
+
+const reviewSchema = z.object({
+  stars: z.number().min(limits.stars.minimum, 'Choose 1 to 5 stars.'),
+  text: buildTextSchema(limits.text),
+});
+
+function leaveForm(message) {
+  showToast(message);
+  navigateBack();
+}
+
+function TripHeading({ booking: { activity, company, session } }) {
+  return (
+    <RowGroup>
+      <ListItem
+        title={activity.title}
+        subtitle={joinDetails(company.name, formatDayMonth(session.localStart))}
+        leading={<ActivityPhoto photo={activity.coverPhoto} type={activity.type} size={56} />}
+      />
+    </RowGroup>
+  );
+}
+
+function DeleteReviewButton({ reviewId, deletion }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function handleDeleted() {
+    setIsConfirming(false);
+    leaveForm('Review deleted');
+  }
+
+  return (
+    <>
+      <WriteButton
+        label="Delete review"
+        icon="trash-2"
+        variant="dangerText"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title="Delete your review?"
+        message="It will no longer count towards the rating. You can write a new one for this trip."
+        confirmLabel="Delete"
+        cancelLabel="Keep it"
+        loading={deletion.isPending}
+        error={deletion.error}
+        onConfirm={() => deletion.mutate(reviewId, { onSuccess: handleDeleted })}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+/** Writes the review of a completed booking, or edits the one that it has. */
+export function ReviewForm({ booking }) {
+  const { review } = booking;
+  const save = useSaveReviewMutation(booking);
+  const deletion = useDeleteReviewMutation();
+  // The booking can come from a stale cached list, so untouched fields follow its refresh.
+  const form = useForm({
+    resolver: zodResolver(reviewSchema),
+    values: { stars: review?.stars ?? 0, text: review?.text ?? '' },
+    resetOptions: { keepDirtyValues: true },
+  });
+
+  const submit = form.handleSubmit((values) =>
+    save.mutate(values, {
+      onSuccess: () => leaveForm(review ? 'Review updated' : 'Thanks for your review'),
+      onError: (error) => setServerErrors(form, error),
+    }),
+  );
+
+  return (
+    <FormScreen
+      title={review ? 'Edit review' : 'Write review'}
+      form={form}
+      isSaved={save.isSuccess || deletion.isSuccess}
+      footer={
+        <SubmitButton
+          label={review ? 'Save changes' : 'Post review'}
+          loading={save.isPending}
+          onPress={submit}
+        />
+      }
+    >
+      <TripHeading booking={booking} />
+      <StarsField control={form.control} />
+      <TextField
+        multiline
+        control={form.control}
+        name="text"
+        label="Your review"
+        placeholder="What should the next guest know?"
+        hint="Optional. Others see it with your name and photo."
+        maxLength={limits.text.maxLength}
+      />
+      {review && <DeleteReviewButton reviewId={review.id} deletion={deletion} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { hasQueryContent, ListScreen, Skeleton } from '../../../components/ui';
+import { useReviewsQuery } from '../api';
+import { NoReviewsCard } from '../components/NoReviewsCard';
+import { ReviewCard } from '../components/ReviewCard';
+import { ReviewSkeleton } from '../components/ReviewSkeleton';
+import { ReviewSummary } from '../components/ReviewSummary';
+
+const SKELETON = (
+  <>
+    <Skeleton height={120} />
+    <ReviewSkeleton count={3} />
+  </>
+);
+
+/** @param {import('../api').ReviewSubject} subject */
+function ReviewList(subject) {
+  const query = useReviewsQuery(subject);
+  const hasReviews = hasQueryContent(query) && query.data.items.length > 0;
+  return (
+    <ListScreen
+      title="Reviews"
+      query={query}
+      subject="the reviews"
+      listHeader={hasReviews && <ReviewSummary summary={query.data.summary} />}
+      renderItem={({ item }) => <ReviewCard review={item} showActivity={!subject.activityId} />}
+      skeleton={SKELETON}
+      empty={<NoReviewsCard />}
+    />
+  );
+}
+
+export function ActivityReviewsScreen() {
+  return <ReviewList activityId={useLocalSearchParams().id} />;
+}
+
+export function CompanyReviewsScreen() {
+  return <ReviewList companyId={useLocalSearchParams().id} />;
+}
