@@ -31,7 +31,7 @@ export { Notice } from './Notice';
 export { ProgressBar } from './ProgressBar';
 export { RowGroup, RowGroupItem } from './RowGroup';
 export { FormScreen } from './screens/FormScreen';
-export { BackButton, navigateBack } from './screens/Headers';
+export { BackButton, navigateBack, TabHeader } from './screens/Headers';
 export { HeroScreen } from './screens/HeroScreen';
 export { CardSeparator, ListScreen } from './screens/ListScreen';
 export { ScreenFooter } from './screens/ScreenFrame';

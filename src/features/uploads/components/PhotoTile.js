@@ -28,7 +28,7 @@ export function PhotoTile({ photo, uploads, name, badge, action }) {
         onPress={hasFailed ? () => uploads.retryPhoto(photo) : action.onPress}
         style={styles.photo}
       >
-        <Image alt="" source={photo.previewUri} style={StyleSheet.absoluteFill} />
+        <Image accessibilityLabel="" source={photo.previewUri} style={StyleSheet.absoluteFill} />
         {photo.status !== 'uploaded' && <View style={[StyleSheet.absoluteFill, styles.scrim]} />}
         {hasFailed && <Badge label="Retry" icon="refresh-cw" tone="warning" />}
         {badge && !hasFailed && <Badge label={badge} tone="dark" style={styles.badge} />}

@@ -1,0 +1,1 @@
+export { CompanyEditScreen as default } from '../../../src/features/companies/screens/CompanyEditScreen';

@@ -1,0 +1,1 @@
+export { ActivityReviewsScreen as default } from '../../../../src/features/reviews/screens/ReviewListScreens';

@@ -1,0 +1,1 @@
+export { CompanyProfileScreen as default } from '../../../../src/features/companies/screens/CompanyProfileScreen';

@@ -1,0 +1,1 @@
+export { CompanyReviewsScreen as default } from '../../../../src/features/reviews/screens/ReviewListScreens';
