@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useAuthStore } from '../../../api/authStore';
 import {
+  Badge,
   CardSkeleton,
   Chip,
   ChipRow,
@@ -12,7 +13,6 @@ import {
 } from '../../../components/ui';
 import { ActivityCard } from '../../activities/components/ActivityCard';
 import { useCompanyActivitiesQuery } from '../api';
-import { StatusBadge } from './StatusBadge';
 
 const POST_ACTION = { label: 'Post activity', onPress: () => router.push('/listings/new') };
 
@@ -45,12 +45,18 @@ const STATUS_FILTERS = {
   },
 };
 
+const HIDDEN_BADGES = {
+  published: <Badge label="Not on the map" tone="warning" />,
+  draft: <Badge label="Draft" />,
+  archived: <Badge label="Archived" />,
+};
+
 function renderActivity({ item: activity }) {
   const isOnMap = activity.status === 'published' && activity.nextSession !== null;
   return (
     <ActivityCard
       activity={activity}
-      badge={isOnMap ? null : <StatusBadge status={activity.status} hasOpenSession={false} />}
+      badge={isOnMap ? null : HIDDEN_BADGES[activity.status]}
       onPress={() => router.push(`/listings/${activity.id}`)}
     />
   );

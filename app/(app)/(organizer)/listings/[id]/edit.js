@@ -1,0 +1,1 @@
+export { EditActivityScreen as default } from '../../../../../src/features/activity-editor/screens/EditActivityScreen';

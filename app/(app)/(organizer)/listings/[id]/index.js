@@ -1,0 +1,1 @@
+export { ListingScreen as default } from '../../../../../src/features/activity-editor/screens/ListingScreen';

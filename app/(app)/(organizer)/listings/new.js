@@ -1,0 +1,1 @@
+export { PostActivityScreen as default } from '../../../../src/features/activity-editor/screens/PostActivityScreen';
