@@ -14,6 +14,7 @@ import { getToday } from '../../../lib/calendarDates';
 import { formatLongDate } from '../../../lib/dates';
 import { formatCount } from '../../../lib/text';
 import { sizes } from '../../../theme';
+import { usePrefetchedSchedule } from '../../sessions/api';
 import { useDashboardQuery } from '../api';
 import { FirstSteps, isNewCompany } from '../components/FirstSteps';
 import { NewestBookings } from '../components/NewestBookings';
@@ -64,6 +65,7 @@ function Overview({ dashboard }) {
 }
 
 export function DashboardScreen() {
+  usePrefetchedSchedule();
   const query = useDashboardQuery();
   const dashboard = query.data;
   return (
