@@ -27,20 +27,19 @@ function collectConsoleProblems(page) {
   return problems;
 }
 
-function readEnvironment() {
-  return JSON.parse(process.env.BROWSER_TEST_ENVIRONMENT);
-}
-
 function connectAccount(apiUrl, account) {
   return { ...account, api: createApiClient(apiUrl, account.token) };
 }
 
 export const test = base.extend({
-  baseURL: ({}, provide) => provide(readEnvironment().previewUrl),
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+  environment: ({}, provide) => provide(JSON.parse(process.env.BROWSER_TEST_ENVIRONMENT)),
+
+  baseURL: ({ environment }, provide) => provide(environment.previewUrl),
 
   /** The server behind the preview. Each account has `token`, `user` and an `api` client. */
-  backend: ({}, provide) => {
-    const { apiUrl, settings } = readEnvironment();
+  backend: ({ environment }, provide) => {
+    const { apiUrl, settings } = environment;
     return provide({
       /** @param {{ role: 'adventurer' | 'organizer' }} fields Any fields of the registration. */
       register: (fields) => registerAccount(apiUrl, fields),
@@ -50,8 +49,8 @@ export const test = base.extend({
   },
 
   /** What `seedDatabase` returned. Every test shares this data, so write as a new account. */
-  seed: ({}, provide) => {
-    const { apiUrl, seed } = readEnvironment();
+  seed: ({ environment }, provide) => {
+    const { apiUrl, seed } = environment;
     return provide({
       ...seed,
       adventurer: connectAccount(apiUrl, seed.adventurer),
@@ -59,9 +58,9 @@ export const test = base.extend({
     });
   },
 
-  app: async ({ page }, provide) => {
+  app: async ({ environment, page }, provide) => {
     const problems = collectConsoleProblems(page);
-    const app = createAppDriver(page, readEnvironment().apiUrl);
+    const app = createAppDriver(page, environment.apiUrl);
     await provide(app);
     await app.network.reset();
     expect([...new Set(problems)], 'console warnings and errors').toEqual([]);

@@ -1,4 +1,5 @@
 const { registerAccount } = require('./api');
+const { mapSequentially } = require('./mapSequentially');
 
 /** Uploads each photo once per account, since an account can attach only its own uploads. */
 function createPhotoUploader(api) {
@@ -28,9 +29,9 @@ async function createCompany(apiUrl, { name, ownerName, email, about, cover, act
     coverUrl: await organizer.getPhotoUrl(cover),
   });
 
-  const createdActivities = [];
-  for (const activity of activities)
-    createdActivities.push(await createActivity(organizer, activity));
+  const createdActivities = await mapSequentially(activities, (activity) =>
+    createActivity(organizer, activity),
+  );
   return { id, name, organizer, activities: createdActivities };
 }
 

@@ -1,5 +1,6 @@
 const { REVIEWS } = require('./data/community');
 const { getDate, getWeekday, TIME_ZONE } = require('./dates');
+const { mapSequentially } = require('./mapSequentially');
 
 // The API refuses a start in the past, so past sessions are created this many days late and
 // moved back by SQL once they are booked.
@@ -23,7 +24,7 @@ async function createSession(activity, dayOffset, overrides) {
 /** Creates a session on each of the activity's weekdays between two day offsets, inclusive. */
 function createScheduledSessions(activity, firstOffset, lastOffset) {
   const offsets = listDayOffsets(activity.schedule, firstOffset, lastOffset);
-  return Promise.all(offsets.map((offset) => createSession(activity, offset)));
+  return mapSequentially(offsets, (offset) => createSession(activity, offset));
 }
 
 async function createBooking(account, session, participants) {

@@ -1,3 +1,4 @@
+const { mapSequentially } = require('./mapSequentially');
 const {
   completePastSessions,
   createBooking,
@@ -11,24 +12,21 @@ const OCCUPANCY_RATES = [0.6, 0.4, 0.8, 0.5, 0.7];
 const MAXIMUM_PARTICIPANT_COUNT = 8;
 
 async function fillSessions(sessions, community) {
-  const bookings = await Promise.all(
-    sessions.map((session, index) => {
-      const rate = OCCUPANCY_RATES[index % OCCUPANCY_RATES.length];
-      const count = Math.min(Math.floor(session.capacity * rate), MAXIMUM_PARTICIPANT_COUNT);
-      return fillSession(session, count, community, 3 * index);
-    }),
-  );
+  const bookings = await mapSequentially(sessions, (session, index) => {
+    const rate = OCCUPANCY_RATES[index % OCCUPANCY_RATES.length];
+    const count = Math.min(Math.floor(session.capacity * rate), MAXIMUM_PARTICIPANT_COUNT);
+    return fillSession(session, count, community, 3 * index);
+  });
   return bookings.flat();
 }
 
 /** The test Organizer gets a whole past week. Other activities get one trip, for their reviews. */
 function createPastSessions({ activities, organizer }) {
-  const sessions = activities.map((activity, index) =>
+  return mapSequentially(activities, (activity, index) =>
     activity.organizer === organizer
       ? createScheduledSessions(activity, -7, 0)
       : createSession(activity, -3 - index),
   );
-  return Promise.all(sessions);
 }
 
 async function seedPastTrips(context) {
@@ -46,8 +44,8 @@ async function seedPastTrips(context) {
 }
 
 async function seedRegularSessions({ activities, organizer, community }) {
-  const sessionsByActivity = await Promise.all(
-    activities.map((activity) => createScheduledSessions(activity, 1, 13)),
+  const sessionsByActivity = await mapSequentially(activities, (activity) =>
+    createScheduledSessions(activity, 1, 13),
   );
   const bookedSessions = sessionsByActivity.flatMap((sessions, index) =>
     activities[index].organizer === organizer
@@ -63,8 +61,8 @@ async function seedUpcomingTrips(context) {
   await seedRegularSessions(context);
 
   const hike = getActivity('Ulriken Sunrise Hike');
-  const [nearlyFull, full, empty, cancelled] = await Promise.all(
-    [1, 2, 3, 4].map((dayOffset) => createSession(hike, dayOffset, { time: '06:30' })),
+  const [nearlyFull, full, empty, cancelled] = await mapSequentially([1, 2, 3, 4], (dayOffset) =>
+    createSession(hike, dayOffset, { time: '06:30' }),
   );
   await fillSession(nearlyFull, nearlyFull.capacity - 2, community, 0);
   await fillSession(full, full.capacity - 2, community, 5);
