@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+
+import { setServerErrors } from '../../../api/formErrors';
+import { Field, FormScreen, Notice, SubmitButton, TextField } from '../../../components/ui';
+import { ActivityTypePicker } from '../../activities/components/ActivityTypeChips';
+import { useSaveAvailabilityMutation } from '../api';
+import { availabilitySchema, NOTE_MAX_LENGTH, toAvailabilityRequest } from '../availabilitySchema';
+import { AreaField } from './AreaField';
+import { FreeDaysField } from './FreeDaysField';
+
+const PRIVACY_STATEMENT =
+  'Organizers only see how many people want an activity in an area each week, once there are 3 or more, and never your name, location or note.';
+
+function TypesField({ control }) {
+  const { field, fieldState } = useController({ control, name: 'types' });
+  return (
+    <Field label="What" error={fieldState.error?.message}>
+      <ActivityTypePicker values={field.value} onChange={field.onChange} />
+    </Field>
+  );
+}
+
+/**
+ * Edits the window `availabilityId`, or creates one without it.
+ *
+ * @param {{
+ *   title: string,
+ *   availabilityId?: string,
+ *   defaultValues: object,
+ *   onSaved: (availability: import('../api').Schemas['Availability']) => void,
+ * }} props
+ */
+export function AvailabilityForm({ title, availabilityId, defaultValues, onSaved }) {
+  const form = useForm({ resolver: zodResolver(availabilitySchema), defaultValues });
+  const mutation = useSaveAvailabilityMutation(availabilityId);
+
+  // The form is several screens long, so the footer repeats the first error.
+  function showFirstError() {
+    const [message] = Object.keys(availabilitySchema.shape)
+      .map((name) => form.getFieldState(name).error?.message)
+      .filter(Boolean);
+    if (message) form.setError('root', { message });
+  }
+
+  function showServerError(error) {
+    setServerErrors(form, error);
+    showFirstError();
+  }
+
+  async function saveAvailability() {
+    await form.handleSubmit((values) =>
+      mutation.mutate(toAvailabilityRequest(values), {
+        onSuccess: onSaved,
+        onError: showServerError,
+      }),
+    )();
+    showFirstError();
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      isSaved={mutation.isSuccess}
+      footer={
+        <SubmitButton
+          label="Save free days"
+          loading={mutation.isPending}
+          onPress={saveAvailability}
+        />
+      }
+    >
+      <FreeDaysField control={form.control} />
+      <TypesField control={form.control} />
+      <AreaField control={form.control} />
+      <TextField
+        multiline
+        control={form.control}
+        name="note"
+        label="Private note"
+        placeholder="Optional, and only for you"
+        maxLength={NOTE_MAX_LENGTH}
+      />
+      <Notice icon="eye-off" message={PRIVACY_STATEMENT} />
+    </FormScreen>
+  );
+}

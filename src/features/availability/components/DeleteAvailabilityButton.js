@@ -1,0 +1,37 @@
+import { useState } from 'react';
+
+import { ConfirmSheet, IconButton, navigateBack, showToast } from '../../../components/ui';
+import { useDeleteAvailabilityMutation } from '../api';
+
+export function DeleteAvailabilityButton({ availabilityId }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const mutation = useDeleteAvailabilityMutation(availabilityId);
+
+  function closeSheet() {
+    setIsConfirming(false);
+    mutation.reset();
+  }
+
+  function leaveScreen() {
+    setIsConfirming(false);
+    showToast('Free days deleted');
+    navigateBack();
+  }
+
+  return (
+    <>
+      <IconButton icon="trash-2" label="Delete free days" onPress={() => setIsConfirming(true)} />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title="Delete these free days?"
+        message="You won't hear about new matches for them, and organizers will stop counting you. Trips you have booked stay booked."
+        confirmLabel="Delete"
+        cancelLabel="Keep them"
+        loading={mutation.isPending}
+        error={mutation.error}
+        onConfirm={() => mutation.mutate(undefined, { onSuccess: leaveScreen })}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { Badge, Card, Column, IconCircle, Row, Text, WriteButton } from '../../../components/ui';
+import { formatWeekday } from '../../../lib/dates';
+import { formatDistance } from '../../../lib/geo';
+import { joinDetails } from '../../../lib/text';
+import { ACTIVITY_TYPES } from '../../activities/activityTypes';
+import { formatDemandTitle, formatDemandWeek } from '../demandText';
+
+function getCoverageBadge({ covered, coveredByOwnCompany }) {
+  if (coveredByOwnCompany) return { tone: 'success', icon: 'check', label: 'Covered by you' };
+  return covered ? { label: 'Covered by others' } : { tone: 'warning', label: 'Uncovered' };
+}
+
+/** @param {{ cell: import('../api').Schemas['DemandCell'], onRespond: () => void }} props */
+export function DemandCard({ cell, onRespond }) {
+  const { type, town, adventurerCount, bestDay, distanceKm } = cell;
+  const details = joinDetails(
+    distanceKm !== null && `${formatDistance(Math.max(1, Math.round(distanceKm)))} away`,
+    bestDay && `best day ${formatWeekday(bestDay, 'long')}`,
+  );
+
+  return (
+    <Card gap="sm">
+      <Row accessible gap="md" align="flex-start">
+        <IconCircle icon={ACTIVITY_TYPES[type].icon} />
+        <Column fill gap="xxs">
+          <Row align="flex-start">
+            <Column fill gap="xxs">
+              <Text variant="rowTitle">{formatDemandTitle(type, town.name)}</Text>
+              <Text variant="control" weight="semibold" color="textBody">
+                {formatDemandWeek(cell)}
+              </Text>
+            </Column>
+            <Column align="flex-end">
+              <Text variant="title">{adventurerCount}</Text>
+              <Text
+                variant="small"
+                weight="medium"
+                color="textSecondary"
+                maxFontSizeMultiplier={1.3}
+              >
+                adventurers
+              </Text>
+            </Column>
+          </Row>
+          {details ? <Text variant="caption">{details}</Text> : null}
+        </Column>
+      </Row>
+      <Row wrap justify="space-between">
+        <Badge {...getCoverageBadge(cell)} />
+        {!cell.coveredByOwnCompany && (
+          <WriteButton
+            size="small"
+            variant={cell.covered ? 'muted' : 'accent'}
+            label="Respond"
+            onPress={onRespond}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
