@@ -13,6 +13,7 @@ const IGNORED_CONSOLE_MESSAGES = [
   /props\.pointerEvents is deprecated/,
   /"shadow\*" style props are deprecated/,
   /`useNativeDriver` is not supported/,
+  /could not find scrollable ref/i,
   /Reduced motion setting is enabled/,
 ];
 

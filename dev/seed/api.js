@@ -10,6 +10,8 @@ function createApiClient(apiUrl, token) {
     const response = await fetch(apiUrl + endpoint, {
       method,
       headers: {
+        // fetch does not retry when the server closes an idle connection just as it is reused.
+        Connection: 'close',
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(isJson && { 'Content-Type': 'application/json' }),
       },

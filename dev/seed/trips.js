@@ -68,13 +68,13 @@ async function seedUpcomingTrips(context) {
   await fillSession(full, full.capacity - 2, community, 5);
   const upcoming = await createBooking(adventurer, full, 2);
 
-  const cancelledBooking = await createBooking(adventurer, cancelled, 1);
-  const reason = 'Gale warning for the summit. We are sorry, and hope to see you another day.';
-  await organizer.api.post(`/sessions/${cancelled.id}/cancel`, { reason });
-
   const paddle = await createSession(getActivity('Sunset Lake Paddle'), 6, { time: '14:00' });
   await createBooking(adventurer, paddle, 3);
   await createBooking(adventurer, await createSession(getActivity('Red Deer at Dusk'), 12), 1);
+
+  const cancelledBooking = await createBooking(adventurer, cancelled, 1);
+  const reason = 'Gale warning for the summit. We are sorry, and hope to see you another day.';
+  await organizer.api.post(`/sessions/${cancelled.id}/cancel`, { reason });
 
   return {
     sessions: { nearlyFull, full, empty, cancelled },
