@@ -59,7 +59,8 @@ function HeroContent({ query, onRefresh = query.refetch, hero, footer, children,
   const insets = useSafeAreaInsets();
   const padding = useContentPadding({ footer });
   const refreshControl = useRefreshControl(onRefresh);
-  const heroHeight = Math.round(useWindowDimensions().height * HERO_HEIGHT_RATIO);
+  const { width, height } = useWindowDimensions();
+  const heroHeight = Math.round(Math.min(height * HERO_HEIGHT_RATIO, width));
   const [isHeroCovered, setIsHeroCovered] = useState(false);
 
   function handleScroll({ nativeEvent }) {

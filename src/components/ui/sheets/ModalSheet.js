@@ -1,6 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { createContext, useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../../lib/useBackButton';
@@ -10,7 +10,7 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { SheetBackground, SheetHandle } from './SheetParts';
 
-const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const FULL_HEIGHT_SNAP_POINTS = ['99%'];
 
 /** True inside a ModalSheet, where text inputs have to report their focus to the sheet. */
 export const IsInSheetContext = createContext(false);
@@ -48,6 +48,9 @@ function OpenSheet({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  // The library reads `topInset` once, when the sheet mounts.
+  const [topInset] = useState(insets.top);
   const sheetRef = useRef(null);
   useBackButton(onClose);
 
@@ -66,7 +69,8 @@ function OpenSheet({
       onDismiss={handleDismiss}
       onChange={(index) => index === 0 && onOpened?.()}
       stackBehavior="push"
-      topInset={insets.top + spacing.sm}
+      topInset={topInset}
+      maxDynamicContentSize={windowHeight - topInset - spacing.sm}
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableContentPanningGesture={isContentDraggable}
