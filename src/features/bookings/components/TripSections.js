@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Linking } from 'react-native';
 
 import {
   Avatar,
@@ -8,12 +7,12 @@ import {
   ListItem,
   Notice,
   RowGroup,
-  showErrorToast,
   Stars,
   WriteButton,
 } from '../../../components/ui';
 import { formatLongDate } from '../../../lib/dates';
 import { formatCount } from '../../../lib/text';
+import { ContactRow } from '../../companies/components/ContactRow';
 import { isCancelled } from '../../sessions/sessionState';
 import { formatSessionTime } from '../../sessions/sessionText';
 import { openAvailabilityForm } from '../availabilityLink';
@@ -104,13 +103,6 @@ export function TripFacts({ trip }) {
 
 /** The company, its email and the activity's page. */
 export function TripOrganizer({ trip: { activity, company } }) {
-  function writeEmail() {
-    const subject = encodeURIComponent(`My booking: ${activity.title}`);
-    Linking.openURL(`mailto:${company.contactEmail}?subject=${subject}`).catch(() =>
-      showErrorToast({ message: "We couldn't open a mail app." }),
-    );
-  }
-
   return (
     <RowGroup>
       <ListItem
@@ -120,12 +112,7 @@ export function TripOrganizer({ trip: { activity, company } }) {
         onPress={company.isDeleted ? undefined : () => router.push(`/companies/${company.id}`)}
       />
       {company.contactEmail && (
-        <ListItem
-          icon="mail"
-          title="Send an email"
-          subtitle={company.contactEmail}
-          onPress={writeEmail}
-        />
+        <ContactRow address={company.contactEmail} subject={`My booking: ${activity.title}`} />
       )}
       <ListItem
         icon="compass"
