@@ -5,7 +5,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use validator::Validate;
 
-use super::model::{Acknowledgement, deserialize_email};
+use super::model::{Acknowledgement, deserialize_email, validate_email};
 use crate::config::Config;
 use crate::error::ApiError;
 use crate::extract::ValidJson;
@@ -21,7 +21,7 @@ const RESET_CODE_LIMIT: RateLimit = RateLimit {
 #[derive(Deserialize, Validate, ToSchema)]
 struct ForgotPasswordRequest {
     #[serde(deserialize_with = "deserialize_email")]
-    #[validate(email)]
+    #[validate(custom(function = validate_email))]
     #[schema(format = Email, max_length = 254)]
     email: String,
 }

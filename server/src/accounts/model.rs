@@ -3,6 +3,7 @@ use serde::{Deserialize, Deserializer, Serialize};
 use unicode_normalization::UnicodeNormalization;
 use utoipa::ToSchema;
 use uuid::Uuid;
+use validator::ValidationError;
 
 use crate::auth::{Claims, Role};
 use crate::error::ApiError;
@@ -80,4 +81,12 @@ pub fn deserialize_email<'de, D: Deserializer<'de>>(deserializer: D) -> Result<S
         .to_lowercase()
         .nfc()
         .collect())
+}
+
+/// Uses the mailer's parser, so that every registered address can be sent a reset code.
+pub fn validate_email(email: &str) -> Result<(), ValidationError> {
+    match email.parse::<lettre::Address>() {
+        Ok(_) => Ok(()),
+        Err(_) => Err(ValidationError::new("email")),
+    }
 }

@@ -6,7 +6,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::Validate;
 
-use super::model::{AuthResponse, deserialize_email};
+use super::model::{AuthResponse, deserialize_email, validate_email};
 use super::queries::fetch_user;
 use crate::auth::{Role, validate_password};
 use crate::error::ApiError;
@@ -18,7 +18,7 @@ use crate::state::AppState;
 #[serde(rename_all = "camelCase")]
 struct RegisterRequest {
     #[serde(deserialize_with = "deserialize_email")]
-    #[validate(email, length(max = 254))]
+    #[validate(custom(function = validate_email), length(max = 254))]
     #[schema(format = Email, max_length = 254)]
     email: String,
     /// At least one letter and one digit, and at most 71 bytes of UTF-8.

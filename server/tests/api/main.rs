@@ -4,6 +4,7 @@ mod access;
 mod accounts;
 mod activities;
 mod availability;
+mod binary;
 mod bookings;
 mod builders;
 mod companies;

@@ -1,4 +1,7 @@
 mod change_password;
+mod deletion;
+mod deletion_of_adventurer;
+mod deletion_of_organizer;
 mod forgot_password;
 mod login;
 mod profile;

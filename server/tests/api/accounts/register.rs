@@ -107,12 +107,18 @@ async fn concurrent_registrations_of_one_email_create_one_account() {
 async fn malformed_email_returns_422() {
     let app = TestApp::start().await;
 
-    let response = register(&app, json!({ "email": "ana@" })).await;
-
-    assert_eq!(
-        response.expect_field_error("email"),
-        "Enter a valid email address."
-    );
+    for email in [
+        "ana",
+        "ana@",
+        "ana..berg@example.com",
+        "ana@example.com\r\nBcc: x@example.com",
+    ] {
+        let response = register(&app, json!({ "email": email })).await;
+        assert_eq!(
+            response.expect_field_error("email"),
+            "Enter a valid email address."
+        );
+    }
 }
 
 #[tokio::test]
