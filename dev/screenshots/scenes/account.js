@@ -58,11 +58,12 @@ scene('longest text', async ({ app, capture, backend }) => {
   await capture('edit profile');
 });
 
-scene('edit profile', async ({ app, capture, backend }) => {
+scene('edit profile', async ({ app, capture, backend, page }) => {
   const account = await backend.register({ role: 'adventurer', displayName: 'Maya Keller' });
   await app.open('/settings/profile', { account });
   await capture();
   await app.pickPhotos('Add photo', ['nuthatch.jpg']);
+  await page.getByRole('button', { name: 'Save' }).waitFor();
   await app.network.goOffline();
   await capture('with photo offline');
 });
@@ -81,6 +82,7 @@ scene('delete adventurer', async ({ app, capture, backend }) => {
   await app.open('/settings/delete', { account: await backend.register({ role: 'adventurer' }) });
   await capture();
   await app.press('Delete my account');
+  await app.scrollTo('Enter your password.');
   await capture('missing password');
 });
 

@@ -17,14 +17,9 @@ import { usePhotoUploads } from '../../uploads/usePhotoUploads';
 import { profileSchema } from '../schemas';
 
 const NAME_HINTS = {
-  adventurer: 'Shown on your reviews and to the Organizers you book with.',
+  adventurer: 'Shown on your reviews and bookings.',
   organizer: "Adventurers see your company's name, not this one.",
 };
-
-function returnToSettings() {
-  showToast('Profile saved');
-  navigateBack();
-}
 
 /** @param {{ user: import('../api').Schemas['User'] }} props */
 export function ProfileForm({ user }) {
@@ -38,6 +33,11 @@ export function ProfileForm({ user }) {
     defaultValues: { displayName: user.displayName },
   });
   const displayName = useWatch({ control: form.control, name: 'displayName' });
+
+  function returnToSettings() {
+    showToast(avatar.failedCount > 0 ? 'Saved without the new photo' : 'Profile saved');
+    navigateBack();
+  }
 
   const submit = form.handleSubmit((values) => {
     // A failed upload keeps the stored photo.

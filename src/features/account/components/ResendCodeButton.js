@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Row, showErrorToast, showToast, Text, WriteButton } from '../../../components/ui';
-import { sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { useRequestResetCodeMutation } from '../api';
 import { useCountdown } from '../useCountdown';
 
@@ -38,5 +38,5 @@ export function ResendCodeButton({ email }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
+  row: { paddingHorizontal: spacing.xs },
 });

@@ -1,6 +1,18 @@
-import { QueryView, StackScreen } from '../../../components/ui';
+import { Column, QueryView, Skeleton, StackScreen } from '../../../components/ui';
+import { sizes } from '../../../theme';
 import { useMeQuery } from '../../auth/api';
 import { ProfileForm } from '../components/ProfileForm';
+
+function ProfileFormSkeleton() {
+  return (
+    <Column gap="lg">
+      <Skeleton width={68} height={68} radius="round" />
+      <Skeleton width="20%" />
+      <Skeleton height={sizes.input} radius="input" />
+      <Skeleton height={68} />
+    </Column>
+  );
+}
 
 export function EditProfileScreen() {
   const meQuery = useMeQuery();
@@ -8,7 +20,7 @@ export function EditProfileScreen() {
 
   return (
     <StackScreen title="Edit profile" query={meQuery}>
-      <QueryView query={meQuery} subject="your profile" />
+      <QueryView query={meQuery} subject="your profile" skeleton={<ProfileFormSkeleton />} />
     </StackScreen>
   );
 }

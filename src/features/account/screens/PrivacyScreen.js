@@ -62,7 +62,7 @@ const SECTIONS = [
       {
         icon: 'trash-2',
         title: 'Delete your account in Settings',
-        text: 'Your details, free days, follows and notifications are erased. Reviews and past trips stay without your name. A company keeps its name and activities on past trips.',
+        text: 'Your details, free days, follows and notifications are erased at once, and your photos within an hour. Reviews and past trips stay without your name. A company keeps its name and activities on past trips.',
       },
     ],
   },

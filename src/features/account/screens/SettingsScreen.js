@@ -21,7 +21,7 @@ function LinkItem({ href, ...itemProps }) {
 
 export function SettingsScreen() {
   const meQuery = useMeQuery();
-  const logout = useMutation({ mutationFn: logOut, networkMode: 'always' });
+  const logout = useMutation({ mutationFn: logOut });
   const [isConfirmingLogout, setIsConfirmingLogout] = useState(false);
 
   return (
@@ -63,7 +63,7 @@ export function SettingsScreen() {
         worksOffline
         isOpen={isConfirmingLogout}
         title="Log out?"
-        message="Everything saved on this phone is removed, and its reminders stop. Your account stays as it is."
+        message="Wildweek clears its saved data and reminders from this phone. Your account stays as it is."
         confirmLabel="Yes, log out"
         confirmVariant="dark"
         loading={logout.isPending}
