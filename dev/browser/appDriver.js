@@ -17,13 +17,12 @@ function isPageRendered() {
   );
 }
 
-/** Runs in the page. Keeps credentials that the app stored itself after a login or a logout. */
+/** Runs on every page load, but stores each token once, so that a logout outlasts a reload. */
 function storeCredentials({ token, user }) {
+  if (sessionStorage.getItem(token)) return;
+  sessionStorage.setItem(token, 'stored');
   const state = { token, userId: user.id, role: user.role, companyId: user.companyId };
-  localStorage.setItem(
-    'auth',
-    localStorage.getItem('auth') ?? JSON.stringify({ state, version: 0 }),
-  );
+  localStorage.setItem('auth', JSON.stringify({ state, version: 0 }));
 }
 
 /** Drives the browser preview as a user would. Each action waits until the screen has settled. */
@@ -60,8 +59,9 @@ export function createAppDriver(page, apiUrl) {
         (previewSettings) => Object.assign(globalThis, { previewSettings }),
         { apiUrl, ...settings },
       );
-      if (account)
+      if (account) {
         await page.addInitScript(storeCredentials, { token: account.token, user: account.user });
+      }
       await page.goto(route);
       await waitUntilSettled();
     },
