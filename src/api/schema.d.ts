@@ -356,6 +356,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/dashboard": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get everything that the caller's Dashboard shows. */
+        get: operations["get_dashboard"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/demand": {
         parameters: {
             query?: never;
@@ -561,6 +578,23 @@ export interface paths {
         };
         /** List the caller's reviews, newest first. */
         get: operations["list_own_reviews"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/statistics": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Count the caller's trips, reviews and follows. */
+        get: operations["get_statistics"];
         put?: never;
         post?: never;
         delete?: never;
@@ -1037,6 +1071,33 @@ export interface components {
             /** @description The English name. */
             name: string;
         };
+        Dashboard: {
+            companyName: string;
+            firstSteps: components["schemas"]["FirstSteps"];
+            newReviews: components["schemas"]["Review"][];
+            newestBookings: components["schemas"]["NewestBooking"][];
+            /** @description Demand cells near the company's activities that no session covers. */
+            openDemandCount: number;
+            /**
+             * Format: date
+             * @description In the time zone of the company's newest activity.
+             */
+            today: string;
+            /**
+             * Format: int64
+             * @description Bookings on the sessions that start within the next 7 days.
+             */
+            upcomingBookingCount: number;
+            week: components["schemas"]["WeekOccupancy"];
+        };
+        DayOccupancy: {
+            /** Format: int64 */
+            booked: number;
+            /** Format: int64 */
+            capacity: number;
+            /** Format: date */
+            date: string;
+        };
         DeleteAccountRequest: {
             /** Format: password */
             password: string;
@@ -1113,6 +1174,13 @@ export interface components {
         };
         /** @enum {string} */
         Difficulty: "easy" | "moderate" | "hard";
+        /** @description What the company has done so far. */
+        FirstSteps: {
+            hasBooking: boolean;
+            hasPublishedActivity: boolean;
+            hasSession: boolean;
+            isSetUp: boolean;
+        };
         Follow: {
             /** Format: uuid */
             companyId: string;
@@ -1184,8 +1252,7 @@ export interface components {
              *     outside the window's radius or dates.
              */
             isResponse: boolean;
-            /** @example 2027-03-21T09:00 */
-            localStart: string;
+            localStart: components["schemas"]["LocalDateTime"];
             /** Format: int32 */
             remainingCapacity: number;
             /** Format: date-time */
@@ -1195,6 +1262,20 @@ export interface components {
         NearestTown: components["schemas"]["GeocodedTown"] & {
             /** Format: double */
             distanceKm: number;
+        };
+        NewestBooking: {
+            activityTitle: string;
+            avatarUrl?: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            displayName: string;
+            /** Format: uuid */
+            id: string;
+            localStart: string;
+            /** Format: int32 */
+            participants: number;
+            /** Format: uuid */
+            sessionId: string;
         };
         NextSession: {
             /** Format: int32 */
@@ -1366,8 +1447,7 @@ export interface components {
                  *     outside the window's radius or dates.
                  */
                 isResponse: boolean;
-                /** @example 2027-03-21T09:00 */
-                localStart: string;
+                localStart: components["schemas"]["LocalDateTime"];
                 /** Format: int32 */
                 remainingCapacity: number;
                 /** Format: date-time */
@@ -1546,8 +1626,7 @@ export interface components {
             capacity: number;
             /** Format: uuid */
             id: string;
-            /** @example 2027-03-21T09:00 */
-            localStart: string;
+            localStart: components["schemas"]["LocalDateTime"];
         };
         PushTokenRequest: {
             token: string;
@@ -1670,6 +1749,17 @@ export interface components {
             count: number;
             /** Format: int32 */
             stars: number;
+        };
+        Statistics: {
+            /** Format: int64 */
+            followCount: number;
+            /** Format: int64 */
+            reviewCount: number;
+            /**
+             * Format: int64
+             * @description Confirmed and completed bookings.
+             */
+            tripCount: number;
         };
         Trip: components["schemas"]["Booking"] & {
             activity: components["schemas"]["TripActivity"];
@@ -1802,6 +1892,16 @@ export interface components {
             id: string;
             pushEnabled: boolean;
             role: components["schemas"]["Role"];
+        };
+        /** @description Seats in the week of `today`, Monday to Sunday. */
+        WeekOccupancy: {
+            /** Format: int64 */
+            booked: number;
+            /** Format: int64 */
+            capacity: number;
+            days: components["schemas"]["DayOccupancy"][];
+            /** Format: date */
+            start: string;
         };
     };
     responses: {
@@ -2505,6 +2605,26 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
+    get_dashboard: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Dashboard"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
     list_demand: {
         parameters: {
             query?: {
@@ -2892,6 +3012,26 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_Review"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    get_statistics: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Statistics"];
                 };
             };
             default: components["responses"]["Problem"];

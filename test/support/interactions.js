@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 // Controls ignore a second press within 300 ms as a double tap.
 const PRESS_INTERVAL_MS = 310;
@@ -38,4 +39,14 @@ export function getTabNames() {
 export async function submitLogin(email, password) {
   await fillFields({ Email: email, Password: password });
   await press('Log in');
+}
+
+/** Chooses an option of a SelectField. On iOS the picker is in a sheet; on Android it is inline. */
+export async function selectOption(fieldLabel, optionLabel) {
+  const isInSheet = Platform.OS === 'ios';
+  if (isInSheet) await press(new RegExp(`^${fieldLabel},`));
+  const picker = await waitFor(() => screen.UNSAFE_getByProps({ prompt: fieldLabel }));
+  const option = picker.props.children.find((item) => item.props.label === optionLabel);
+  await fireEventAsync(picker, 'valueChange', option.props.value);
+  if (isInSheet) await press('Done');
 }
