@@ -18,10 +18,11 @@ scene('post', async ({ app, capture, seed }) => {
   await capture('offline');
 });
 
-scene('post for demand', async ({ app, capture, seed }) => {
+scene('post for demand', async ({ app, capture, seed, page }) => {
   const path = `/listings/new?demandKey=${seed.demandKeys.uncovered}`;
   await app.open(path, { account: seed.organizer });
   await app.pickPhotos('Add photos', ['forest-gorge.jpg']);
+  await page.getByRole('button', { name: 'Publish', disabled: false }).waitFor();
   await app.network.fail('POST /uploads');
   await app.pickPhotos('Add photos', ['lake-dawn.jpg']);
   await app.fill('Title', 'Gorge Kayak Run');

@@ -21,7 +21,7 @@ function buildPriceSchema(currency) {
   return z
     .string()
     .trim()
-    .min(1, 'Enter a price, or 0 if it is free.')
+    .min(1, 'Enter a price, or 0.')
     .transform((text) => parsePrice(text, currency))
     .refine((price) => price !== null, formatMessage);
 }

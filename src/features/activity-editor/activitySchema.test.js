@@ -43,7 +43,7 @@ test('a fraction of a yen is refused', () => {
 test('an empty price is not read as free', () => {
   const result = parseValues({ pricePerPerson: ' ' });
 
-  expect(getMessages(result)).toEqual(['Enter a price, or 0 if it is free.']);
+  expect(getMessages(result)).toEqual(['Enter a price, or 0.']);
 });
 
 test('a title is limited to 80 code points', () => {

@@ -1,3 +1,5 @@
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
 import { FormScreen, Row, SelectField, TextField } from '../../../components/ui';
 import { getCurrencySymbol } from '../../../lib/money';
 import { ACTIVITY_TYPE_OPTIONS, DIFFICULTY_OPTIONS } from '../../activities/activityTypes';
@@ -22,6 +24,8 @@ import { SaveButtons } from './SaveButtons';
 export function ActivityForm({ editor, title, isDraft, banner, footerNotice, children }) {
   const { form, uploads, currency, mutation } = editor;
   const { control } = form;
+  // Above the keyboard of a small phone, the notice would leave no room for the focused field.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <FormScreen
       form={form}
@@ -30,7 +34,7 @@ export function ActivityForm({ editor, title, isDraft, banner, footerNotice, chi
       isSaved={mutation.isSuccess}
       footer={
         <>
-          {footerNotice}
+          {!isKeyboardVisible && footerNotice}
           <SaveButtons editor={editor} isDraft={isDraft} />
         </>
       }

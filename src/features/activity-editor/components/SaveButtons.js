@@ -6,7 +6,7 @@ import { formatCount } from '../../../lib/text';
 /** Points to what needs attention, since the form is too long to show it all at once. */
 function getHint(errors, uploads) {
   if (Object.keys(errors).some((name) => name !== 'root')) {
-    return { color: 'danger', text: 'Check the fields marked in red.' };
+    return { color: 'danger', text: 'Some details need another look.' };
   }
   if (uploads.isUploading) return { text: 'Uploading photos…' };
   if (uploads.failedCount > 0) {
