@@ -34,7 +34,7 @@ const LITERAL_COLORS = [
 ].map((selector) => ({ selector, message: 'Use a color token from src/theme.' }));
 
 module.exports = defineConfig([
-  globalIgnores(['**/.expo', 'dist', 'dev/.data', 'server', 'src/api/schema.d.ts']),
+  globalIgnores(['**/.expo', 'dist', 'dev/.data', 'dev/public', 'server', 'src/api/schema.d.ts']),
   expoConfig,
   {
     files: ['index.js', 'app/**/*.js', 'src/**/*.js'],
@@ -54,7 +54,7 @@ module.exports = defineConfig([
     rules: { 'import/no-default-export': 'error' },
   },
   {
-    files: ['*.config.js', 'dev/**', 'scripts/**', ...TEST_FILES],
+    files: ['*.config.js', 'dev/**', 'plugins/**', 'scripts/**', ...TEST_FILES],
     languageOptions: { globals: globals.node },
   },
   {

@@ -25,7 +25,6 @@ export function setCredentials({ token, user }) {
     userId: user.id,
     role: user.role,
     companyId: user.companyId,
-    hasLoggedIn: true,
     logoutReason: null,
   });
 }
@@ -37,5 +36,5 @@ export function setToken(token) {
 
 /** Ends the login on this device. Each holder of user data reacts to `userId` becoming null. */
 export function clearCredentials(logoutReason = null) {
-  useAuthStore.setState({ ...NO_CREDENTIALS, logoutReason });
+  useAuthStore.setState({ ...NO_CREDENTIALS, hasLoggedIn: true, logoutReason });
 }

@@ -31,7 +31,7 @@ test('check 2: a new Organizer lands on company set-up and sees the Demand tab',
   await fillAccount({ 'Company name': 'Ridge Trails Co' });
   await press('Create account');
 
-  await findSelectedTab('Company');
+  expect(await screen.findByRole('heading', { name: /Set up/ })).toBeOnTheScreen();
   expect(getTabNames()).toEqual(['Dashboard', 'Calendar', 'Demand', 'Company']);
 });
 

@@ -1,5 +1,5 @@
 import { useAuthStore } from '../../api/authStore';
-import { fetchJson, setApiUrl } from '../../api/client';
+import { fetchJson } from '../../api/client';
 import { checkNotifications, clearDeviceNotifications, updateReminders } from './device';
 
 async function refreshDevice(platform, userId) {
@@ -16,7 +16,6 @@ async function refreshDevice(platform, userId) {
  * @param {import('../../platform/contract').Platform} platform
  */
 export async function checkNotificationsInBackground(platform) {
-  setApiUrl(platform.apiUrl);
   if (!useAuthStore.persist.hasHydrated()) await useAuthStore.persist.rehydrate();
   const { userId } = useAuthStore.getState();
   try {

@@ -1,3 +1,5 @@
+mod delivery;
+mod isolation;
 mod list;
 mod outbox;
 mod push_tokens;

@@ -23,7 +23,7 @@ async fn count_outbox_rows(app: &TestApp) -> i64 {
 }
 
 async fn drain_and_count_pushes(app: &TestApp) -> usize {
-    drain_outbox(&app.state).await.unwrap();
+    app.drain_outbox().await;
     app.push_sender.get_messages().len()
 }
 
@@ -54,7 +54,7 @@ async fn rolled_back_event_sends_nothing() {
 async fn failed_push_is_retried_only_after_its_delay() {
     let app = start_with_queued_push().await;
     app.push_sender.set_failing(true);
-    drain_outbox(&app.state).await.unwrap();
+    app.drain_outbox().await;
     app.push_sender.set_failing(false);
     assert_eq!(drain_and_count_pushes(&app).await, 0);
 
@@ -73,7 +73,7 @@ async fn push_is_abandoned_after_its_tenth_failure() {
     app.push_sender.set_failing(true);
     execute_sql(&app, "UPDATE outbox SET attempt_count = 9").await;
 
-    drain_outbox(&app.state).await.unwrap();
+    app.drain_outbox().await;
 
     assert_eq!(count_outbox_rows(&app).await, 0);
 }

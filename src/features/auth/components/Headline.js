@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 
 import { Text } from '../../../components/ui';
+import { useIsShortScreen } from '../useIsShortScreen';
 
 /** A bold line above a light one. */
-export function Headline({ title, subtitle, variant = 'display', style }) {
+export function Headline({ title, subtitle, style }) {
+  const variant = useIsShortScreen() ? 'title' : 'display';
   return (
     <View accessible role="heading" aria-level={1} style={style}>
       <Text variant={variant}>{title}</Text>

@@ -2,14 +2,16 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Column, OnboardingScene, Text } from '../../../components/ui';
 import { colors, radii, spacing } from '../../../theme';
+import { useIsShortScreen } from '../useIsShortScreen';
 import { Headline } from './Headline';
 
 /** One page of onboarding: a landscape above a two-weight headline. It scrolls at large text sizes. */
 export function OnboardingPanel({ scene, headline, subheadline, body }) {
+  const isTall = !useIsShortScreen();
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.page}>
       <OnboardingScene name={scene} style={styles.scene} />
-      <Column gap="md" style={styles.panel}>
+      <Column gap="md" style={[styles.panel, isTall && styles.tallPanel]}>
         <Headline title={headline} subtitle={subheadline} />
         <Text>{body}</Text>
       </Column>
@@ -20,10 +22,10 @@ export function OnboardingPanel({ scene, headline, subheadline, body }) {
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
   scene: { minHeight: 180 },
+  tallPanel: { minHeight: 232, paddingTop: spacing.xxl },
   panel: {
-    minHeight: 232,
     marginTop: -radii.sheet,
-    paddingTop: spacing.xxl,
+    paddingTop: spacing.xl,
     paddingHorizontal: spacing.xl,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

@@ -5,7 +5,7 @@ import {
   Card,
   Column,
   IconCircle,
-  RidgeScene,
+  OnboardingScene,
   Row,
   StackScreen,
   Text,
@@ -16,19 +16,19 @@ import { Headline } from '../components/Headline';
 const ROLES = [
   {
     role: 'adventurer',
-    icon: 'material:hiking',
+    scene: 'fjord',
     title: "I'm an Adventurer",
     description: 'Find activities nearby, book places and say when you are free.',
   },
   {
     role: 'organizer',
-    icon: 'flag',
+    scene: 'camp',
     title: "I'm an Organizer",
     description: 'List your trips, fill your sessions and see what people ask for.',
   },
 ];
 
-function RoleCard({ role, icon, title, description }) {
+function RoleCard({ role, scene, title, description }) {
   return (
     <Card
       padding="sm"
@@ -36,7 +36,7 @@ function RoleCard({ role, icon, title, description }) {
       onPress={() => router.push({ pathname: '/register', params: { role } })}
       style={styles.card}
     >
-      <RidgeScene icon={icon} iconSize={52} style={styles.scene} />
+      <OnboardingScene name={scene} style={styles.scene} />
       <Row gap="md" style={styles.caption}>
         <Column fill gap="xxs">
           <Text variant="section">{title}</Text>
@@ -65,6 +65,6 @@ export function ChooseRoleScreen() {
 const styles = StyleSheet.create({
   headline: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
   card: { flexGrow: 1 },
-  scene: { flexGrow: 1, minHeight: 64, borderRadius: radii.photo },
+  scene: { minHeight: 96, borderRadius: radii.photo },
   caption: { padding: spacing.sm },
 });

@@ -12,19 +12,22 @@ import {
   Logo,
   Notice,
   PasswordField,
+  RidgeScene,
   SubmitButton,
 } from '../../../components/ui';
-import { spacing } from '../../../theme';
+import { radii, spacing } from '../../../theme';
 import { useLoginMutation } from '../api';
 import { EmailField } from '../components/EmailField';
 import { Headline } from '../components/Headline';
 import { PromptLink } from '../components/PromptLink';
 import { loginSchema } from '../schemas';
+import { useIsShortScreen } from '../useIsShortScreen';
 
 export function LoginScreen() {
   const { email = '' } = useLocalSearchParams();
   const navigation = useNavigation();
   const logoutReason = useAuthStore((state) => state.logoutReason);
+  const isTall = !useIsShortScreen();
   const login = useLoginMutation();
   const form = useForm({ resolver: zodResolver(loginSchema), values: { email, password: '' } });
 
@@ -43,8 +46,9 @@ export function LoginScreen() {
       showBack={navigation.canGoBack()}
       footer={<SubmitButton label="Log in" loading={login.isPending} onPress={submit} />}
     >
+      {isTall && <RidgeScene style={styles.scene} />}
       <Column gap="lg" align="flex-start" style={styles.intro}>
-        <Logo />
+        {!isTall && <Logo />}
         <Headline title="Welcome back." subtitle="The trail is waiting." />
       </Column>
       {logoutReason && <Notice tone="warning" icon="lock" message={logoutReason} />}
@@ -75,6 +79,7 @@ export function LoginScreen() {
 }
 
 const styles = StyleSheet.create({
+  scene: { height: 168, borderRadius: radii.card },
   intro: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   forgotPassword: { alignSelf: 'flex-end', paddingHorizontal: spacing.xs },
 });

@@ -14,20 +14,20 @@ const PANELS = [
   {
     scene: 'fjord',
     headline: 'Find your wild.',
-    subheadline: 'Guided days out, close to you.',
-    body: 'Hikes, paddles, climbs and more on one map, with the places that are still open.',
+    subheadline: 'Guided days out,\nclose to you.',
+    body: 'Hikes, paddles, climbs and more on one map. See at a glance who has places left.',
   },
   {
     scene: 'trail',
     headline: "Say when you're free.",
-    subheadline: 'Local guides plan the rest.',
+    subheadline: 'Local guides plan\nthe rest.',
     body: 'Mark your free days and what you love doing. Organizers see the demand, never your name.',
   },
   {
     scene: 'camp',
     headline: 'Book in a few taps.',
-    subheadline: 'Then just show up and go.',
-    body: 'Pay the Organizer directly, and hear from us if the plan or the weather changes things.',
+    subheadline: 'Then just show up\nand go.',
+    body: 'Pay the Organizer directly, and hear from us whenever the plan changes.',
   },
 ];
 

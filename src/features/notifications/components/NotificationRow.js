@@ -41,7 +41,7 @@ export function NotificationRow({ notification, heading, isLastOfDay, onPress })
           <IconCircle icon={icon} tone={read ? 'muted' : tone} />
           <Column fill gap="xxs">
             <Row align="flex-start">
-              <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
+              <Text variant="rowTitle" numberOfLines={3} style={styles.title}>
                 {title}
               </Text>
               <Row gap="xs">
