@@ -63,7 +63,7 @@ test('a failed request for a code keeps the email', async () => {
 
   await press('Send code');
 
-  expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Something went wrong on our side/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
 });
 
