@@ -1,1 +1,1 @@
-export { ResetPasswordScreen as default } from '../../src/features/account/screens/ResetPasswordScreen';
+export { PasswordResetScreen as default } from '../../src/features/account/screens/PasswordResetScreen';

@@ -1,1 +1,1 @@
-export { DeleteAccountScreen as default } from '../../../src/features/account/screens/DeleteAccountScreen';
+export { AccountDeletionScreen as default } from '../../../src/features/account/screens/AccountDeletionScreen';

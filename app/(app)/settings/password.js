@@ -1,1 +1,1 @@
-export { ChangePasswordScreen as default } from '../../../src/features/account/screens/ChangePasswordScreen';
+export { PasswordChangeScreen as default } from '../../../src/features/account/screens/PasswordChangeScreen';

@@ -1,1 +1,1 @@
-export { EditProfileScreen as default } from '../../../src/features/account/screens/EditProfileScreen';
+export { ProfileEditScreen as default } from '../../../src/features/account/screens/ProfileEditScreen';

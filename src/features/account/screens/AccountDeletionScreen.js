@@ -9,7 +9,7 @@ import { FactList } from '../components/FactList';
 import { describeCancellations, getDeletionConsequences } from '../deletionConsequences';
 import { deleteAccountSchema } from '../schemas';
 
-export function DeleteAccountScreen() {
+export function AccountDeletionScreen() {
   const role = useAuthStore((state) => state.role);
   const { data: preview } = useDeletionPreviewQuery();
   const deleteAccount = useDeleteAccountMutation();

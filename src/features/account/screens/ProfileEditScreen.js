@@ -14,7 +14,7 @@ function ProfileFormSkeleton() {
   );
 }
 
-export function EditProfileScreen() {
+export function ProfileEditScreen() {
   const meQuery = useMeQuery();
   if (meQuery.data) return <ProfileForm user={meQuery.data} />;
 

@@ -19,7 +19,7 @@ function returnToSettings() {
   navigateBack();
 }
 
-export function ChangePasswordScreen() {
+export function PasswordChangeScreen() {
   const changePassword = useChangePasswordMutation();
   const form = useForm({
     resolver: zodResolver(changePasswordSchema),

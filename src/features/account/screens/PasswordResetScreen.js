@@ -11,7 +11,7 @@ import { ResendCodeButton } from '../components/ResendCodeButton';
 import { ResetCodeField } from '../components/ResetCodeField';
 import { resetPasswordSchema } from '../schemas';
 
-export function ResetPasswordScreen() {
+export function PasswordResetScreen() {
   const { email } = useLocalSearchParams();
   const resetPassword = useResetPasswordMutation();
   const form = useForm({
