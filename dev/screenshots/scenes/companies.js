@@ -36,7 +36,7 @@ scene('longest name without photos', async ({ app, capture, backend }) => {
   await capture('profile');
 });
 
-scene('edit', async ({ app, capture, seed }) => {
+scene('edit', async ({ app, capture, seed, page }) => {
   await app.open('/company-edit', { account: seed.organizer });
   await capture();
   await app.pickPhotos('Change cover photo', ['lake-boats.jpg']);
@@ -46,6 +46,7 @@ scene('edit', async ({ app, capture, seed }) => {
   await app.press('Close');
   await app.network.fail('POST /uploads');
   await app.pickPhotos('Change cover photo', ['autumn-ridge.jpg']);
+  await page.getByText('Retry').waitFor();
   await app.network.hold('POST /uploads');
   await app.pickPhotos('Change logo', ['lake-mist.jpg']);
   await capture('failed cover and uploading logo');

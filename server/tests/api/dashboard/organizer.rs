@@ -2,6 +2,7 @@ use serde_json::json;
 
 use super::fetch_dashboard;
 use crate::builders::activities::publish_activity;
+use crate::builders::availability::{create_demand, publish_matching_activity};
 use crate::builders::bookings::{complete_booking, create_booking, request_cancellation};
 use crate::builders::reviews::create_review;
 use crate::builders::sessions::{format_local_start, publish_session};
@@ -113,4 +114,17 @@ async fn review_appears_only_on_the_dashboard_of_its_company() {
         fetch_dashboard(&other_organizer).await["newReviews"],
         json!([])
     );
+}
+
+#[tokio::test]
+async fn nearby_demand_is_open_until_a_session_covers_it() {
+    let app = TestApp::start().await;
+    let organizer = app.register_organizer().await;
+    publish_activity(&organizer, json!({})).await;
+    create_demand(&app, 3, json!({})).await;
+    assert_eq!(fetch_dashboard(&organizer).await["openDemandCount"], 1);
+
+    publish_matching_activity(&organizer, json!({})).await;
+
+    assert_eq!(fetch_dashboard(&organizer).await["openDemandCount"], 0);
 }

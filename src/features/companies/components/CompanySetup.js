@@ -9,7 +9,7 @@ export function CompanySetup({ company }) {
   return (
     <TabFormScreen
       eyebrow="Welcome"
-      title="Set up your company"
+      title="Set up storefront"
       actions={<SettingsButton />}
       form={storefront.form}
       footer={

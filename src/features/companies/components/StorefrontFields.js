@@ -49,6 +49,7 @@ export function StorefrontFields({ storefront }) {
         autoComplete="organization"
         returnKeyType="next"
       />
+      <CurrencyField control={control} />
       <TextField
         control={control}
         name="contactEmail"
@@ -69,7 +70,6 @@ export function StorefrontFields({ storefront }) {
         placeholder="Who you are, and where you take people"
         maxLength={STOREFRONT_LIMITS.about.maxLength}
       />
-      <CurrencyField control={control} />
     </>
   );
 }

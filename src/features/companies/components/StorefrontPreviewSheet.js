@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { ModalSheet } from '../../../components/ui';
-import { radii } from '../../../theme';
+import { spacing } from '../../../theme';
 import { CompanyAbout } from './CompanyAbout';
 import { CompanyCover } from './CompanyCover';
 import { CompanyIntro } from './CompanyIntro';
@@ -37,5 +37,5 @@ export function StorefrontPreviewSheet({ company, storefront, isOpen, onClose })
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 2, borderRadius: radii.card },
+  cover: { aspectRatio: 2.2, marginHorizontal: -spacing.gutter },
 });

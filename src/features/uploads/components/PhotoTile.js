@@ -62,7 +62,13 @@ const styles = StyleSheet.create({
   photo: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   scrim: { backgroundColor: colors.scrim },
   badge: { position: 'absolute', bottom: spacing.sm, left: spacing.sm },
-  progress: { position: 'absolute', top: '50%', right: spacing.lg, left: spacing.lg },
+  progress: {
+    position: 'absolute',
+    top: '50%',
+    right: spacing.lg,
+    left: spacing.lg,
+    backgroundColor: colors.ridgeMiddle,
+  },
   removeButton: {
     position: 'absolute',
     top: 0,
