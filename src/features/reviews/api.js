@@ -32,8 +32,9 @@ export function useOwnReviewsQuery() {
   return usePagedQuery({ queryKey: [...queryKeys.reviews, 'own'], path: '/me/reviews' });
 }
 
+/** Also refreshes after a failure, because a request that timed out may have been stored. */
 function useReviewMutation(mutationFn) {
-  const onSuccess = useInvalidate(
+  const onSettled = useInvalidate(
     queryKeys.activities,
     queryKeys.bookings,
     queryKeys.companies,
@@ -41,7 +42,7 @@ function useReviewMutation(mutationFn) {
     queryKeys.reviews,
     queryKeys.statistics,
   );
-  return useMutation({ mutationFn, onSuccess });
+  return useMutation({ mutationFn, onSettled });
 }
 
 /** Takes `{ stars, text }`, and creates the booking's review or updates the one that it has. */
