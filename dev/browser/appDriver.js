@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import { waitUntil } from '../services/waitUntil';
@@ -17,10 +18,10 @@ function isPageRendered() {
   );
 }
 
-/** Runs on every page load, but stores each token once, so that a logout outlasts a reload. */
-function storeCredentials({ token, user }) {
-  if (sessionStorage.getItem(token)) return;
-  sessionStorage.setItem(token, 'stored');
+/** Runs on every page load, but stores each login once, so that a logout outlasts a reload. */
+function storeCredentials({ loginId, token, user }) {
+  if (sessionStorage.getItem(loginId)) return;
+  sessionStorage.setItem(loginId, 'stored');
   const state = { token, userId: user.id, role: user.role, companyId: user.companyId };
   localStorage.setItem('auth', JSON.stringify({ state, version: 0 }));
 }
@@ -60,7 +61,8 @@ export function createAppDriver(page, apiUrl) {
         { apiUrl, ...settings },
       );
       if (account) {
-        await page.addInitScript(storeCredentials, { token: account.token, user: account.user });
+        const { token, user } = account;
+        await page.addInitScript(storeCredentials, { loginId: randomUUID(), token, user });
       }
       await page.goto(route);
       await waitUntilSettled();
