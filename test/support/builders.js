@@ -84,6 +84,20 @@ export function createBooking(adventurer, session, participants = 1) {
   return adventurer.api.post('/bookings', { sessionId: session.id, participants });
 }
 
+/** Declares kayaking within 25 km of Bergen, on days that include `createSession`'s. */
+export function createAvailability(adventurer, fields) {
+  return adventurer.api.post('/availability', {
+    startDate: getDateInDays(2),
+    endDate: getDateInDays(4),
+    types: ['kayaking'],
+    lat: 60.39,
+    lng: 5.32,
+    placeName: 'Bergen',
+    radiusKm: 25,
+    ...fields,
+  });
+}
+
 /** Creates a new Organizer's activity and session, and a new Adventurer who has booked it. */
 export async function createBookedTrip() {
   const [organizer, adventurer] = await Promise.all([registerOrganizer(), registerAdventurer()]);

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useFormState } from 'react-hook-form';
 
 import { setServerErrors } from '../../../api/formErrors';
 import { Field, FormScreen, Notice, SubmitButton, TextField } from '../../../components/ui';
@@ -21,6 +21,13 @@ function TypesField({ control }) {
   );
 }
 
+/** The form is several screens long, so the footer repeats its first field error. */
+function FirstFieldError({ control }) {
+  const { errors } = useFormState({ control });
+  const name = Object.keys(availabilitySchema.shape).find((fieldName) => errors[fieldName]);
+  return name ? <Notice tone="danger" message={errors[name].message} /> : null;
+}
+
 /**
  * Edits the window `availabilityId`, or creates one without it.
  *
@@ -35,28 +42,12 @@ export function AvailabilityForm({ title, availabilityId, defaultValues, onSaved
   const form = useForm({ resolver: zodResolver(availabilitySchema), defaultValues });
   const mutation = useSaveAvailabilityMutation(availabilityId);
 
-  // The form is several screens long, so the footer repeats the first error.
-  function showFirstError() {
-    const [message] = Object.keys(availabilitySchema.shape)
-      .map((name) => form.getFieldState(name).error?.message)
-      .filter(Boolean);
-    if (message) form.setError('root', { message });
-  }
-
-  function showServerError(error) {
-    setServerErrors(form, error);
-    showFirstError();
-  }
-
-  async function saveAvailability() {
-    await form.handleSubmit((values) =>
-      mutation.mutate(toAvailabilityRequest(values), {
-        onSuccess: onSaved,
-        onError: showServerError,
-      }),
-    )();
-    showFirstError();
-  }
+  const saveAvailability = form.handleSubmit((values) =>
+    mutation.mutate(toAvailabilityRequest(values), {
+      onSuccess: onSaved,
+      onError: (error) => setServerErrors(form, error),
+    }),
+  );
 
   return (
     <FormScreen
@@ -64,11 +55,14 @@ export function AvailabilityForm({ title, availabilityId, defaultValues, onSaved
       form={form}
       isSaved={mutation.isSuccess}
       footer={
-        <SubmitButton
-          label="Save free days"
-          loading={mutation.isPending}
-          onPress={saveAvailability}
-        />
+        <>
+          <FirstFieldError control={form.control} />
+          <SubmitButton
+            label="Save free days"
+            loading={mutation.isPending}
+            onPress={saveAvailability}
+          />
+        </>
       }
     >
       <FreeDaysField control={form.control} />
