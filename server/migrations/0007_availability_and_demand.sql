@@ -22,6 +22,7 @@ CREATE TABLE availability (
     CHECK (end_date >= start_date)
 );
 CREATE INDEX ON availability (user_id, end_date);
+CREATE INDEX ON availability (area_lat, area_lng);
 CREATE INDEX ON availability USING gist (point(lng, lat));
 
 CREATE FUNCTION today_in(time_zone text) RETURNS date LANGUAGE sql STABLE PARALLEL SAFE
@@ -44,7 +45,7 @@ CREATE TABLE demand_cells (
     best_day date,
     PRIMARY KEY (lat, lng, week_start, type)
 );
-CREATE INDEX ON demand_cells (adventurer_count, lat, lng, week_start, type);
+CREATE INDEX ON demand_cells (adventurer_count);
 
 -- One row: when the demand job last ran, which an empty demand_cells could not tell.
 CREATE TABLE demand_computation (computed_at timestamptz);

@@ -66,7 +66,7 @@ scene('window', async ({ app, capture, seed }) => {
 scene('window with a response', async ({ app, capture, seed }) => {
   await app.open('/calendar', { account: seed.adventurer });
   await app.press(/Hiking · 25 km around Bergen/);
-  await app.scrollTo('Planned for your days');
+  await app.scrollTo('Answers your request');
   await capture();
   await app.network.goOffline();
   await capture('offline');

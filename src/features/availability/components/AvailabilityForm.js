@@ -10,7 +10,7 @@ import { AreaField } from './AreaField';
 import { FreeDaysField } from './FreeDaysField';
 
 const PRIVACY_STATEMENT =
-  'Organizers only see how many people want an activity in an area each week, once there are 3 or more, and never your name, location or note.';
+  'Organizers only see how many people want an activity in an area each week, once there are 3 or more, and never your name, exact location or note.';
 
 function TypesField({ control }) {
   const { field, fieldState } = useController({ control, name: 'types' });

@@ -40,7 +40,7 @@ export function MatchingSessionCard({ session }) {
         <Row gap="md">
           <ActivityPhoto photo={activity.coverPhoto} type={activity.type} size={PHOTO_SIZE} />
           <Column fill gap="xxs" align="flex-start">
-            {session.isResponse && <Badge tone="accent" icon="zap" label="Planned for your days" />}
+            {session.isResponse && <Badge tone="accent" icon="zap" label="Answers your request" />}
             <Text variant="rowTitle" numberOfLines={2}>
               {activity.title}
             </Text>
