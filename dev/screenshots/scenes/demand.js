@@ -21,7 +21,7 @@ scene('demand', async ({ app, capture, seed, page }) => {
   await capture('offline');
 });
 
-scene('respond', async ({ app, capture, seed, page }) => {
+scene('respond', async ({ app, capture, seed }) => {
   await app.network.patch('GET /demand', (body) => ({
     ...body,
     items: [{ ...body.items[0], type: 'hiking', covered: false, coveredByOwnCompany: false }],
@@ -29,7 +29,10 @@ scene('respond', async ({ app, capture, seed, page }) => {
   await app.open('/demand', { account: seed.organizer });
   await app.press('Respond');
   await capture();
-  await page.getByText(/8 places/).click();
+  await app.press(/Three Summits in a Day/);
+  await capture('activities');
+  await app.press(/Isdalen Gorge Walk/);
+  await app.press(/8 places/);
   await app.scrollTo('Capacity');
   await capture('schedule');
 });

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Column, Icon, ListItem, RowGroup } from '../../../components/ui';
 import { formatPrice } from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
@@ -5,33 +7,54 @@ import { ActivityPhoto } from '../../activities/components/ActivityPhoto';
 
 const PHOTO_SIZE = 44;
 
-/** Picks one of the company's activities. `value` is an item of `activities`. */
+function ActivityRow({ activity, ...itemProps }) {
+  const { title, type, coverPhoto, placeName, pricePerPerson, currency } = activity;
+  return (
+    <ListItem
+      leading={<ActivityPhoto photo={coverPhoto} type={type} size={PHOTO_SIZE} />}
+      title={title}
+      subtitle={joinDetails(placeName, formatPrice(pricePerPerson, currency))}
+      showChevron={false}
+      {...itemProps}
+    />
+  );
+}
+
+/** Shows `value`, an item of `activities`, and expands to pick another if there is one. */
 export function ActivityChoice({ activities, value, onChange }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  function selectActivity(activity) {
+    onChange(activity);
+    setIsExpanded(false);
+  }
+
+  if (!isExpanded) {
+    const expandProps = activities.length > 1 && {
+      trailing: <Icon name="chevron-down" />,
+      accessibilityHint: 'Chooses another activity',
+      onPress: () => setIsExpanded(true),
+    };
+    return (
+      <RowGroup>
+        <ActivityRow activity={value} {...expandProps} />
+      </RowGroup>
+    );
+  }
+
   return (
     <Column role="radiogroup" aria-label="Activity">
       <RowGroup>
-        {activities.map((activity) => {
-          const { id, title, type, coverPhoto, placeName, pricePerPerson, currency } = activity;
-          const isSelected = id === value.id;
-          return (
-            <ListItem
-              key={id}
-              role="radio"
-              aria-checked={isSelected}
-              leading={<ActivityPhoto photo={coverPhoto} type={type} size={PHOTO_SIZE} />}
-              title={title}
-              subtitle={joinDetails(placeName, formatPrice(pricePerPerson, currency))}
-              trailing={
-                <Icon
-                  name={isSelected ? 'material:check-circle' : 'material:circle-outline'}
-                  size={24}
-                  color={isSelected ? 'textPrimary' : 'inputBorder'}
-                />
-              }
-              onPress={() => onChange(activity)}
-            />
-          );
-        })}
+        {activities.map((activity) => (
+          <ActivityRow
+            key={activity.id}
+            activity={activity}
+            role="radio"
+            aria-checked={activity === value}
+            trailing={activity === value && <Icon name="check" />}
+            onPress={() => selectActivity(activity)}
+          />
+        ))}
       </RowGroup>
     </Column>
   );
