@@ -136,7 +136,7 @@ test('a company without activities measures from a town that it searches for', a
 
   await press('Choose a town');
   await fillFields({ Town: 'bergen' });
-  await press(/^Bergen.*Norway/);
+  await press(/Vestland, Norway/);
 
   expect(await screen.findByText(/^15 km away/)).toBeOnTheScreen();
 });

@@ -15,7 +15,7 @@ export function DemandCard({ cell, onRespond }) {
   const { type, town, adventurerCount, bestDay, distanceKm } = cell;
   const details = joinDetails(
     distanceKm !== null && `${formatDistance(Math.max(1, Math.round(distanceKm)))} away`,
-    bestDay && `best day ${formatWeekday(bestDay, 'long')}`,
+    bestDay && `Best day ${formatWeekday(bestDay, 'long')}`,
   );
 
   return (

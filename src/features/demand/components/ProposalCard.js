@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { DateTile, ListItem, ProgressBar, RowGroup, Text } from '../../../components/ui';
 import { formatLocalTime } from '../../../lib/dates';
+import { spacing } from '../../../theme';
 import { ACTIVITY_TYPES } from '../../activities/activityTypes';
 import { formatDemandTitle, formatDemandWeek } from '../demandText';
 
@@ -13,7 +15,7 @@ function ProposalSessionRow({ session: { id, localStart, booked, capacity } }) {
       subtitle={`Starts at ${formatLocalTime(localStart)}`}
       onPress={() => router.push(`/sessions/${id}`)}
     >
-      <ProgressBar value={booked} max={capacity} />
+      <ProgressBar value={booked} max={capacity} style={styles.progress} />
     </ListItem>
   );
 }
@@ -41,3 +43,7 @@ export function ProposalCard({ proposal }) {
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { marginTop: spacing.xs },
+});
