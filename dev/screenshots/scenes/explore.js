@@ -14,19 +14,21 @@ const LONG_TITLE =
 const openExplore = (app, seed, settings) =>
   app.open('/explore', { account: seed.adventurer, settings });
 
-scene('content', async ({ app, seed, capture, page }) => {
+scene('content', async ({ app, seed, capture }) => {
   await openExplore(app, seed);
   await capture();
+  await app.press(/Nearest first/);
+  await capture('list');
+});
 
+scene('panned', async ({ app, seed, capture, page }) => {
+  await openExplore(app, seed);
   await page.mouse.move(250, 330);
   await page.mouse.down();
   await page.mouse.move(170, 290, { steps: 4 });
   await page.mouse.up();
   await page.getByRole('button', { name: 'Search this area' }).waitFor();
-  await capture('panned');
-
-  await app.press(/Nearest first/);
-  await capture('list');
+  await capture();
 });
 
 scene('filters', async ({ app, seed, capture }) => {

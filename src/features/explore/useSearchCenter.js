@@ -28,7 +28,8 @@ export function useSearchCenter() {
   async function moveCenter(findCenter) {
     const requestId = ++latestRequestId.current;
     const center = await findCenter();
-    if (center && requestId === latestRequestId.current) setSearchCenter(center);
+    const isLatest = requestId === latestRequestId.current;
+    if (center && isLatest && center !== getCenter()) setSearchCenter(center);
     return Boolean(center);
   }
 

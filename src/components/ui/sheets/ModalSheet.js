@@ -67,7 +67,7 @@ function OpenSheet({
     <BottomSheetModal
       ref={sheetRef}
       onDismiss={handleDismiss}
-      onChange={(index) => index === 0 && onOpened?.()}
+      onChange={(index) => index === 0 && onOpened && requestAnimationFrame(onOpened)}
       stackBehavior="push"
       topInset={topInset}
       maxDynamicContentSize={windowHeight - topInset - spacing.sm}

@@ -52,5 +52,5 @@ export function EmptyCard({ icon, iconTone, title, message, actions = [], childr
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: spacing.xl },
-  text: { maxWidth: 280 },
+  text: { maxWidth: 270 },
 });

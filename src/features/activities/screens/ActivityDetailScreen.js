@@ -28,7 +28,7 @@ function StatusNotice({ activity }) {
         tone="warning"
         icon="archive"
         title="No longer offered"
-        message="Existing bookings still stand, but it takes no new ones."
+        message="Existing bookings still stand."
       />
     );
   }

@@ -14,7 +14,9 @@ import { ResultMap } from './ResultMap';
 import { ResultSheet, SHEET_INDEX } from './ResultSheet';
 
 const CONTROLS_HEIGHT = 122;
+const ATTRIBUTION_HEIGHT = 28;
 const SHEET_HEADING_HEIGHT = 56;
+const MESSAGE_CARD_HEIGHT = 230;
 const HALF_SHEET_RATIO = 0.48;
 
 // A pan shorter than this share of the radius would find nearly the same activities.
@@ -29,11 +31,18 @@ function useSheetGeometry() {
     () => [
       clearance + SHEET_HEADING_HEIGHT,
       Math.round(windowHeight * HALF_SHEET_RATIO),
-      windowHeight - controlsBottom,
+      windowHeight - controlsBottom - ATTRIBUTION_HEIGHT,
     ],
     [clearance, windowHeight, controlsBottom],
   );
   return { heights, controlsBottom, halfPosition: windowHeight - heights[SHEET_INDEX.half] };
+}
+
+/** Half height, unless the sheet holds a prompt or an empty state whose buttons would not fit. */
+function getRestingIndex(search, { listQuery }, heights) {
+  const showsMessage = !search.center || listQuery.data?.items.length === 0;
+  const listHeight = heights[SHEET_INDEX.half] - heights[SHEET_INDEX.collapsed];
+  return showsMessage && listHeight < MESSAGE_CARD_HEIGHT ? SHEET_INDEX.expanded : SHEET_INDEX.half;
 }
 
 /** The point that the user has panned to, until the search or the camera's framing changes. */
@@ -67,8 +76,9 @@ export function MapLayout({
   const insets = useSafeAreaInsets();
   const { heights, controlsBottom, halfPosition } = useSheetGeometry();
   const { pannedCenter, handleCameraIdle } = usePannedCenter(search, cameraRevision);
-  const [sheetIndex, setSheetIndex] = useState(SHEET_INDEX.half);
-  const [topActivityId, setTopActivityId] = useState();
+  const restingIndex = getRestingIndex(search, queries, heights);
+  const [sheetIndex, setSheetIndex] = useState(restingIndex);
+  const [topIndex, setTopIndex] = useState(0);
   const sheetPosition = useSharedValue(halfPosition);
   const coveredHeight = heights[Math.min(sheetIndex, SHEET_INDEX.half)];
 
@@ -77,11 +87,11 @@ export function MapLayout({
       <ResultMap
         search={search}
         activities={(queries.pinsQuery.data ?? queries.listQuery.data)?.items}
-        highlightedPinId={topActivityId}
+        highlightedPinId={queries.listQuery.data?.items[topIndex]?.id}
         userLocation={deviceLocation.coordinates}
         cameraRevision={cameraRevision}
         padding={{ top: controlsBottom, bottom: coveredHeight }}
-        attributionOffset={coveredHeight}
+        attributionOffset={heights[sheetIndex]}
         onCameraIdle={handleCameraIdle}
       />
       <View style={[styles.overlay, { paddingTop: insets.top }]}>
@@ -107,6 +117,7 @@ export function MapLayout({
       )}
       <ResultSheet
         heights={heights}
+        restingIndex={restingIndex}
         index={sheetIndex}
         onIndexChange={setSheetIndex}
         position={sheetPosition}
@@ -117,7 +128,7 @@ export function MapLayout({
           queries={queries}
           prompt={prompt}
           hiddenHeight={heights[SHEET_INDEX.expanded] - heights[sheetIndex]}
-          onTopActivityChange={setTopActivityId}
+          onTopIndexChange={setTopIndex}
         />
       </ResultSheet>
     </View>

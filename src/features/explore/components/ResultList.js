@@ -29,7 +29,7 @@ const renderActivity = ({ item }) => <ActivityCard activity={item} />;
  *   prompt: import('react').ReactNode,
  *   header?: import('react').ReactElement,
  *   hiddenHeight?: number,
- *   onTopActivityChange?: (activityId: string | undefined) => void,
+ *   onTopIndexChange?: (index: number) => void,
  * }} props `hiddenHeight` is how far the list extends below the screen.
  */
 export function ResultList({
@@ -38,7 +38,7 @@ export function ResultList({
   prompt,
   header,
   hiddenHeight = 0,
-  onTopActivityChange,
+  onTopIndexChange,
 }) {
   const { listQuery, refetch } = queries;
   const { clearance } = useTabBarInsets();
@@ -70,7 +70,7 @@ export function ResultList({
       maintainVisibleContentPosition={MAINTAIN_POSITION}
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={({ viewableItems }) =>
-        onTopActivityChange?.(viewableItems[0]?.item?.id)
+        onTopIndexChange?.(viewableItems[0]?.index ?? 0)
       }
       ItemSeparatorComponent={CardSeparator}
       ListHeaderComponent={header}

@@ -21,14 +21,24 @@ function Handle() {
  *
  * @param {{
  *   heights: number[],
+ *   restingIndex: number,
  *   index: number,
  *   onIndexChange: (index: number) => void,
  *   position: import('react-native-reanimated').SharedValue<number>,
  *   heading: import('react').ReactNode,
  *   children: import('react').ReactNode,
- * }} props `heights` has one entry per SHEET_INDEX; `position` receives the sheet's top edge.
+ * }} props `heights` has one entry per SHEET_INDEX. The sheet moves to `restingIndex` whenever
+ *   that changes, and `index` is where it is now. `position` receives the sheet's top edge.
  */
-export function ResultSheet({ heights, index, onIndexChange, position, heading, children }) {
+export function ResultSheet({
+  heights,
+  restingIndex,
+  index,
+  onIndexChange,
+  position,
+  heading,
+  children,
+}) {
   const sheetRef = useRef(null);
   const isFocused = useIsFocused();
   const isExpanded = index === SHEET_INDEX.expanded;
@@ -50,7 +60,7 @@ export function ResultSheet({ heights, index, onIndexChange, position, heading, 
     <HandleContext value={handle}>
       <BottomSheet
         ref={sheetRef}
-        index={SHEET_INDEX.half}
+        index={restingIndex}
         snapPoints={heights}
         onChange={onIndexChange}
         animatedPosition={position}

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { createBookedTrip, registerAdventurer } from '../support/builders';
+import { press } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+
+const openActivity = (account, activity) =>
+  renderApp({ account, path: `/activities/${activity.id}` });
+
+function archiveActivity(organizer, activity) {
+  return organizer.api.patch(`/activities/${activity.id}`, { status: 'archived' });
+}
+
+test('Activity Detail shows the facts, the company and the places left', async () => {
+  const { activity } = await createBookedTrip();
+  await openActivity(await registerAdventurer(), activity);
+
+  await screen.findByRole('heading', { name: 'Dawn Ridge Hike' });
+  for (const text of ['Moderate', activity.description, 'Ridge Trails Co', '3 places left']) {
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('Directions opens the maps app at the meeting point', async () => {
+  const { adventurer, activity } = await createBookedTrip();
+  Linking.openURL.mockResolvedValue();
+  await openActivity(adventurer, activity);
+
+  await press('Directions');
+
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('=60.3947,5.3422'));
+});
+
+test('a booking holder still sees an archived activity, but cannot book it', async () => {
+  const { organizer, adventurer, activity } = await createBookedTrip();
+  await archiveActivity(organizer, activity);
+  await openActivity(adventurer, activity);
+
+  await screen.findByText('No longer offered');
+  expect(screen.queryByRole('button', { name: 'Book' })).toBeNull();
+});
+
+test('for anyone else an archived activity is gone', async () => {
+  const { organizer, activity } = await createBookedTrip();
+  await archiveActivity(organizer, activity);
+  await openActivity(await registerAdventurer(), activity);
+
+  expect(await screen.findByText('This activity is no longer available')).toBeOnTheScreen();
+});
+
+test('its Organizer sees a preview without Book', async () => {
+  const { organizer, activity } = await createBookedTrip();
+  await openActivity(organizer, activity);
+
+  await screen.findByText('This is how adventurers see your activity.');
+  await screen.findByText('3 places left');
+  expect(screen.queryByRole('button', { name: 'Book' })).toBeNull();
+});
