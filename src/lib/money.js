@@ -8,8 +8,8 @@ export function getCurrencyDecimals(currency) {
     .maximumFractionDigits;
 }
 
-/** "€45", "€8.50", or "Free" for zero. */
-export function formatPrice(amount, currency) {
+/** "€45", "€8.50", or "Free" for zero. `isNarrow` prefers "kr 790" to "NOK 790", for map pins. */
+export function formatPrice(amount, currency, { isNarrow = false } = {}) {
   // The conversion is for display only, and exact up to 15 significant digits.
   const value = Number(amount);
   if (value === 0) return 'Free';
@@ -17,6 +17,7 @@ export function formatPrice(amount, currency) {
   return getNumberFormatter({
     style: 'currency',
     currency,
+    currencyDisplay: isNarrow ? 'narrowSymbol' : 'symbol',
     minimumFractionDigits: decimals,
     maximumFractionDigits: decimals,
   }).format(value);

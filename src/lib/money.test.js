@@ -9,6 +9,10 @@ describe('formatPrice', () => {
     expect(formatPrice('8.5', 'EUR')).toBe('€8.50');
   });
 
+  test('has a narrow form without the currency code', () => {
+    expect(formatPrice('790', 'NOK', { isNarrow: true })).toMatch(/^kr\s790$/);
+  });
+
   test('shows zero as Free', () => {
     expect(formatPrice('0.00', 'NOK')).toBe('Free');
   });

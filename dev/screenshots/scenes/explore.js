@@ -66,10 +66,10 @@ scene('loading', async ({ app, seed, capture }) => {
   await capture();
 });
 
-scene('error', async ({ app, seed, capture }) => {
+scene('error', async ({ app, seed, capture, page }) => {
   await app.network.fail('GET /activities(/pins)?');
   await openExplore(app, seed);
-  await app.scrollTo("We couldn't load");
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture();
 });
 

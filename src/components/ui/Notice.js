@@ -28,12 +28,8 @@ const DEFAULT_ICONS = {
 export function Notice({ title, message, tone = 'accentMuted', icon, meta, action, style }) {
   const { background, foreground } = tones[tone];
   return (
-    <View
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
-      style={[styles.notice, { backgroundColor: colors[background] }, style]}
-    >
-      <Row gap="md">
+    <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
+      <Row accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" gap="md">
         <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'info'} color={foreground} />
         <Column fill gap="xxs">
           {title ? (

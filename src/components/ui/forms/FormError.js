@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { Notice } from '../Notice';
 
@@ -9,5 +11,11 @@ import { Notice } from '../Notice';
  */
 export function FormError({ control }) {
   const message = useFormState({ control }).errors.root?.message;
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return message ? <Notice tone="danger" message={message} /> : null;
 }

@@ -6,10 +6,11 @@ import { formatPrice } from '../../../lib/money';
 import { usePlatform } from '../../../platform';
 import { getPinIcon } from '../../activities/activityTypes';
 
-const OVERVIEW_AREA = { center: { lat: 52, lng: 10 }, radiusKm: 1500 };
+// The backdrop until the search has a centre: the fjords of western Norway.
+const OVERVIEW_AREA = { center: { lat: 60.7, lng: 5.8 }, radiusKm: 60 };
 
 function toMapPin({ id, title, lat, lng, type, pricePerPerson, currency }) {
-  const label = formatPrice(pricePerPerson, currency);
+  const label = formatPrice(pricePerPerson, currency, { isNarrow: true });
   return { id, lat, lng, icon: getPinIcon(type), label, accessibilityLabel: `${title}, ${label}` };
 }
 
