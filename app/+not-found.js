@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../src/features/navigation/screens/NotFoundScreen';
+export { UnknownRouteScreen as default } from '../src/features/navigation/screens/UnknownRouteScreen';

@@ -1,1 +1,1 @@
-export { LoginScreen as default } from '../../src/features/auth/screens/LoginScreen';
+export { LoginFormScreen as default } from '../../src/features/auth/screens/LoginFormScreen';

@@ -8,6 +8,8 @@ import { useAuthStore } from './authStore';
 
 const STORAGE_KEY_PREFIX = 'query-cache:';
 const STALE_TIME_MS = 30_000;
+// Android cannot read back a stored value of more than 2 MB.
+const MAX_STORED_LENGTH = 1_000_000;
 const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
 
 /** A refusal would be repeated, and a timeout has already kept the user waiting. */
@@ -25,10 +27,20 @@ function createQueryClient() {
   });
 }
 
+/** Throwing makes the persister drop the oldest query and try again. */
+function serializeCache(cache) {
+  const json = JSON.stringify(cache);
+  if (json.length > MAX_STORED_LENGTH) {
+    throw new RangeError(`Query cache length ${json.length} exceeds ${MAX_STORED_LENGTH}`);
+  }
+  return json;
+}
+
 function createPersister(userId) {
   const isLoggedIn = () => userId !== null && useAuthStore.getState().userId === userId;
   return createAsyncStoragePersister({
     key: `${STORAGE_KEY_PREFIX}${userId}`,
+    serialize: serializeCache,
     retry: removeOldestQuery,
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),

@@ -5,7 +5,7 @@ import { logOut } from '../../src/features/auth/logOut';
 import { PASSWORD, registerAdventurer, registerOrganizer } from '../support/builders';
 import { findSelectedTab, press, submitLogin } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { openLink } from '../support/systemEvents';
+import { openDeepLink } from '../support/systemEvents';
 
 const accounts = {};
 
@@ -45,7 +45,7 @@ describe.each([
     await renderApp({ account: accounts[role] });
     await findSelectedTab(homeTab);
 
-    await openLink(path);
+    await openDeepLink(path);
 
     expect(await findSelectedTab(homeTab)).toBeOnTheScreen();
   });
@@ -61,7 +61,7 @@ test('a link that launched the app for a guest continues after login', async () 
 
 test('a link that a guest opens in the running app continues after login', async () => {
   await renderApp();
-  await openLink('/demand');
+  await openDeepLink('/demand');
 
   await logInFromOnboarding(accounts.Organizer);
 

@@ -114,6 +114,17 @@ test('the permission is requested when the toggle is turned on, not at start', a
   expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
 });
 
+test('the permission is requested after the first booking', async () => {
+  const { activity } = await createBookedTrip();
+  const notifications = createFakeNotifications({ permission: 'undetermined' });
+  const path = `/activities/${activity.id}?book=1`;
+  await renderApp({ account: await registerAdventurer(), path, platform: { notifications } });
+
+  await press('Book 1 place');
+
+  await waitFor(() => expect(notifications.requestPermission).toHaveBeenCalledTimes(1));
+});
+
 test('a refused permission offers the system settings, until it is granted there', async () => {
   const notifications = createFakeNotifications({ permission: 'blocked' });
   await openNotifications(await registerAdventurer(), notifications);

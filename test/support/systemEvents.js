@@ -23,7 +23,7 @@ export function prepareLaunch(path) {
 }
 
 /** Opens a deep link while the app is running. */
-export function openLink(path) {
+export function openDeepLink(path) {
   return emit('url', { url: `wildweek:/${path}` });
 }
 

@@ -1,1 +1,1 @@
-export { TabsLayout as default } from '../../../src/features/navigation/layouts/TabsLayout';
+export { RoleTabsLayout as default } from '../../../src/features/navigation/layouts/RoleTabsLayout';

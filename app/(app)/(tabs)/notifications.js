@@ -1,1 +1,1 @@
-export { NotificationsScreen as default } from '../../../src/features/notifications/screens/NotificationsScreen';
+export { NotificationListScreen as default } from '../../../src/features/notifications/screens/NotificationListScreen';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Card,
@@ -36,7 +36,9 @@ function RoleCard({ role, scene, title, description }) {
       onPress={() => router.push({ pathname: '/register', params: { role } })}
       style={styles.card}
     >
-      <OnboardingScene name={scene} style={styles.scene} />
+      <View style={styles.sceneFrame}>
+        <OnboardingScene name={scene} style={styles.scene} />
+      </View>
       <Row gap="md" style={styles.caption}>
         <Column fill gap="xxs">
           <Text variant="section">{title}</Text>
@@ -65,6 +67,8 @@ export function ChooseRoleScreen() {
 const styles = StyleSheet.create({
   headline: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
   card: { flexGrow: 1 },
-  scene: { minHeight: 96, borderRadius: radii.photo },
+  sceneFrame: { flexGrow: 1, minHeight: 84, overflow: 'hidden', borderRadius: radii.photo },
+  // Crops the ground that onboarding covers with its panel.
+  scene: { marginBottom: -radii.sheet },
   caption: { padding: spacing.sm },
 });

@@ -45,7 +45,7 @@ function RootStack() {
 }
 
 /** Keeps the splash screen up until the stored login is known, so that Login never flashes. */
-export function RootLayout() {
+export function StartupLayout() {
   const isLoginRestored = useRestoredLogin();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   if (!isLoginRestored || !(areFontsLoaded || fontError)) return null;

@@ -1,7 +1,7 @@
 import { navigateBack } from '../../../components/ui';
 import { FallbackPage } from '../components/FallbackPage';
 
-export function NotFoundScreen() {
+export function UnknownRouteScreen() {
   return (
     <FallbackPage
       icon="compass"

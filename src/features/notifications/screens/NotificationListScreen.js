@@ -46,7 +46,7 @@ function NoNotifications() {
   );
 }
 
-export function NotificationsScreen() {
+export function NotificationListScreen() {
   const query = useNotificationsQuery();
   const openNotification = useOpenNotification();
   const { items, unreadCount } = query.data ?? {};

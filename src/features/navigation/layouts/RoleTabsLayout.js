@@ -8,7 +8,7 @@ import { TABS_BY_ROLE } from '../tabs';
 
 const TAB_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: colors.background } };
 
-export function TabsLayout() {
+export function RoleTabsLayout() {
   const role = useAuthStore((state) => state.role);
   const badgeCounts = { notifications: useNotificationPolling() };
 

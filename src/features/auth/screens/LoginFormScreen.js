@@ -23,7 +23,7 @@ import { PromptLink } from '../components/PromptLink';
 import { loginSchema } from '../schemas';
 import { useIsShortScreen } from '../useIsShortScreen';
 
-export function LoginScreen() {
+export function LoginFormScreen() {
   const { email = '' } = useLocalSearchParams();
   const navigation = useNavigation();
   const logoutReason = useAuthStore((state) => state.logoutReason);
@@ -79,7 +79,7 @@ export function LoginScreen() {
 }
 
 const styles = StyleSheet.create({
-  scene: { height: 168, borderRadius: radii.card },
+  scene: { height: 192, borderRadius: radii.card },
   intro: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   forgotPassword: { alignSelf: 'flex-end', paddingHorizontal: spacing.xs },
 });
