@@ -1,1 +1,1 @@
-export { DashboardScreen as default } from '../../../src/features/dashboard/screens/DashboardScreen';
+export { OrganizerDashboardScreen as default } from '../../../src/features/dashboard/screens/OrganizerDashboardScreen';

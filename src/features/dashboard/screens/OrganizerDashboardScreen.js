@@ -64,7 +64,7 @@ function Overview({ dashboard }) {
   );
 }
 
-export function DashboardScreen() {
+export function OrganizerDashboardScreen() {
   usePrefetchedSchedule();
   const query = useDashboardQuery();
   const dashboard = query.data;
