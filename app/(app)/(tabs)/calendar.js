@@ -1,1 +1,1 @@
-export { CalendarScreen as default } from '../../../src/features/availability/screens/CalendarScreen';
+export { AdventurerCalendarScreen as default } from '../../../src/features/availability/screens/AdventurerCalendarScreen';

@@ -21,7 +21,7 @@ import { DayAgenda } from '../components/DayAgenda';
 
 const getBookingDate = (booking) => getDatePart(booking.session.localStart);
 
-export function CalendarScreen() {
+export function AdventurerCalendarScreen() {
   const today = getToday();
   const [selectedDate, setSelectedDate] = useState(today);
   const windowsQuery = useAvailabilityListQuery();
