@@ -30,7 +30,7 @@ export function PhotoTile({ photo, uploads, name, badge, action }) {
       >
         <Image accessibilityLabel="" source={photo.previewUri} style={StyleSheet.absoluteFill} />
         {photo.status !== 'uploaded' && <View style={[StyleSheet.absoluteFill, styles.scrim]} />}
-        {hasFailed && <Badge label="Retry" icon="refresh-cw" tone="warning" />}
+        {hasFailed && <Badge label="Retry" icon="refresh-cw" tone="warning" style={styles.badge} />}
         {badge && !hasFailed && <Badge label={badge} tone="dark" style={styles.badge} />}
       </Touchable>
       {photo.status === 'uploading' && (
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.thumbnail,
     backgroundColor: colors.surfaceMuted,
   },
-  photo: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  photo: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
   badge: { position: 'absolute', bottom: spacing.sm, left: spacing.sm },
   progress: {
