@@ -51,7 +51,7 @@ export function CancelSessionSheet({ session, isOpen, onClose }) {
           control={form.control}
           name="reason"
           label="Reason (optional)"
-          placeholder="Storms forecast all afternoon."
+          placeholder="For example, a storm warning"
           hint="Your guests will see this."
           maxLength={CANCELLATION_REASON_LIMITS.maxLength}
         />

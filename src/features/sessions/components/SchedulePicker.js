@@ -83,5 +83,5 @@ export function SchedulePicker({ view, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  weekControls: { marginVertical: -spacing.md },
+  weekControls: { marginTop: -spacing.md, marginBottom: -spacing.sm },
 });

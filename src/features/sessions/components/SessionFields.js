@@ -66,7 +66,6 @@ export function SessionFields({ control, prefix = '', timeZone, capacityHint }) 
         hint={capacityHint}
         inputMode="numeric"
         returnKeyType="done"
-        selectTextOnFocus
       />
     </Column>
   );

@@ -4,10 +4,14 @@ import { StyleSheet } from 'react-native';
 import { Badge, Column, Icon, ProgressBar, Row, Text, Touchable } from '../../../components/ui';
 import { countDaysBetween } from '../../../lib/calendarDates';
 import { formatForeignTimeZone, formatLocalTime, formatShortDate } from '../../../lib/dates';
+import { getClockOptions } from '../../../lib/locale';
 import { joinDetails } from '../../../lib/text';
 import { spacing } from '../../../theme';
 import { isCancelled } from '../sessionState';
 import { formatFilledPlaces, formatSessionTime } from '../sessionText';
+
+// Wide enough for the longest time of each clock, so that the titles of a day line up.
+const TIME_COLUMN_WIDTHS = { h12: 70, h23: 48 };
 
 function formatEnd({ localStart, localEnd }) {
   const dayCount = countDaysBetween(localStart, localEnd);
@@ -38,7 +42,7 @@ export function SessionRow({ session, showDate = false }) {
       onPress={() => router.push(`/sessions/${session.id}`)}
       style={styles.row}
     >
-      <Column gap="xxs" style={styles.times}>
+      <Column gap="xxs" style={{ minWidth: TIME_COLUMN_WIDTHS[getClockOptions().hourCycle] }}>
         <Text variant="rowTitle" color={color} maxFontSizeMultiplier={1.3}>
           {formatLocalTime(session.localStart)}
         </Text>
@@ -65,5 +69,4 @@ export function SessionRow({ session, showDate = false }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
-  times: { minWidth: 48 },
 });

@@ -15,9 +15,8 @@ import {
   Skeleton,
   WriteButton,
 } from '../../../components/ui';
-import { formatInstant } from '../../../lib/dates';
 import { formatPrice, multiplyPrice } from '../../../lib/money';
-import { formatCount, joinDetails } from '../../../lib/text';
+import { formatCount } from '../../../lib/text';
 import { useSessionQuery } from '../api';
 import { CancelSessionSheet } from '../components/CancelSessionSheet';
 import { OccupancyTile } from '../components/OccupancyTile';
@@ -38,10 +37,7 @@ function RosterRow({ entry }) {
     <ListItem
       leading={<Avatar name={entry.displayName} url={entry.avatarUrl} />}
       title={entry.displayName}
-      subtitle={joinDetails(
-        formatCount(entry.participants, 'place'),
-        `booked ${formatInstant(entry.createdAt)}`,
-      )}
+      subtitle={formatCount(entry.participants, 'place')}
       meta={formatPrice(total, entry.currency)}
     />
   );
@@ -95,16 +91,17 @@ function EmptyRoster({ session }) {
 }
 
 function RosterActions({ session, onCancel }) {
+  const isEditable = !hasStarted(session);
+  const openForm = () => router.push(`/sessions/${session.id}/edit`);
   return (
     <Row>
-      <WriteButton fill label="Cancel session" variant="dangerMuted" onPress={onCancel} />
-      {!hasStarted(session) && (
-        <WriteButton
-          fill
-          label="Edit"
-          onPress={() => router.push(`/sessions/${session.id}/edit`)}
-        />
-      )}
+      <WriteButton
+        fill={!isEditable}
+        label="Cancel session"
+        variant="dangerMuted"
+        onPress={onCancel}
+      />
+      {isEditable && <WriteButton fill label="Edit" onPress={openForm} />}
     </Row>
   );
 }
