@@ -22,20 +22,21 @@ export function useSessionSelection(activityId, { sessionId, book } = {}) {
   const canBook = useAuthStore((state) => state.role === 'adventurer');
   const [selectedId, selectSession] = useState(sessionId);
   const [isOpenPending, setIsOpenPending] = useState(Boolean(book) && canBook);
-  // The sheet keeps the session that it opened with, whatever a refresh does to the selection.
-  const [sheetSession, setSheetSession] = useState(null);
+  const [openedSession, setOpenedSession] = useState(null);
 
   const sessions = query.data?.items ?? [];
   const session =
     sessions.find(({ id }) => id === selectedId) ?? sessions.find(isBookable) ?? sessions[0];
+  // The sheet follows refreshes of its session, and keeps it if it drops out of the list.
+  const sheetSession = sessions.find(({ id }) => id === openedSession?.id) ?? openedSession;
 
   function openSheet() {
     selectSession(session.id);
-    setSheetSession(session);
+    setOpenedSession(session);
   }
 
   function closeSheet() {
-    setSheetSession(null);
+    setOpenedSession(null);
   }
 
   if (isOpenPending && query.data) {

@@ -16,7 +16,7 @@ export function BookingConfirmation({ activity, booking }) {
     <>
       <View aria-hidden style={styles.scene}>
         <RidgeScene style={StyleSheet.absoluteFill} />
-        <IconCircle icon="check" tone="accent" size={64} />
+        <IconCircle icon="check" tone="dark" size={56} />
       </View>
       <RowGroup>
         <ListItem
@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   scene: {
     alignItems: 'center',
     justifyContent: 'center',
-    height: 132,
+    height: 120,
     overflow: 'hidden',
     borderRadius: radii.card,
   },

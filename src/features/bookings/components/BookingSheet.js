@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Button, EmptyCard, ModalSheet, Notice, SubmitButton } from '../../../components/ui';
+import { Button, EmptyCard, ModalSheet, Notice, Row, SubmitButton } from '../../../components/ui';
 import { formatPrice } from '../../../lib/money';
 import { formatCount } from '../../../lib/text';
 import { SessionSummary } from '../../sessions/components/SessionSummary';
@@ -52,10 +52,10 @@ function BookingForm({ activity, attempt }) {
   );
 }
 
-function BookingOutcome({ activity, session, attempt, bookingId, onClose }) {
+function BookingOutcome({ activity, session, attempt, onClose }) {
   function openTrip() {
     onClose();
-    router.push(`/bookings/${attempt.booking?.id ?? bookingId}`);
+    router.push(`/bookings/${attempt.booking?.id ?? session.bookingId}`);
   }
 
   function addAvailability() {
@@ -67,8 +67,10 @@ function BookingOutcome({ activity, session, attempt, bookingId, onClose }) {
     return (
       <>
         <BookingConfirmation activity={activity} booking={attempt.booking} />
-        <Button label="View trip" onPress={openTrip} />
-        <Button label="Done" variant="muted" onPress={onClose} />
+        <Row>
+          <Button fill label="Done" variant="muted" onPress={onClose} />
+          <Button fill label="View trip" onPress={openTrip} />
+        </Row>
       </>
     );
   }
@@ -78,7 +80,7 @@ function BookingOutcome({ activity, session, attempt, bookingId, onClose }) {
         icon="check"
         title="You've already booked this session"
         message="To bring more or fewer people, change the party size of your trip."
-        actions={[{ label: 'View trip', disabled: !bookingId, onPress: openTrip }]}
+        actions={[{ label: 'View trip', disabled: !session.bookingId, onPress: openTrip }]}
       />
     );
   }
@@ -99,7 +101,7 @@ function BookingOutcome({ activity, session, attempt, bookingId, onClose }) {
   return <BookingForm activity={activity} attempt={attempt} />;
 }
 
-function OpenBookingSheet({ activity, selection: { sheetSession, session, closeSheet } }) {
+function OpenBookingSheet({ activity, selection: { sheetSession, closeSheet } }) {
   const attempt = useBookingAttempt(activity, sheetSession);
   return (
     <ModalSheet
@@ -112,7 +114,6 @@ function OpenBookingSheet({ activity, selection: { sheetSession, session, closeS
         activity={activity}
         session={sheetSession}
         attempt={attempt}
-        bookingId={session?.bookingId}
         onClose={closeSheet}
       />
     </ModalSheet>
