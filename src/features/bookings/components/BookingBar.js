@@ -4,9 +4,17 @@ import { StyleSheet } from 'react-native';
 import { Button, Column, OfflineHint, Row, Text, WriteButton } from '../../../components/ui';
 import { formatLocalDateTime } from '../../../lib/dates';
 import { formatPrice } from '../../../lib/money';
-import { joinDetails } from '../../../lib/text';
 import { spacing } from '../../../theme';
 import { openAvailabilityForm } from '../availabilityLink';
+
+function Price({ activity: { pricePerPerson, currency } }) {
+  return (
+    <Row wrap gap="xxs" align="baseline">
+      <Text variant="section">{formatPrice(pricePerPerson, currency)}</Text>
+      {Number(pricePerPerson) > 0 && <Text variant="caption">/ person</Text>}
+    </Row>
+  );
+}
 
 function BookingAction({ activity, selection: { query, session, openSheet } }) {
   if (session?.bookingId) {
@@ -30,21 +38,16 @@ function BookingAction({ activity, selection: { query, session, openSheet } }) {
  */
 export function BookingBar({ activity, selection }) {
   const { session, canBook } = selection;
+  const isFull = canBook && session?.remainingCapacity === 0 && !session.bookingId;
   return (
     <>
       {canBook && <OfflineHint />}
       <Row gap="md">
         <Column fill style={styles.summary}>
-          <Text variant="section">
-            {formatPrice(activity.pricePerPerson, activity.currency)}
-            {Number(activity.pricePerPerson) > 0 && <Text variant="caption"> / person</Text>}
-          </Text>
+          {isFull ? <Text variant="section">Fully booked</Text> : <Price activity={activity} />}
           {session && (
             <Text variant="caption" maxFontSizeMultiplier={1.4}>
-              {joinDetails(
-                formatLocalDateTime(session.localStart),
-                session.remainingCapacity === 0 && !session.bookingId && 'Full',
-              )}
+              {formatLocalDateTime(session.localStart)}
             </Text>
           )}
         </Column>

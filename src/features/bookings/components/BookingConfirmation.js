@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconCircle, ListItem, RidgeScene, RowGroup } from '../../../components/ui';
+import { ListItem, RidgeScene, RowGroup } from '../../../components/ui';
 import { formatCount } from '../../../lib/text';
 import { radii } from '../../../theme';
 import { describePayment } from '../tripText';
@@ -15,8 +15,7 @@ export function BookingConfirmation({ activity, booking }) {
   return (
     <>
       <View aria-hidden style={styles.scene}>
-        <RidgeScene style={StyleSheet.absoluteFill} />
-        <IconCircle icon="check" tone="dark" size={56} />
+        <RidgeScene icon="check" iconSize={56} style={StyleSheet.absoluteFill} />
       </View>
       <RowGroup>
         <ListItem
@@ -32,8 +31,6 @@ export function BookingConfirmation({ activity, booking }) {
 
 const styles = StyleSheet.create({
   scene: {
-    alignItems: 'center',
-    justifyContent: 'center',
     height: 120,
     overflow: 'hidden',
     borderRadius: radii.card,

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Badge, Button, ListItem, Stars } from '../../../components/ui';
 import { formatDayMonth } from '../../../lib/dates';
@@ -9,13 +9,24 @@ import { isAwaitingReview } from '../tripState';
 import { describeTrip, getTripBadge } from '../tripText';
 
 const THUMBNAIL_SIZE = 56;
+const MIN_WIDTH_FOR_FULL_LABEL = 360;
+
+function ReviewButton({ bookingId }) {
+  const { width } = useWindowDimensions();
+  return (
+    <Button
+      label={width < MIN_WIDTH_FOR_FULL_LABEL ? 'Review' : 'Write review'}
+      aria-label="Write review"
+      size="small"
+      onPress={() => router.push(`/bookings/${bookingId}/review`)}
+    />
+  );
+}
 
 function getRowEnd(trip) {
   if (trip.status === 'cancelled') return { trailing: <Badge {...getTripBadge(trip)} /> };
   if (trip.review) return { trailing: <Stars value={trip.review.stars} size={15} /> };
-  if (!isAwaitingReview(trip)) return {};
-  const openReviewForm = () => router.push(`/bookings/${trip.id}/review`);
-  return { action: <Button label="Write review" size="small" onPress={openReviewForm} /> };
+  return isAwaitingReview(trip) ? { action: <ReviewButton bookingId={trip.id} /> } : {};
 }
 
 /**

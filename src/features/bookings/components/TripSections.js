@@ -20,8 +20,23 @@ import { isChangeable } from '../tripState';
 import { describePayment, formatTotal } from '../tripText';
 import { PartySizeSheet } from './PartySizeSheet';
 
-/** Who cancelled and why, and how to find a replacement. */
-export function TripCancellation({ trip: { activity, company, session } }) {
+/** Who cancelled, and why. */
+export function CancellationNotice({ session }) {
+  if (!isCancelled(session)) {
+    return <Notice tone="muted" icon="x-circle" title="You cancelled this booking" />;
+  }
+  return (
+    <Notice
+      tone="danger"
+      icon="x-circle"
+      title="The organizer cancelled this session"
+      message={session.cancellationReason && `“${session.cancellationReason}”`}
+    />
+  );
+}
+
+/** The ways to replace a cancelled trip. */
+export function ReplacementOffer({ trip: { activity, company, session } }) {
   const actions = [
     { label: 'Add availability', onPress: () => openAvailabilityForm(activity, session) },
     !company.isDeleted && {
@@ -30,24 +45,12 @@ export function TripCancellation({ trip: { activity, company, session } }) {
     },
   ];
   return (
-    <>
-      {isCancelled(session) ? (
-        <Notice
-          tone="danger"
-          icon="x-circle"
-          title="The organizer cancelled this session"
-          message={session.cancellationReason && `“${session.cancellationReason}”`}
-        />
-      ) : (
-        <Notice tone="muted" icon="x-circle" title="You cancelled this booking" />
-      )}
-      <EmptyCard
-        icon="calendar"
-        title="Still want to get outside?"
-        message="Say when you're free, and we'll tell you when something similar fits."
-        actions={actions.filter(Boolean)}
-      />
-    </>
+    <EmptyCard
+      icon="compass"
+      title="Still want to get outside?"
+      message="Say when you're free, and we'll tell you when something similar fits."
+      actions={actions.filter(Boolean)}
+    />
   );
 }
 

@@ -16,7 +16,12 @@ import { ActivityPhoto } from '../../activities/components/ActivityPhoto';
 import { MeetingPointCard } from '../../activities/components/MeetingPointCard';
 import { useBookingQuery } from '../api';
 import { CancelBookingButton } from '../components/CancelBookingButton';
-import { TripCancellation, TripFacts, TripOrganizer } from '../components/TripSections';
+import {
+  CancellationNotice,
+  ReplacementOffer,
+  TripFacts,
+  TripOrganizer,
+} from '../components/TripSections';
 import { isAwaitingReview, isChangeable } from '../tripState';
 import { getTripBadge } from '../tripText';
 
@@ -39,9 +44,11 @@ function TripDetails({ trip }) {
           {trip.activity.title}
         </Text>
       </Column>
-      {isBookingCancelled && <TripCancellation trip={trip} />}
+      {isBookingCancelled && <CancellationNotice session={trip.session} />}
       <TripFacts trip={trip} />
-      {!isBookingCancelled && (
+      {isBookingCancelled ? (
+        <ReplacementOffer trip={trip} />
+      ) : (
         <>
           <Heading title="Meeting point" />
           <MeetingPointCard activity={trip.activity} />
