@@ -59,6 +59,7 @@ scene('session list', async ({ app, capture, seed, backend }) => {
 scene('trips', async ({ app, capture, seed }) => {
   await app.open('/profile', { account: seed.adventurer });
   await capture(undefined, { isTall: true });
+  await app.scrollTo('Morning Mist Kayak');
   await app.network.goOffline();
   await capture('offline');
 });
