@@ -31,7 +31,7 @@ export function BookingConfirmation({ activity, booking }) {
 
 const styles = StyleSheet.create({
   scene: {
-    height: 120,
+    height: 96,
     overflow: 'hidden',
     borderRadius: radii.card,
   },
