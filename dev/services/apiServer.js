@@ -7,10 +7,13 @@ const { waitUntil } = require('./waitUntil');
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const TARGET_DIRECTORY = path.resolve(SERVER_DIRECTORY, process.env.CARGO_TARGET_DIR ?? 'target');
-const BINARY_PATH = path.join(TARGET_DIRECTORY, 'debug/wildweek-server');
 
-function buildApiServer() {
-  execFileSync('cargo', ['build', '--locked'], {
+function getBinaryPath(isRelease) {
+  return path.join(TARGET_DIRECTORY, isRelease ? 'release' : 'debug', 'wildweek-server');
+}
+
+function buildApiServer({ isRelease } = {}) {
+  execFileSync('cargo', ['build', '--locked', '--profile', isRelease ? 'release' : 'dev'], {
     cwd: SERVER_DIRECTORY,
     stdio: 'inherit',
   });
@@ -27,13 +30,16 @@ function checkHealth(port) {
 /**
  * Starts the binary that `buildApiServer` built and waits until it has migrated and listens.
  *
- * @param {{ port: number, settings: Record<string, string> }} options `settings` holds the
- *   server's environment variables.
+ * @param {object} options
+ * @param {number} options.port
+ * @param {Record<string, string>} options.settings The server's environment variables.
+ * @param {boolean} [options.isRelease]
+ * @param {number} [options.logDescriptor] The file that receives the log instead of the terminal.
  */
-async function startApiServer({ port, settings }) {
-  const child = spawn(BINARY_PATH, ['serve'], {
+async function startApiServer({ port, settings, isRelease, logDescriptor }) {
+  const child = spawn(getBinaryPath(isRelease), ['serve'], {
     env: { ...process.env, ...settings },
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', 'inherit', logDescriptor ?? 'inherit'],
   });
   const exited = once(child, 'exit');
 
@@ -43,6 +49,7 @@ async function startApiServer({ port, settings }) {
   });
 
   return {
+    pid: child.pid,
     exited,
     async stop() {
       child.kill('SIGINT');
@@ -52,9 +59,9 @@ async function startApiServer({ port, settings }) {
 }
 
 /** @param {'demand' | 'complete-sessions'} jobName */
-async function runServerJob(settings, jobName) {
+async function runServerJob(settings, jobName, { isRelease } = {}) {
   const env = { ...process.env, ...settings };
-  await promisify(execFile)(BINARY_PATH, ['run-job', jobName], { env });
+  await promisify(execFile)(getBinaryPath(isRelease), ['run-job', jobName], { env });
 }
 
 module.exports = { buildApiServer, runServerJob, startApiServer };

@@ -12,8 +12,9 @@ const { findFreePort } = require('./ports');
  * `buildApiServer` must have run. `stop` removes all of them.
  *
  * @param {Record<string, string>} [overrides] Server environment variables.
+ * @param {{ isRelease?: boolean, logDescriptor?: number }} [options] See `startApiServer`.
  */
-async function startTestBackend(overrides) {
+async function startTestBackend(overrides, options) {
   const databaseUrl = await createTemporaryDatabase();
   const uploadDirectory = await mkdtemp(path.join(tmpdir(), 'wildweek-uploads-'));
   const mailCatcher = await startMailCatcher();
@@ -40,7 +41,7 @@ async function startTestBackend(overrides) {
     await rm(uploadDirectory, { recursive: true });
   }
 
-  const server = await startApiServer({ port, settings }).catch(async (error) => {
+  const server = await startApiServer({ port, settings, ...options }).catch(async (error) => {
     await releaseResources();
     throw error;
   });
@@ -48,9 +49,10 @@ async function startTestBackend(overrides) {
   return {
     apiUrl,
     settings,
+    serverPid: server.pid,
     mailMessages: mailCatcher.messages,
     runQuery: (sql, parameters) => runQuery(databaseUrl, sql, parameters),
-    runJob: (jobName) => runServerJob(settings, jobName),
+    runJob: (jobName) => runServerJob(settings, jobName, options),
     stop: () => server.stop().then(releaseResources),
   };
 }
