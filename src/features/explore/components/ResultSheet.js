@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { createContext, useContext, useRef } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SheetBackground, SheetHandle, Touchable } from '../../../components/ui';
@@ -45,6 +45,12 @@ export function ResultSheet({
   const toggleSheet = () => sheetRef.current.snapToIndex(isExpanded ? SHEET_INDEX.half : index + 1);
   useBackButton(toggleSheet, isExpanded && isFocused);
 
+  // A changing `index` prop makes the library overwrite its current index during render.
+  const [initialIndex] = useState(restingIndex);
+  useEffect(() => {
+    sheetRef.current.snapToIndex(restingIndex);
+  }, [restingIndex]);
+
   const handle = (
     <Touchable
       aria-expanded={isExpanded}
@@ -60,7 +66,7 @@ export function ResultSheet({
     <HandleContext value={handle}>
       <BottomSheet
         ref={sheetRef}
-        index={restingIndex}
+        index={initialIndex}
         snapPoints={heights}
         onChange={onIndexChange}
         animatedPosition={position}
