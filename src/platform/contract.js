@@ -44,7 +44,7 @@
  *   covered by other views, in points. It applies whenever `camera` is framed.
  * @property {MapPin[]} [pins] Memoize a long list.
  * @property {boolean} [isClustered] Merges overlapping pins into a count that zooms in on press.
- * @property {string} [highlightedPinId] Drawn in the accent colour, above pins and clusters.
+ * @property {string} [highlightedPinId] This pin, or its cluster, is drawn in the accent colour.
  * @property {MapArea} [circle] Drawn as a translucent disc.
  * @property {Coordinates} [userLocation] Drawn as a dot.
  * @property {boolean} [hasCenterPin] Fixes a pin to the centre of the view, to pick a point by

@@ -60,7 +60,7 @@ function MapLibreCanvas(props) {
   }, [isClustered, isInteractive, accessibilityLabel]);
 
   useSourceData(map, 'circle', circle ? buildCircleFeature(circle) : EMPTY_COLLECTION);
-  useSourceData(map, 'pins', buildPinCollection(pins));
+  useSourceData(map, 'pins', buildPinCollection(pins, props.highlightedPinId));
 
   return (
     <div style={fillStyle}>

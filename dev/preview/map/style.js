@@ -67,11 +67,12 @@ const layers = [
 export function buildMapStyle({ isClustered }) {
   const sources = {
     base: { type: 'geojson', data: westernNorway },
-    circle: { type: 'geojson', data: EMPTY_COLLECTION },
+    circle: { type: 'geojson', data: EMPTY_COLLECTION, tolerance: 0 },
     pins: {
       type: 'geojson',
       data: EMPTY_COLLECTION,
       cluster: isClustered,
+      clusterProperties: CLUSTER_OPTIONS.properties,
       clusterRadius: CLUSTER_OPTIONS.radius,
       clusterMaxZoom: CLUSTER_OPTIONS.maxZoom,
     },

@@ -28,20 +28,6 @@ function listVisiblePins(features, pins) {
 export function MarkerLayer(props) {
   const { Anchor, visibleFeatures, pins = [], highlightedPinId, userLocation } = props;
   const { onPinPress, onClusterPress } = props;
-  const highlightedPin = pins.find(({ id }) => id === highlightedPinId);
-
-  function renderPin(pin, isHighlighted) {
-    // A native marker is stacked in the order of mounting, so a highlighted pin gets a new key.
-    return (
-      <Anchor key={`${pin.id}:${isHighlighted}`} position={toPosition(pin)}>
-        <PinMarker
-          {...pin}
-          isHighlighted={isHighlighted}
-          onPress={onPinPress && (() => onPinPress(pin.id))}
-        />
-      </Anchor>
-    );
-  }
 
   return (
     <>
@@ -55,14 +41,20 @@ export function MarkerLayer(props) {
           <PinMarker
             label={String(cluster.properties.point_count)}
             accessibilityLabel={`Zoom in on ${cluster.properties.point_count} results`}
+            isHighlighted={cluster.properties.isHighlighted}
             onPress={() => onClusterPress(cluster)}
           />
         </Anchor>
       ))}
-      {listVisiblePins(visibleFeatures, pins)
-        .filter((pin) => pin !== highlightedPin)
-        .map((pin) => renderPin(pin, false))}
-      {highlightedPin && renderPin(highlightedPin, true)}
+      {listVisiblePins(visibleFeatures, pins).map((pin) => (
+        <Anchor key={pin.id} position={toPosition(pin)}>
+          <PinMarker
+            {...pin}
+            isHighlighted={pin.id === highlightedPinId}
+            onPress={onPinPress && (() => onPinPress(pin.id))}
+          />
+        </Anchor>
+      ))}
     </>
   );
 }

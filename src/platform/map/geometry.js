@@ -36,8 +36,10 @@ function buildPointFeature(coordinates, properties) {
 }
 
 /** @param {import('../contract').MapPin[]} pins */
-export function buildPinCollection(pins) {
-  const features = pins.map((pin) => buildPointFeature(pin, { pinId: pin.id }));
+export function buildPinCollection(pins, highlightedPinId) {
+  const features = pins.map((pin) =>
+    buildPointFeature(pin, { pinId: pin.id, isHighlighted: pin.id === highlightedPinId }),
+  );
   return { type: 'FeatureCollection', features };
 }
 

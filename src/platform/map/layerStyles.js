@@ -1,7 +1,17 @@
 import { colors } from '../../theme';
 
-/** Clusters are computed at whole zoom levels, so the radius spans 40 to 80 points on screen. */
-export const CLUSTER_OPTIONS = { radius: 40, maxZoom: 17 };
+export const CLUSTER_OPTIONS = {
+  // Clusters are computed at whole zoom levels, so this spans 52 to 104 points: a pin's width.
+  radius: 52,
+  maxZoom: 17,
+  // A cluster is highlighted when any of its pins is.
+  properties: {
+    isHighlighted: [
+      ['any', ['accumulated'], ['get', 'isHighlighted']],
+      ['get', 'isHighlighted'],
+    ],
+  },
+};
 
 export const CIRCLE_STYLE = { color: colors.accentText, fillOpacity: 0.07, lineWidth: 1.5 };
 

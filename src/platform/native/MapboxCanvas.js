@@ -46,21 +46,25 @@ function Anchor({ position, children }) {
 function RadiusCircle({ circle }) {
   const { color, fillOpacity, lineWidth } = CIRCLE_STYLE;
   return (
-    <ShapeSource id="radius" shape={buildCircleFeature(circle)}>
+    <ShapeSource id="radius" shape={buildCircleFeature(circle)} tolerance={0}>
       <FillLayer id="radius-fill" style={{ fillColor: color, fillOpacity }} />
       <LineLayer id="radius-line" style={{ lineColor: color, lineWidth }} />
     </ShapeSource>
   );
 }
 
-function PinSource({ ref, pins, isClustered }) {
-  const shape = useMemo(() => buildPinCollection(pins ?? []), [pins]);
+function PinSource({ ref, pins, highlightedPinId, isClustered }) {
+  const shape = useMemo(
+    () => buildPinCollection(pins ?? [], highlightedPinId),
+    [pins, highlightedPinId],
+  );
   return (
     <ShapeSource
       ref={ref}
       id="pins"
       shape={shape}
       cluster={isClustered}
+      clusterProperties={CLUSTER_OPTIONS.properties}
       clusterRadius={CLUSTER_OPTIONS.radius}
       clusterMaxZoomLevel={CLUSTER_OPTIONS.maxZoom}
     >
@@ -74,7 +78,14 @@ function PinSource({ ref, pins, isClustered }) {
 
 /** The Mapbox half of `MapView`; `MapFrame` mounts it. */
 export function MapboxCanvas(props) {
-  const { circle, pins, isClustered, isInteractive, attributionOffset = 0 } = props;
+  const {
+    circle,
+    pins,
+    highlightedPinId,
+    isClustered,
+    isInteractive,
+    attributionOffset = 0,
+  } = props;
   const mapRef = useRef(null);
   const cameraRef = useRef(null);
   const sourceRef = useRef(null);
@@ -133,7 +144,12 @@ export function MapboxCanvas(props) {
     >
       <Camera ref={cameraRef} defaultSettings={toCameraStop(target)} />
       {circle && <RadiusCircle circle={circle} />}
-      <PinSource ref={sourceRef} pins={pins} isClustered={isClustered} />
+      <PinSource
+        ref={sourceRef}
+        pins={pins}
+        highlightedPinId={highlightedPinId}
+        isClustered={isClustered}
+      />
       <MarkerLayer
         {...props}
         Anchor={Anchor}
