@@ -30,6 +30,9 @@ CREATE TABLE activities (
     status activity_status NOT NULL,
     rating_avg double precision NOT NULL DEFAULT 0,
     rating_count integer NOT NULL DEFAULT 0,
+    is_hidden boolean NOT NULL DEFAULT false,
+    -- It was published when the operator hid it or its company, so a restore publishes it again.
+    is_archived_by_operator boolean NOT NULL DEFAULT false,
     first_published_at timestamptz,
     created_at timestamptz NOT NULL DEFAULT now()
 );

@@ -7,8 +7,12 @@ CREATE TABLE reviews (
     activity_id uuid NOT NULL REFERENCES activities,
     stars integer NOT NULL CHECK (stars BETWEEN 1 AND 5),
     text text NOT NULL,
+    reply text,
+    -- It outlives a removed reply, so that the author is notified only once.
+    first_replied_at timestamptz,
+    is_hidden boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON reviews (user_id, created_at, id);
-CREATE INDEX ON reviews (company_id, created_at, id) INCLUDE (stars);
-CREATE INDEX ON reviews (activity_id, created_at, id) INCLUDE (stars);
+CREATE INDEX ON reviews (company_id, created_at, id) INCLUDE (stars, is_hidden);
+CREATE INDEX ON reviews (activity_id, created_at, id) INCLUDE (stars, is_hidden);

@@ -1,6 +1,6 @@
 CREATE TYPE notification_kind AS ENUM (
     'booking_confirmed', 'booking_cancelled', 'session_cancelled', 'session_changed',
-    'new_activity', 'availability_match'
+    'review_reply', 'new_activity', 'availability_match'
 );
 
 CREATE TABLE notifications (

@@ -19,6 +19,7 @@ pub mod health;
 pub mod jobs;
 pub mod mail;
 pub mod matching;
+pub mod moderation;
 pub mod money;
 pub mod notifications;
 pub mod openapi;

@@ -4,6 +4,7 @@ use clap::Parser;
 use wildweek_server::config::Config;
 use wildweek_server::jobs::{self, Job};
 use wildweek_server::mail::SmtpMailer;
+use wildweek_server::moderation::{self, ModerationCommand};
 use wildweek_server::notifications::LoggingPushSender;
 use wildweek_server::state::AppState;
 use wildweek_server::{openapi, server, telemetry};
@@ -20,6 +21,13 @@ enum Command {
         #[command(flatten)]
         config: Config,
     },
+    /// Review reports, and hide or restore content.
+    Moderate {
+        #[command(subcommand)]
+        command: ModerationCommand,
+        #[command(flatten)]
+        config: Config,
+    },
     /// Print the OpenAPI document.
     PrintOpenapi,
 }
@@ -30,6 +38,11 @@ async fn main() -> anyhow::Result<()> {
     match Command::parse() {
         Command::Serve(config) => server::serve(build_state(config)?).await,
         Command::RunJob { job, config } => jobs::run_job(&build_state(config)?, job).await,
+        Command::Moderate { command, config } => {
+            let output = moderation::run_command(&build_state(config)?, command).await?;
+            println!("{output}");
+            Ok(())
+        }
         Command::PrintOpenapi => {
             println!("{}", openapi::build_document().to_pretty_json()?);
             Ok(())

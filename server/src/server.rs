@@ -59,6 +59,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     crate::follows::configure(config);
     crate::geocode::configure(config);
     crate::health::configure(config);
+    crate::moderation::configure(config);
     crate::notifications::configure(config);
     crate::reviews::configure(config);
     crate::sessions::configure(config);

@@ -234,6 +234,41 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/blocks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the caller's blocks, newest first. */
+        get: operations["list_blocks"];
+        put?: never;
+        /** Block a company or the author of a review. Repeating the request returns the same block. */
+        post: operations["create_block"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/blocks/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Remove one of the caller's blocks. A follow that the block ended is not restored. */
+        delete: operations["delete_block"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/bookings": {
         parameters: {
             query?: never;
@@ -671,6 +706,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Report an activity, a company or a review to the operator.
+         * @description While the caller's report of the target is open, repeating the request updates that report.
+         */
+        post: operations["create_report"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/reviews": {
         parameters: {
             query?: never;
@@ -695,7 +750,8 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        get?: never;
+        /** Get a review that the caller wrote, or one of the caller's company that is not hidden. */
+        get: operations["get_review"];
         put?: never;
         post?: never;
         /** Delete one of the caller's reviews. Its booking can then be reviewed again. */
@@ -704,6 +760,27 @@ export interface paths {
         head?: never;
         /** Edit one of the caller's reviews. */
         patch: operations["update_review"];
+        trace?: never;
+    };
+    "/reviews/{id}/reply": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Write or replace the reply to a review of the caller's company.
+         * @description The author is notified of the first reply only.
+         */
+        put: operations["save_reply"];
+        post?: never;
+        /** Remove the reply to a review of the caller's company. It also succeeds if there is none. */
+        delete: operations["delete_reply"];
+        options?: never;
+        head?: never;
+        patch?: never;
         trace?: never;
     };
     "/rosters": {
@@ -831,6 +908,8 @@ export interface components {
             difficulty: components["schemas"]["Difficulty"];
             /** Format: uuid */
             id: string;
+            /** @description The operator has hidden it or its company. Only its owner receives it. */
+            isHidden: boolean;
             /** Format: double */
             lat: number;
             /** Format: double */
@@ -934,6 +1013,22 @@ export interface components {
             /** Format: uuid */
             userId: string;
         };
+        /** @description It carries no user id, so a block reveals no more about an author than their name on a review. */
+        Block: {
+            /**
+             * Format: uuid
+             * @description Null for the block of an author.
+             */
+            companyId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: uuid */
+            id: string;
+            /** @description The name of the company, or the display name of the author. */
+            name: string;
+        };
+        /** @enum {string} */
+        BlockTargetType: "company" | "review";
         Booking: {
             /** Format: date-time */
             createdAt: string;
@@ -964,6 +1059,11 @@ export interface components {
         };
         Company: {
             about: string;
+            /**
+             * Format: uuid
+             * @description The caller's block of the company.
+             */
+            blockId?: string | null;
             contactEmail?: string | null;
             coverBlurhash?: string | null;
             coverUrl?: string | null;
@@ -975,6 +1075,8 @@ export interface components {
             id: string;
             /** @description Whether the caller follows the company. */
             isFollowed: boolean;
+            /** @description The operator has hidden it. Only its owner receives it. */
+            isHidden: boolean;
             logoUrl?: string | null;
             name: string;
             /** Format: uuid */
@@ -1000,6 +1102,8 @@ export interface components {
             /** Format: int32 */
             ratingCount: number;
         };
+        /** @enum {string} */
+        ContentType: "activity" | "company" | "review";
         CreateActivityRequest: {
             /** @description The demand cell that the activity answers. */
             demandKey?: string | null;
@@ -1040,6 +1144,12 @@ export interface components {
             startDate: string;
             types: components["schemas"]["ActivityType"][];
         };
+        CreateBlockRequest: {
+            /** Format: uuid */
+            targetId: string;
+            /** @description `review` blocks the author of that review. */
+            targetType: components["schemas"]["BlockTargetType"];
+        };
         CreateBookingRequest: {
             /** @description The price that the Adventurer saw. If it differs, the answer is 409 `price_changed`. */
             expectedPricePerPerson?: string | null;
@@ -1047,6 +1157,13 @@ export interface components {
             participants: number;
             /** Format: uuid */
             sessionId: string;
+        };
+        CreateReportRequest: {
+            details?: string;
+            reason: components["schemas"]["ReportReason"];
+            /** Format: uuid */
+            targetId: string;
+            targetType: components["schemas"]["ContentType"];
         };
         CreateReviewRequest: {
             /** Format: uuid */
@@ -1289,7 +1406,7 @@ export interface components {
             start: string;
         };
         /** @enum {string} */
-        NotificationKind: "booking_confirmed" | "booking_cancelled" | "session_cancelled" | "session_changed" | "new_activity" | "availability_match";
+        NotificationKind: "booking_confirmed" | "booking_cancelled" | "session_cancelled" | "session_changed" | "review_reply" | "new_activity" | "availability_match";
         NotificationPage: components["schemas"]["Page_Notification"] & {
             /** @description The user's toggle, so that a polling device knows whether to show these events. */
             pushEnabled: boolean;
@@ -1375,6 +1492,22 @@ export interface components {
                 types: components["schemas"]["ActivityType"][];
                 /** Format: uuid */
                 userId: string;
+            }[];
+            nextCursor: string | null;
+        };
+        Page_Block: {
+            items: {
+                /**
+                 * Format: uuid
+                 * @description Null for the block of an author.
+                 */
+                companyId: string | null;
+                /** Format: date-time */
+                createdAt: string;
+                /** Format: uuid */
+                id: string;
+                /** @description The name of the company, or the display name of the author. */
+                name: string;
             }[];
             nextCursor: string | null;
         };
@@ -1515,6 +1648,10 @@ export interface components {
                 createdAt: string;
                 /** Format: uuid */
                 id: string;
+                /** @description The operator has hidden it. Only its author receives it, and it counts towards no rating. */
+                isHidden: boolean;
+                /** @description The public reply of the company. */
+                reply?: string | null;
                 /** Format: int32 */
                 stars: number;
                 text: string;
@@ -1655,6 +1792,19 @@ export interface components {
             password: string;
             role: components["schemas"]["Role"];
         };
+        Report: {
+            /** Format: date-time */
+            createdAt: string;
+            details: string;
+            /** Format: uuid */
+            id: string;
+            reason: components["schemas"]["ReportReason"];
+            /** Format: uuid */
+            targetId: string;
+            targetType: components["schemas"]["ContentType"];
+        };
+        /** @enum {string} */
+        ReportReason: "spam" | "offensive" | "misleading" | "unsafe" | "other";
         ResetPasswordRequest: {
             code: string;
             /** Format: email */
@@ -1677,6 +1827,10 @@ export interface components {
             createdAt: string;
             /** Format: uuid */
             id: string;
+            /** @description The operator has hidden it. Only its author receives it, and it counts towards no rating. */
+            isHidden: boolean;
+            /** @description The public reply of the company. */
+            reply?: string | null;
             /** Format: int32 */
             stars: number;
             text: string;
@@ -1689,7 +1843,7 @@ export interface components {
         ReviewPage: {
             items: components["schemas"]["Review"][];
             nextCursor: string | null;
-            /** @description Covers every review, not only this page. */
+            /** @description Covers every review that is not hidden, including those of authors whom the caller blocks. */
             summary: components["schemas"]["RatingSummary"];
         };
         /** @enum {string} */
@@ -1705,6 +1859,9 @@ export interface components {
             /** Format: int32 */
             participants: number;
             pricePerPerson: string;
+        };
+        SaveReplyRequest: {
+            text: string;
         };
         Session: {
             /** Format: uuid */
@@ -2355,6 +2512,73 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["Page_MatchingSession"];
                 };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    list_blocks: {
+        parameters: {
+            query?: {
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Block"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    create_block: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateBlockRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Block"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    delete_block: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             default: components["responses"]["Problem"];
         };
@@ -3121,6 +3345,30 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
+    create_report: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateReportRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Report"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
     create_review: {
         parameters: {
             query?: never;
@@ -3135,6 +3383,28 @@ export interface operations {
         };
         responses: {
             201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Review"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    get_review: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
                 headers: {
                     [name: string]: unknown;
                 };
@@ -3187,6 +3457,52 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["Review"];
                 };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    save_reply: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SaveReplyRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Review"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    delete_reply: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             default: components["responses"]["Problem"];
         };

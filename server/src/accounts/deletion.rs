@@ -16,8 +16,8 @@ use crate::extract::ValidJson;
 use crate::rate_limit::ClientAddress;
 use crate::state::AppState;
 use crate::{
-    activities, availability, bookings, companies, follows, notifications, reviews, sessions,
-    uploads,
+    activities, availability, bookings, companies, follows, moderation, notifications, reviews,
+    sessions, uploads,
 };
 
 const DELETED_USER_NAME: &str = "Former member";
@@ -68,6 +68,8 @@ pub async fn delete_account(
         Some(company_id) => close_company(&mut transaction, company_id).await?,
         None => remove_adventurer_records(&mut transaction, user_id).await?,
     }
+    moderation::delete_user_moderation_records(&mut transaction, user_id, caller.company_id)
+        .await?;
     uploads::expire_user_uploads(&mut transaction, user_id).await?;
     // Erasing the email blocks inserts that refer to the user, so every shared lock precedes it.
     // It also waits for such inserts, so the next step sees their notifications.
@@ -78,11 +80,12 @@ pub async fn delete_account(
     Ok(HttpResponse::NoContent().finish())
 }
 
-/// The steps are in lock order: company, activities, sessions, bookings.
+/// The steps are in lock order: company, activities, sessions, bookings, reviews.
 async fn close_company(connection: &mut PgConnection, company_id: Uuid) -> Result<(), ApiError> {
     companies::lock_company(connection, company_id).await?;
     activities::archive_company_activities(connection, company_id).await?;
     sessions::cancel_company_sessions(connection, company_id).await?;
+    reviews::delete_company_replies(connection, company_id).await?;
     Ok(companies::erase_company(connection, company_id).await?)
 }
 

@@ -38,6 +38,8 @@ pub struct Activity {
     #[schema(required)]
     pub cover_photo: Option<Photo>,
     pub status: ActivityStatus,
+    /// The operator has hidden it or its company. Only its owner receives it.
+    pub is_hidden: bool,
     pub rating_avg: f64,
     pub rating_count: i32,
     /// The first proposal that the activity made.
@@ -77,6 +79,7 @@ pub async fn fetch_activity(
                   a.lat, a.lng, a.place_name, a.meeting_instructions, a.time_zone,
                   a.photos AS "photos: types::Json<Vec<StoredPhoto>>",
                   a.status AS "status: ActivityStatus", a.rating_avg, a.rating_count, a.demand_key,
+                  a.is_hidden OR c.is_hidden AS "is_hidden!",
                   (SELECT id FROM proposals WHERE activity_id = a.id
                    ORDER BY created_at, id LIMIT 1) AS proposal_id,
                   c.name AS company_name, c.logo_upload_id, c.follower_count,
@@ -109,6 +112,7 @@ pub async fn fetch_activity(
         cover_photo: row.photos.first().map(build_photo),
         photos,
         status: row.status,
+        is_hidden: row.is_hidden,
         rating_avg: row.rating_avg,
         rating_count: row.rating_count,
         proposal_id: row.proposal_id,

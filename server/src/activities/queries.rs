@@ -37,18 +37,20 @@ pub async fn lock_activity(
 }
 
 /// Fails with `NotFound` unless the activity is published, or `user` owns it or has ever booked it.
+/// A hidden activity, or one of a hidden company, is visible to its owner only.
 pub async fn require_visible_activity(
     executor: impl PgExecutor<'_>,
     user: AuthenticatedUser,
     activity_id: Uuid,
 ) -> Result<(), ApiError> {
     sqlx::query!(
-        "SELECT id FROM activities
-         WHERE id = $1
-           AND (status = 'published' OR company_id = $2 OR EXISTS (
-               SELECT FROM bookings
-               JOIN sessions ON sessions.id = bookings.session_id
-               WHERE bookings.user_id = $3 AND sessions.activity_id = $1))",
+        "SELECT activities.id FROM activities JOIN companies ON companies.id = company_id
+         WHERE activities.id = $1
+           AND (status = 'published' OR company_id = $2 OR (
+               NOT activities.is_hidden AND NOT companies.is_hidden AND EXISTS (
+                   SELECT FROM bookings
+                   JOIN sessions ON sessions.id = bookings.session_id
+                   WHERE bookings.user_id = $3 AND sessions.activity_id = $1)))",
         activity_id,
         user.company_id,
         user.user_id,

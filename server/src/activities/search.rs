@@ -73,7 +73,7 @@ struct ActivityPin {
 )]
 #[get("/activities")]
 pub async fn search_activities(
-    _: AuthenticatedUser,
+    caller: AuthenticatedUser,
     state: Data<AppState>,
     ValidQuery(filters): ValidQuery<SearchFilters>,
     ValidQuery(page_query): ValidQuery<PageQuery>,
@@ -82,7 +82,7 @@ pub async fn search_activities(
     // The cursor holds the distance as bits, because parsing JSON can change a float's last digit.
     let after =
         decode_cursor(page_query.cursor.as_deref())?.map(|(bits, id)| (f64::from_bits(bits), id));
-    let rows = fetch_nearest_rows(&state.pool, &filters, after).await?;
+    let rows = fetch_nearest_rows(&state.pool, caller.user_id, &filters, after).await?;
     let page = Page::from_rows(rows, |row| (row.distance_km.map(f64::to_bits), row.id));
     Ok(Json(page.map(|row| row.into_summary(&state.upload_urls))))
 }
@@ -95,19 +95,21 @@ pub async fn search_activities(
 )]
 #[get("/activities/pins")]
 pub async fn list_activity_pins(
-    _: AuthenticatedUser,
+    caller: AuthenticatedUser,
     state: Data<AppState>,
     ValidQuery(filters): ValidQuery<SearchFilters>,
 ) -> Result<Json<Page<ActivityPin>>, ApiError> {
     filters.validate_date_order()?;
-    let pins = fetch_pins(&state.pool, &filters).await?;
+    let pins = fetch_pins(&state.pool, caller.user_id, &filters).await?;
     Ok(Json(Page::from_all(pins)))
 }
 
 /// The subquery is sorted first, so that sessions are looked up only until the page is full.
 /// `OFFSET 0` keeps the outer conditions out of it, where each would compute the distance again.
+/// The blocked companies are read once per statement, into an array that is usually empty.
 async fn fetch_nearest_rows(
     pool: &PgPool,
+    user_id: Uuid,
     filters: &SearchFilters,
     after: Option<(f64, Uuid)>,
 ) -> sqlx::Result<Vec<SummaryRow>> {
@@ -125,6 +127,8 @@ async fn fetch_nearest_rows(
                FROM bounding_boxes($1, $2, $3) AS bounds
                JOIN activities ON point(lng, lat) <@ bounds
                WHERE status = 'published' AND ($4::activity_type IS NULL OR type = $4)
+                 AND company_id <> ALL(ARRAY(
+                     SELECT company_id FROM company_blocks WHERE user_id = $10))
                ORDER BY distance_km, id
                OFFSET 0
            ) AS a
@@ -143,18 +147,24 @@ async fn fetch_nearest_rows(
         after_distance_km,
         after_id,
         FETCH_LIMIT,
+        user_id,
     )
     .fetch_all(pool)
     .await
 }
 
-async fn fetch_pins(pool: &PgPool, filters: &SearchFilters) -> sqlx::Result<Vec<ActivityPin>> {
+async fn fetch_pins(
+    pool: &PgPool,
+    user_id: Uuid,
+    filters: &SearchFilters,
+) -> sqlx::Result<Vec<ActivityPin>> {
     sqlx::query_as!(
         ActivityPin,
         r#"SELECT a.id, title, type AS "type: _", lat, lng, price_per_person, currency
            FROM bounding_boxes($1, $2, $3) AS bounds
            JOIN activities AS a ON point(lng, lat) <@ bounds
            WHERE status = 'published' AND ($4::activity_type IS NULL OR type = $4)
+             AND company_id <> ALL(ARRAY(SELECT company_id FROM company_blocks WHERE user_id = $7))
              AND distance_km($1, $2, lat, lng) <= $3
              AND EXISTS (SELECT FROM bookable_sessions(a.id, a.time_zone, $5, $6))"#,
         filters.lat,
@@ -163,6 +173,7 @@ async fn fetch_pins(pool: &PgPool, filters: &SearchFilters) -> sqlx::Result<Vec<
         filters.r#type as Option<ActivityType>,
         filters.from,
         filters.to,
+        user_id,
     )
     .fetch_all(pool)
     .await

@@ -30,6 +30,7 @@ async fn publish_activity(
     connection: &mut PgConnection,
     activity: &LockedActivity,
 ) -> Result<(), ApiError> {
+    require_not_hidden(connection, activity.id).await?;
     // now() is constant within a transaction, so it equals only a value that this one has set.
     let is_first_publication = sqlx::query_scalar!(
         r#"UPDATE activities
@@ -46,6 +47,28 @@ async fn publish_activity(
         ListingEvent::Changed
     };
     Ok(announce_sessions(connection, activity.id, event).await?)
+}
+
+async fn require_not_hidden(
+    connection: &mut PgConnection,
+    activity_id: Uuid,
+) -> Result<(), ApiError> {
+    let flags = sqlx::query!(
+        "SELECT activities.is_hidden, companies.is_hidden AS is_company_hidden
+         FROM activities JOIN companies ON companies.id = company_id
+         WHERE activities.id = $1",
+        activity_id,
+    )
+    .fetch_one(connection)
+    .await?;
+    let detail = if flags.is_company_hidden {
+        "Wildweek has hidden your company, so you can't publish activities."
+    } else if flags.is_hidden {
+        "Wildweek has hidden this activity, so it can't be published."
+    } else {
+        return Ok(());
+    };
+    Err(ApiError::conflict("content_hidden", detail))
 }
 
 async fn archive_activity(connection: &mut PgConnection, activity_id: Uuid) -> sqlx::Result<()> {

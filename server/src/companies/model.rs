@@ -21,6 +21,8 @@ pub struct CompanyRow {
     pub rating_count: i32,
     pub follower_count: i32,
     pub is_followed: bool,
+    pub block_id: Option<Uuid>,
+    pub is_hidden: bool,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -42,6 +44,10 @@ pub struct Company {
     follower_count: i32,
     /// Whether the caller follows the company.
     is_followed: bool,
+    /// The caller's block of the company.
+    block_id: Option<Uuid>,
+    /// The operator has hidden it. Only its owner receives it.
+    is_hidden: bool,
 }
 
 impl Company {
@@ -60,6 +66,8 @@ impl Company {
             rating_count: row.rating_count,
             follower_count: row.follower_count,
             is_followed: row.is_followed,
+            block_id: row.block_id,
+            is_hidden: row.is_hidden,
         }
     }
 }

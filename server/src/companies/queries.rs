@@ -7,7 +7,6 @@ use crate::error::ApiError;
 pub struct LockedCompany {
     pub name: String,
     pub currency: Option<String>,
-    pub is_deleted: bool,
 }
 
 /// The second lock of a write transaction, after the user. It serializes the changes of the
@@ -18,8 +17,7 @@ pub async fn lock_company(
 ) -> Result<LockedCompany, ApiError> {
     sqlx::query_as!(
         LockedCompany,
-        r#"SELECT name, currency, deleted_at IS NOT NULL AS "is_deleted!"
-           FROM companies WHERE id = $1 FOR NO KEY UPDATE"#,
+        "SELECT name, currency FROM companies WHERE id = $1 FOR NO KEY UPDATE",
         company_id,
     )
     .fetch_optional(connection)
@@ -27,6 +25,7 @@ pub async fn lock_company(
     .ok_or(ApiError::NotFound)
 }
 
+/// Fails with `NotFound` for a deleted company, and for a hidden one unless `viewer_id` owns it.
 pub async fn fetch_company(
     executor: impl PgExecutor<'_>,
     company_id: Uuid,
@@ -36,10 +35,12 @@ pub async fn fetch_company(
         CompanyRow,
         r#"SELECT companies.id, companies.owner_id, name, about, logo_upload_id, cover_upload_id,
                   cover.blurhash AS "cover_blurhash?", contact_email, currency,
-                  rating_avg, rating_count, follower_count,
+                  rating_avg, rating_count, follower_count, is_hidden,
+                  (SELECT id FROM blocks WHERE user_id = $2 AND company_id = $1) AS block_id,
                   EXISTS (SELECT FROM follows WHERE user_id = $2 AND company_id = $1) AS "is_followed!"
            FROM companies LEFT JOIN uploads AS cover ON cover.id = cover_upload_id
-           WHERE companies.id = $1 AND deleted_at IS NULL"#,
+           WHERE companies.id = $1 AND deleted_at IS NULL
+             AND (NOT is_hidden OR companies.owner_id = $2)"#,
         company_id,
         viewer_id,
     )

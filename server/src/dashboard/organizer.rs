@@ -96,7 +96,10 @@ struct FirstSteps {
 #[utoipa::path(tag = "dashboard", responses((status = OK, body = Dashboard)))]
 #[get("/dashboard")]
 pub async fn get_dashboard(
-    Organizer { company_id, .. }: Organizer,
+    Organizer {
+        user_id,
+        company_id,
+    }: Organizer,
     state: Data<AppState>,
 ) -> Result<Json<Dashboard>, ApiError> {
     let connection = &mut *state.pool.acquire().await?;
@@ -104,7 +107,8 @@ pub async fn get_dashboard(
     let week_start = overview.today.week(Weekday::Mon).first_day();
     let days = fetch_week_occupancy(connection, company_id, week_start).await?;
     let bookings = fetch_newest_bookings(connection, company_id, NEWEST_BOOKING_LIMIT).await?;
-    let reviews = fetch_newest_company_reviews(connection, company_id, NEW_REVIEW_LIMIT).await?;
+    let reviews =
+        fetch_newest_company_reviews(connection, user_id, company_id, NEW_REVIEW_LIMIT).await?;
     let open_demand_count = count_uncovered_nearby_cells(connection, company_id).await?;
 
     let urls = &state.upload_urls;

@@ -28,7 +28,8 @@ pub async fn get_statistics(
         r#"SELECT
                (SELECT count(*) FROM bookings WHERE user_id = $1 AND status <> 'cancelled') AS "trip_count!",
                (SELECT count(*) FROM reviews WHERE user_id = $1) AS "review_count!",
-               (SELECT count(*) FROM follows WHERE user_id = $1) AS "follow_count!""#,
+               (SELECT count(*) FROM follows JOIN companies ON companies.id = company_id
+                WHERE user_id = $1 AND NOT is_hidden) AS "follow_count!""#,
         adventurer.user_id,
     )
     .fetch_one(&state.pool)

@@ -9,7 +9,7 @@ use validator::Validate;
 use super::queries::{add_follower, fetch_followed_companies, remove_follower};
 use crate::accounts::lock_user;
 use crate::auth::Adventurer;
-use crate::companies::{CompanySummary, lock_company};
+use crate::companies::{CompanySummary, fetch_company, lock_company};
 use crate::error::ApiError;
 use crate::extract::{ValidJson, ValidQuery};
 use crate::pagination::{Page, PageQuery, decode_cursor};
@@ -44,8 +44,13 @@ pub async fn create_follow(
 ) -> Result<HttpResponse, ApiError> {
     let mut transaction = state.pool.begin().await?;
     lock_user(&mut transaction, user_id).await?;
-    if lock_company(&mut transaction, company_id).await?.is_deleted {
-        return Err(ApiError::NotFound);
+    lock_company(&mut transaction, company_id).await?;
+    let company = fetch_company(&mut *transaction, company_id, user_id).await?;
+    if company.block_id.is_some() {
+        return Err(ApiError::conflict(
+            "company_blocked",
+            "You've blocked this company. Unblock it to follow it.",
+        ));
     }
     let created_at = add_follower(&mut transaction, company_id, user_id).await?;
     transaction.commit().await?;

@@ -4,7 +4,7 @@
 mod handlers;
 mod queries;
 
-pub use queries::delete_user_follows;
+pub use queries::{delete_user_follows, remove_follower};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure(config: &mut ServiceConfig) {

@@ -84,7 +84,7 @@ pub async fn fetch_followed_companies(
         "SELECT companies.id, name, logo_upload_id, rating_avg, rating_count, follower_count,
                 follows.created_at AS followed_at
          FROM follows JOIN companies ON companies.id = follows.company_id
-         WHERE user_id = $1
+         WHERE user_id = $1 AND NOT is_hidden
            AND ($2::timestamptz IS NULL OR (follows.created_at, company_id) < ($2, $3))
          ORDER BY follows.created_at DESC, company_id DESC
          LIMIT $4",

@@ -19,7 +19,8 @@ pub struct MatchedWindow {
 }
 
 /// Locks, by ascending id, each window that a session fits by type, radius and date, or that is
-/// counted in the cell of a response. Skips users who have booked one of the sessions.
+/// counted in the cell of a response. Skips users who have booked one of the sessions or
+/// blocked the company.
 pub async fn lock_matched_windows(
     connection: &mut PgConnection,
     listing: &Listing,
@@ -66,6 +67,7 @@ pub async fn lock_matched_windows(
              AND user_id NOT IN (
                  SELECT user_id FROM bookings WHERE session_id = ANY($5) AND status <> 'cancelled'
              )
+             AND user_id NOT IN (SELECT user_id FROM company_blocks WHERE company_id = $10)
            ORDER BY availability.id
            FOR NO KEY UPDATE OF availability"#,
         listing.meeting_point.lat,
@@ -77,6 +79,7 @@ pub async fn lock_matched_windows(
         &response_dates,
         &response_lats,
         &response_lngs,
+        listing.company_id,
     )
     .fetch_all(connection)
     .await

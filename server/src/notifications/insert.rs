@@ -12,6 +12,7 @@ pub enum NotificationKind {
     BookingCancelled,
     SessionCancelled,
     SessionChanged,
+    ReviewReply,
     NewActivity,
     AvailabilityMatch,
 }

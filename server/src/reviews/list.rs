@@ -6,7 +6,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::model::Review;
-use super::queries::{ReviewScope, fetch_review_page};
+use super::queries::{ReviewScope, fetch_review, fetch_review_page};
 use super::ratings::{RatingSummary, fetch_activity_summary, fetch_company_summary};
 use crate::activities::require_visible_activity;
 use crate::auth::{Adventurer, AuthenticatedUser};
@@ -23,7 +23,7 @@ pub struct ReviewPage {
     items: Vec<Review>,
     #[schema(required)]
     next_cursor: Option<String>,
-    /// Covers every review, not only this page.
+    /// Covers every review that is not hidden, including those of authors whom the caller blocks.
     summary: RatingSummary,
 }
 
@@ -37,6 +37,24 @@ impl ReviewPage {
     }
 }
 
+/// Get a review that the caller wrote, or one of the caller's company that is not hidden.
+#[utoipa::path(tag = "reviews", responses((status = OK, body = Review)))]
+#[get("/reviews/{id}")]
+pub async fn get_review(
+    caller: AuthenticatedUser,
+    state: Data<AppState>,
+    id: Path<Uuid>,
+) -> Result<Json<Review>, ApiError> {
+    let mut connection = state.pool.acquire().await?;
+    let review = fetch_review(&mut connection, *id).await?;
+    let is_author = review.user_id == Some(caller.user_id);
+    let can_reply = caller.company_id == Some(review.company_id) && !review.is_hidden;
+    if !is_author && !can_reply {
+        return Err(ApiError::NotFound);
+    }
+    Ok(Json(Review::from_row(review, &state.upload_urls)))
+}
+
 /// List the caller's reviews, newest first.
 #[utoipa::path(tag = "reviews", params(PageQuery), responses((status = OK, body = Page<Review>)))]
 #[get("/me/reviews")]
@@ -47,7 +65,14 @@ pub async fn list_own_reviews(
 ) -> Result<Json<Page<Review>>, ApiError> {
     let mut connection = state.pool.acquire().await?;
     let scope = ReviewScope::Author(adventurer.user_id);
-    let page = load_page(&mut connection, &state.upload_urls, scope, &query).await?;
+    let page = load_page(
+        &mut connection,
+        &state.upload_urls,
+        adventurer.user_id,
+        scope,
+        &query,
+    )
+    .await?;
     Ok(Json(page))
 }
 
@@ -63,7 +88,14 @@ pub async fn list_activity_reviews(
     let mut connection = state.pool.acquire().await?;
     require_visible_activity(&mut *connection, caller, *id).await?;
     let scope = ReviewScope::Activity(*id);
-    let page = load_page(&mut connection, &state.upload_urls, scope, &query).await?;
+    let page = load_page(
+        &mut connection,
+        &state.upload_urls,
+        caller.user_id,
+        scope,
+        &query,
+    )
+    .await?;
     let summary = fetch_activity_summary(&mut connection, *id).await?;
     Ok(Json(ReviewPage::new(page, summary)))
 }
@@ -80,7 +112,14 @@ pub async fn list_company_reviews(
     let mut connection = state.pool.acquire().await?;
     let company = fetch_company(&mut *connection, *id, caller.user_id).await?;
     let scope = ReviewScope::Company(company.id);
-    let page = load_page(&mut connection, &state.upload_urls, scope, &query).await?;
+    let page = load_page(
+        &mut connection,
+        &state.upload_urls,
+        caller.user_id,
+        scope,
+        &query,
+    )
+    .await?;
     let summary = fetch_company_summary(&mut connection, company.id).await?;
     Ok(Json(ReviewPage::new(page, summary)))
 }
@@ -88,11 +127,12 @@ pub async fn list_company_reviews(
 async fn load_page(
     connection: &mut PgConnection,
     urls: &UploadUrls,
+    viewer_id: Uuid,
     scope: ReviewScope,
     query: &PageQuery,
 ) -> Result<Page<Review>, ApiError> {
     let cursor = decode_cursor(query.cursor.as_deref())?;
-    let rows = fetch_review_page(connection, scope, cursor).await?;
+    let rows = fetch_review_page(connection, viewer_id, scope, cursor).await?;
     let page = Page::from_rows(rows, |row| (row.created_at, row.id));
     Ok(page.map(|row| Review::from_row(row, urls)))
 }

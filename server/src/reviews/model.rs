@@ -6,6 +6,7 @@ use uuid::Uuid;
 use crate::uploads::UploadUrls;
 
 const DELETED_AUTHOR_NAME: &str = "Former member";
+const HIDDEN_ACTIVITY_TITLE: &str = "Unavailable activity";
 
 /// The sort key of every review list, which runs from newest to oldest.
 pub type ReviewCursor = (DateTime<Utc>, Uuid);
@@ -18,10 +19,13 @@ pub struct ReviewRow {
     pub activity_id: Uuid,
     pub stars: i32,
     pub text: String,
+    pub reply: Option<String>,
+    pub is_hidden: bool,
     pub created_at: DateTime<Utc>,
     pub author_name: Option<String>,
     pub author_avatar_upload_id: Option<Uuid>,
-    pub activity_title: String,
+    /// `None` while the activity is hidden.
+    pub activity_title: Option<String>,
     pub company_name: String,
 }
 
@@ -36,6 +40,10 @@ pub struct Review {
     activity_id: Uuid,
     stars: i32,
     text: String,
+    /// The public reply of the company.
+    reply: Option<String>,
+    /// The operator has hidden it. Only its author receives it, and it counts towards no rating.
+    is_hidden: bool,
     created_at: DateTime<Utc>,
     author_name: String,
     author_avatar_url: Option<String>,
@@ -53,6 +61,8 @@ impl Review {
             activity_id: row.activity_id,
             stars: row.stars,
             text: row.text,
+            reply: row.reply,
+            is_hidden: row.is_hidden,
             created_at: row.created_at,
             author_name: row
                 .author_name
@@ -60,7 +70,9 @@ impl Review {
             author_avatar_url: row
                 .author_avatar_upload_id
                 .map(|id| urls.build_thumbnail_url(id)),
-            activity_title: row.activity_title,
+            activity_title: row
+                .activity_title
+                .unwrap_or_else(|| HIDDEN_ACTIVITY_TITLE.to_owned()),
             company_name: row.company_name,
         }
     }

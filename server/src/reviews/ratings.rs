@@ -49,11 +49,13 @@ pub async fn recompute_ratings(
     sqlx::query!(
         "WITH updated_company AS (
              UPDATE companies SET (rating_avg, rating_count) =
-                 (SELECT coalesce(avg(stars), 0), count(*) FROM reviews WHERE company_id = $1)
+                 (SELECT coalesce(avg(stars), 0), count(*) FROM reviews
+                  WHERE company_id = $1 AND NOT is_hidden)
              WHERE id = $1
          )
          UPDATE activities SET (rating_avg, rating_count) =
-             (SELECT coalesce(avg(stars), 0), count(*) FROM reviews WHERE activity_id = $2)
+             (SELECT coalesce(avg(stars), 0), count(*) FROM reviews
+              WHERE activity_id = $2 AND NOT is_hidden)
          WHERE id = $2",
         subject.company_id,
         subject.activity_id,
@@ -63,13 +65,31 @@ pub async fn recompute_ratings(
     Ok(())
 }
 
+/// The caller holds the lock of the review's company.
+pub async fn set_review_hidden(
+    connection: &mut PgConnection,
+    review_id: Uuid,
+    is_hidden: bool,
+) -> sqlx::Result<()> {
+    let subject = sqlx::query_as!(
+        ReviewSubject,
+        "UPDATE reviews SET is_hidden = $2 WHERE id = $1 RETURNING company_id, activity_id",
+        review_id,
+        is_hidden,
+    )
+    .fetch_one(&mut *connection)
+    .await?;
+    recompute_ratings(connection, subject).await
+}
+
 pub async fn fetch_activity_summary(
     connection: &mut PgConnection,
     activity_id: Uuid,
 ) -> sqlx::Result<RatingSummary> {
     sqlx::query_as!(
         StarCount,
-        r#"SELECT stars, count(*) AS "count!" FROM reviews WHERE activity_id = $1 GROUP BY stars"#,
+        r#"SELECT stars, count(*) AS "count!" FROM reviews
+           WHERE activity_id = $1 AND NOT is_hidden GROUP BY stars"#,
         activity_id,
     )
     .fetch_all(connection)
@@ -83,7 +103,8 @@ pub async fn fetch_company_summary(
 ) -> sqlx::Result<RatingSummary> {
     sqlx::query_as!(
         StarCount,
-        r#"SELECT stars, count(*) AS "count!" FROM reviews WHERE company_id = $1 GROUP BY stars"#,
+        r#"SELECT stars, count(*) AS "count!" FROM reviews
+           WHERE company_id = $1 AND NOT is_hidden GROUP BY stars"#,
         company_id,
     )
     .fetch_all(connection)

@@ -130,6 +130,7 @@ async fn fetch_booking_subject(
 }
 
 /// Locks the author, which keeps the review from changing, and the company that it rates.
+/// Fails for a hidden review, since deleting it would let the author post it again.
 async fn lock_own_review(
     connection: &mut PgConnection,
     user_id: Uuid,
@@ -146,6 +147,12 @@ async fn lock_own_review(
     .await?
     .ok_or(ApiError::NotFound)?;
     lock_company(connection, subject.company_id).await?;
+    if fetch_review(connection, review_id).await?.is_hidden {
+        return Err(ApiError::conflict(
+            "content_hidden",
+            "Wildweek has hidden this review, so it can't be changed.",
+        ));
+    }
     Ok(subject)
 }
 

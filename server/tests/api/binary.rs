@@ -61,6 +61,20 @@ async fn run_job_takes_the_documented_job_names() {
 }
 
 #[tokio::test]
+async fn moderate_prints_the_result_of_its_subcommand() {
+    let app = TestApp::start().await;
+
+    let output = build_command(&app, &["moderate", "list-reports"])
+        .output()
+        .unwrap();
+
+    assert_eq!(
+        String::from_utf8_lossy(&output.stdout),
+        "No open reports.\n"
+    );
+}
+
+#[tokio::test]
 async fn request_log_has_the_route_but_no_coordinates_or_client_address() {
     let app = TestApp::start().await;
     let mut server = ServerProcess(

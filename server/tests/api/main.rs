@@ -13,6 +13,7 @@ mod demand;
 mod follows;
 mod geocode;
 mod matching;
+mod moderation;
 mod notifications;
 mod protocol;
 mod reviews;

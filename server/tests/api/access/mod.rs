@@ -11,6 +11,7 @@ mod dashboard;
 mod demand;
 mod follows;
 mod geocode;
+mod moderation;
 mod notifications;
 mod reviews;
 mod sessions;
@@ -37,6 +38,7 @@ async fn every_operation_answers_each_caller_as_expected() {
         check_cases(&app, demand::build_cases).await,
         check_cases(&app, follows::build_cases).await,
         check_cases(&app, geocode::build_cases).await,
+        check_cases(&app, moderation::build_cases).await,
         check_cases(&app, notifications::build_cases).await,
         check_cases(&app, reviews::build_cases).await,
         check_cases(&app, sessions::build_cases).await,

@@ -22,6 +22,12 @@ pub async fn build_cases(callers: &Callers<'_>) -> Vec<AccessCase> {
         AccessCase::new("PATCH /reviews/{id}", [401, 200, 404, 403, 403])
             .with_path(&review_path)
             .with_body(json!({ "stars": 4 })),
+        AccessCase::new("GET /reviews/{id}", [401, 200, 404, 200, 404]).with_path(&review_path),
+        AccessCase::new("PUT /reviews/{id}/reply", [401, 403, 403, 200, 404])
+            .with_path(format!("{review_path}/reply"))
+            .with_body(json!({ "text": "Thank you." })),
+        AccessCase::new("DELETE /reviews/{id}/reply", [401, 403, 403, 204, 404])
+            .with_path(format!("{review_path}/reply")),
         AccessCase::new("DELETE /reviews/{id}", [401, 204, 404, 403, 403]).with_path(&review_path),
         AccessCase::new("GET /me/reviews", [401, 200, 200, 403, 403]),
         AccessCase::new("GET /activities/{id}/reviews", [401, 200, 200, 200, 200])

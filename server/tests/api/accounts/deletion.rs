@@ -5,13 +5,15 @@ use super::{delete_account, log_in, request_deletion, request_reset_code};
 use crate::builders::availability::create_window;
 use crate::builders::bookings::{complete_booking, create_booking};
 use crate::builders::companies::{follow_company, update_company};
-use crate::builders::reviews::create_review;
+use crate::builders::moderation::{block_author, block_company, request_report};
+use crate::builders::reviews::{create_review, request_reply};
 use crate::builders::sessions::publish_session;
 use crate::builders::uploads::upload_photo;
 use crate::support::{PASSWORD, TestApp, TestUser};
 
 const DISPLAY_NAME: &str = "Sigrun Traceable";
 const PRIVATE_TEXT: &str = "traceable private text";
+const REPLY_TEXT: &str = "traceable reply";
 
 /// Writes a row about the user to every table that either role can reach.
 async fn use_account_features(app: &TestApp, user: &TestUser) {
@@ -42,7 +44,20 @@ async fn register_active_users(app: &TestApp) -> (TestUser, TestUser) {
     .await;
     let past_session = publish_session(&organizer, json!({})).await;
     let booking = complete_booking(app, &adventurer, &past_session).await;
-    create_review(&adventurer, &booking, 5).await;
+    let review = create_review(&adventurer, &booking, 5).await;
+    request_reply(&organizer, &review, REPLY_TEXT)
+        .await
+        .expect_status(200);
+    block_author(&organizer, &review).await;
+    let other_organizer = app.register_organizer().await;
+    block_company(&adventurer, &other_organizer).await;
+    let company_id = json!(other_organizer.get_company_id());
+    for reporter in [&adventurer, &organizer] {
+        let details = format!("Write to {}", reporter.email);
+        request_report(reporter, "company", &company_id, &details)
+            .await
+            .expect_status(201);
+    }
     update_company(&organizer, json!({ "contactEmail": organizer.email })).await;
     (adventurer, organizer)
 }
@@ -84,7 +99,7 @@ async fn deleted_organizer_leaves_only_an_anonymous_company_owner() {
 
     delete_and_clean_up(&app, &organizer).await;
 
-    assert_in_no_table(&app, &[&organizer.email, DISPLAY_NAME]).await;
+    assert_in_no_table(&app, &[&organizer.email, REPLY_TEXT, DISPLAY_NAME]).await;
     assert_eq!(
         app.find_tables_containing(&organizer.id.to_string()).await,
         ["companies", "users"]

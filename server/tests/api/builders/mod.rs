@@ -4,6 +4,7 @@ pub mod activities;
 pub mod availability;
 pub mod bookings;
 pub mod companies;
+pub mod moderation;
 pub mod notifications;
 pub mod reviews;
 pub mod sessions;

@@ -2,7 +2,7 @@ use serde_json::{Value, json};
 
 use super::bookings::complete_booking;
 use super::sessions::create_session;
-use crate::support::{TestApp, TestUser, parse_uuid};
+use crate::support::{TestApp, TestResponse, TestUser, parse_uuid};
 
 /// Returns a completed booking of `adventurer` on a new session of `activity`.
 pub async fn complete_trip(
@@ -21,6 +21,11 @@ pub async fn create_review(adventurer: &TestUser, booking: &Value, stars: i32) -
         .post("/reviews", request)
         .await
         .expect_status(201)
+}
+
+pub async fn request_reply(organizer: &TestUser, review: &Value, text: &str) -> TestResponse {
+    let path = format!("{}/reply", get_review_path(review));
+    organizer.put(&path, json!({ "text": text })).await
 }
 
 pub fn get_review_path(review: &Value) -> String {

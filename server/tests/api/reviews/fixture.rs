@@ -40,6 +40,11 @@ impl Fixture {
         create_review(&self.adventurer, &booking, stars).await
     }
 
+    pub async fn list_activity_reviews(&self, viewer: &TestUser) -> Vec<Value> {
+        let path = format!("{}/reviews", get_activity_path(&self.activity));
+        viewer.get(&path).await.expect_items()
+    }
+
     pub async fn fetch_company_rating(&self) -> (f64, i64) {
         get_rating(&fetch_company(&self.adventurer, &self.organizer).await)
     }

@@ -1,4 +1,5 @@
-mod fixture;
+pub mod fixture;
 mod lists;
 mod ratings;
+mod replies;
 mod write;

@@ -1,0 +1,127 @@
+//! Hiding an activity or a company archives what is published, so that search, matching and booking
+//! need no filter beyond `status = 'published'`.
+
+use anyhow::Context;
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::content::{Content, ContentType, Target, find_content};
+use crate::companies::lock_company;
+use crate::reviews::set_review_hidden;
+
+/// Returns the content as it was before the change.
+pub async fn set_hidden(
+    connection: &mut PgConnection,
+    target: Target,
+    is_hidden: bool,
+) -> anyhow::Result<Content> {
+    let content = lock_content(connection, target).await?;
+    match target.content_type {
+        ContentType::Review => set_review_hidden(connection, target.id, is_hidden).await?,
+        ContentType::Activity | ContentType::Company => {
+            lock_company_activities(connection, content.company_id).await?;
+            save_hidden_flag(connection, target, is_hidden).await?;
+            archive_hidden_activities(connection, content.company_id).await?;
+            republish_restored_activities(connection, content.company_id).await?;
+        }
+    }
+    if is_hidden {
+        resolve_target_reports(connection, target).await?;
+    }
+    Ok(content)
+}
+
+/// Locks the company of `target`, then reads the content again.
+async fn lock_content(connection: &mut PgConnection, target: Target) -> anyhow::Result<Content> {
+    let describe_error = || {
+        let name = target.content_type.get_name();
+        format!("no {name} has the id {}", target.id)
+    };
+    let content = find_content(connection, target).await?;
+    lock_company(connection, content.with_context(describe_error)?.company_id).await?;
+    let content = find_content(connection, target).await?;
+    content.with_context(describe_error)
+}
+
+/// Waits for a publication that is in progress, and delays a later one until it can see the flag.
+async fn lock_company_activities(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT id FROM activities WHERE company_id = $1 ORDER BY id FOR NO KEY UPDATE",
+        company_id,
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok(())
+}
+
+async fn save_hidden_flag(
+    connection: &mut PgConnection,
+    target: Target,
+    is_hidden: bool,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "WITH updated_company AS (
+             UPDATE companies SET is_hidden = $3 WHERE $1::content_type = 'company' AND id = $2
+         )
+         UPDATE activities SET is_hidden = $3 WHERE $1::content_type = 'activity' AND id = $2",
+        target.content_type as ContentType,
+        target.id,
+        is_hidden,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Also deletes the notifications that advertise them. That scans `notifications`, which costs less
+/// than maintaining an index for a command this rare.
+async fn archive_hidden_activities(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "WITH archived AS (
+             UPDATE activities SET status = 'archived', is_archived_by_operator = true
+             FROM companies
+             WHERE company_id = $1 AND companies.id = $1 AND status = 'published'
+               AND (activities.is_hidden OR companies.is_hidden)
+             RETURNING activities.id
+         )
+         DELETE FROM notifications WHERE target_id IN (SELECT id FROM archived)",
+        company_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+async fn republish_restored_activities(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE activities SET status = 'published', is_archived_by_operator = false
+         FROM companies
+         WHERE company_id = $1 AND companies.id = $1 AND is_archived_by_operator
+           AND NOT activities.is_hidden AND NOT companies.is_hidden AND deleted_at IS NULL",
+        company_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+async fn resolve_target_reports(connection: &mut PgConnection, target: Target) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE reports SET resolved_at = now()
+         WHERE target_type = $1 AND target_id = $2 AND resolved_at IS NULL",
+        target.content_type as ContentType,
+        target.id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
