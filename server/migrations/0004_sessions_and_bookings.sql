@@ -4,14 +4,19 @@ CREATE TABLE sessions (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     activity_id uuid NOT NULL REFERENCES activities,
     company_id uuid NOT NULL REFERENCES companies,
+    -- Shared by the sessions that one repeat rule created.
+    series_id uuid,
     starts_at timestamptz NOT NULL,
     duration_min integer NOT NULL CHECK (duration_min > 0),
     capacity integer NOT NULL CHECK (capacity BETWEEN 1 AND 200),
+    -- The participants of the active bookings plus walk_in_count.
     booked integer NOT NULL DEFAULT 0,
+    walk_in_count integer NOT NULL DEFAULT 0,
     status session_status NOT NULL DEFAULT 'scheduled',
     cancellation_reason text,
     created_at timestamptz NOT NULL DEFAULT now(),
-    CHECK (booked BETWEEN 0 AND capacity)
+    CHECK (booked BETWEEN 0 AND capacity),
+    CHECK (walk_in_count BETWEEN 0 AND booked)
 ) WITH (fillfactor = 90);
 CREATE INDEX ON sessions (activity_id, starts_at) WHERE status = 'scheduled';
 CREATE INDEX ON sessions (company_id, starts_at, id);
@@ -48,5 +53,5 @@ SELECT sessions.id, activity_id, title AS activity_title, type AS activity_type,
        starts_at AT TIME ZONE time_zone AS local_start,
        session_end(starts_at, duration_min) AT TIME ZONE time_zone AS local_end,
        time_zone, duration_min, capacity, booked, capacity - booked AS remaining_capacity,
-       sessions.status, cancellation_reason
+       sessions.status, cancellation_reason, series_id, walk_in_count
 FROM sessions JOIN activities ON activities.id = sessions.activity_id;

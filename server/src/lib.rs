@@ -16,6 +16,7 @@ pub mod follows;
 pub mod geo;
 pub mod geocode;
 pub mod health;
+pub mod idempotency;
 pub mod jobs;
 pub mod mail;
 pub mod matching;

@@ -16,8 +16,8 @@ use crate::extract::ValidJson;
 use crate::rate_limit::ClientAddress;
 use crate::state::AppState;
 use crate::{
-    activities, availability, bookings, companies, follows, moderation, notifications, reviews,
-    sessions, uploads,
+    activities, availability, bookings, companies, follows, idempotency, moderation, notifications,
+    reviews, sessions, uploads,
 };
 
 const DELETED_USER_NAME: &str = "Former member";
@@ -71,6 +71,7 @@ pub async fn delete_account(
     moderation::delete_user_moderation_records(&mut transaction, user_id, caller.company_id)
         .await?;
     uploads::expire_user_uploads(&mut transaction, user_id).await?;
+    idempotency::delete_user_keys(&mut transaction, user_id).await?;
     // Erasing the email blocks inserts that refer to the user, so every shared lock precedes it.
     // It also waits for such inserts, so the next step sees their notifications.
     erase_user(&mut transaction, user_id).await?;

@@ -1,7 +1,7 @@
 use actix_web::web::Data;
 use actix_web::{HttpResponse, post};
 use rust_decimal::Decimal;
-use serde::Deserialize;
+use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use sqlx::types::Json;
 use utoipa::ToSchema;
@@ -18,12 +18,13 @@ use crate::error::ApiError;
 use crate::extract::ValidJson;
 use crate::geo::Point;
 use crate::geocode::find_time_zone;
+use crate::idempotency::{IdempotencyKey, IdempotentRequest};
 use crate::money::normalize_price;
-use crate::sessions::{SessionSchedule, insert_session};
+use crate::sessions::{SessionSchedule, insert_sessions};
 use crate::state::AppState;
 use crate::uploads::resolve_owned_uploads;
 
-#[derive(Deserialize, Validate, ToSchema)]
+#[derive(Serialize, Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct CreateActivityRequest {
     #[validate(length(min = 3, max = 80))]
@@ -64,7 +65,7 @@ struct CreateActivityRequest {
     demand_key: Option<String>,
 }
 
-#[derive(Default, PartialEq, Deserialize, ToSchema)]
+#[derive(Default, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "lowercase")]
 enum InitialStatus {
     #[default]
@@ -75,6 +76,7 @@ enum InitialStatus {
 /// Create an activity and, if given, its first session. Both are saved or neither is.
 #[utoipa::path(
     tag = "activities",
+    params(IdempotencyKey),
     request_body = CreateActivityRequest,
     responses((status = CREATED, body = Activity))
 )]
@@ -82,30 +84,45 @@ enum InitialStatus {
 pub async fn create_activity(
     organizer: Organizer,
     state: Data<AppState>,
+    key: IdempotencyKey,
     ValidJson(request): ValidJson<CreateActivityRequest>,
 ) -> Result<HttpResponse, ApiError> {
+    let attempt = IdempotentRequest::new(organizer.user_id, key, &request)?;
+
     let mut transaction = state.pool.begin().await?;
     lock_user(&mut transaction, organizer.user_id).await?;
-    let currency = lock_company_currency(&mut transaction, organizer.company_id).await?;
-    let draft = insert_draft(&mut transaction, organizer, &currency, &request).await?;
-    if let Some(schedule) = &request.first_session {
-        let demand_key = request.demand_key.as_deref();
-        insert_session(
-            &mut transaction,
-            &draft,
-            "firstSession.localStart",
-            schedule,
-            demand_key,
-        )
-        .await?;
-    }
-    if request.status == InitialStatus::Published {
-        change_status(&mut transaction, &draft, ActivityStatus::Published).await?;
-    }
-    let activity = fetch_activity(&mut *transaction, &state.upload_urls, draft.id).await?;
+    let activity_id = match attempt.find_record_id(&mut transaction).await? {
+        Some(activity_id) => activity_id,
+        None => {
+            let activity_id = save_activity(&mut transaction, organizer, &request).await?;
+            attempt
+                .save_record_id(&mut transaction, activity_id)
+                .await?;
+            activity_id
+        }
+    };
+    let activity = fetch_activity(&mut *transaction, &state.upload_urls, activity_id).await?;
     transaction.commit().await?;
 
     Ok(HttpResponse::Created().json(activity))
+}
+
+async fn save_activity(
+    connection: &mut PgConnection,
+    organizer: Organizer,
+    request: &CreateActivityRequest,
+) -> Result<Uuid, ApiError> {
+    let currency = lock_company_currency(connection, organizer.company_id).await?;
+    let draft = insert_draft(connection, organizer, &currency, request).await?;
+    if let Some(schedule) = &request.first_session {
+        let start_field = "firstSession.localStart";
+        let demand_key = request.demand_key.as_deref();
+        insert_sessions(connection, &draft, start_field, schedule, None, demand_key).await?;
+    }
+    if request.status == InitialStatus::Published {
+        change_status(connection, &draft, ActivityStatus::Published).await?;
+    }
+    Ok(draft.id)
 }
 
 async fn lock_company_currency(

@@ -7,7 +7,6 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::Validate;
 
-use super::idempotency_key::{HEADER_NAME, IdempotencyKey};
 use super::model::Booking;
 use super::offer::fetch_offer;
 use super::queries::fetch_booking;
@@ -15,6 +14,7 @@ use crate::accounts::lock_user;
 use crate::auth::Adventurer;
 use crate::error::ApiError;
 use crate::extract::ValidJson;
+use crate::idempotency::{HEADER_NAME, IdempotencyKey};
 use crate::notifications::{NotificationKind, insert_notifications};
 use crate::sessions::Session;
 use crate::state::AppState;

@@ -1,9 +1,8 @@
-//! An Adventurer's places on a session. `sessions.booked` is the sum of the active bookings, and
-//! both change only while the session's row is locked.
+//! An Adventurer's places on a session. `sessions.booked` is the sum of the active bookings and
+//! the walk-ins, and all of them change only while the session's row is locked.
 
 mod cancel;
 mod create;
-mod idempotency_key;
 mod model;
 mod offer;
 mod queries;

@@ -36,27 +36,41 @@ impl From<LocalDateTime> for String {
     }
 }
 
-/// Converts the start of a session to UTC. A time that occurs twice resolves to its second
-/// occurrence. One that does not exist, or is not after `now`, is an error on `field`.
+/// [`resolve_starts`] for a single start.
 pub async fn resolve_start(
     executor: impl PgExecutor<'_>,
     field: &str,
-    LocalDateTime(local_start): LocalDateTime,
+    local_start: LocalDateTime,
     time_zone: &str,
     now: DateTime<Utc>,
 ) -> Result<DateTime<Utc>, ApiError> {
+    let starts = resolve_starts(executor, field, &[local_start], time_zone, now).await?;
+    Ok(starts[0])
+}
+
+/// Converts the starts of sessions to UTC, in order. A time that occurs twice resolves to its
+/// second occurrence. One that does not exist, or is not after `now`, is an error on `field`.
+pub async fn resolve_starts(
+    executor: impl PgExecutor<'_>,
+    field: &str,
+    local_starts: &[LocalDateTime],
+    time_zone: &str,
+    now: DateTime<Utc>,
+) -> Result<Vec<DateTime<Utc>>, ApiError> {
     // PostgreSQL shifts a time that the clocks skip, so it does not convert back to itself.
-    let start = sqlx::query!(
-        r#"SELECT instant AS "instant!", instant AT TIME ZONE $2 = $1::timestamp AS "exists!"
-           FROM timezone($2, $1::timestamp) AS instant"#,
-        local_start,
+    let starts = sqlx::query!(
+        r#"SELECT local_start AS "local_start!", instant AS "instant!",
+                  instant AT TIME ZONE $2 = local_start AS "exists!"
+           FROM unnest($1::timestamp[]) AS local_start, timezone($2, local_start) AS instant
+           ORDER BY local_start"#,
+        local_starts as &[LocalDateTime],
         time_zone,
     )
-    .fetch_one(executor)
+    .fetch_all(executor)
     .await?;
 
-    if !start.exists {
-        let skipped_time = local_start.format("%H:%M on %-d %B");
+    if let Some(skipped) = starts.iter().find(|start| !start.exists) {
+        let skipped_time = skipped.local_start.format("%H:%M on %-d %B");
         return Err(ApiError::invalid_field(
             field,
             format!(
@@ -64,11 +78,11 @@ pub async fn resolve_start(
             ),
         ));
     }
-    if start.instant <= now {
+    if starts.iter().any(|start| start.instant <= now) {
         return Err(ApiError::invalid_field(
             field,
             "That time has already passed. Pick a later one.",
         ));
     }
-    Ok(start.instant)
+    Ok(starts.iter().map(|start| start.instant).collect())
 }

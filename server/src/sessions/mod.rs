@@ -3,20 +3,23 @@
 mod cancel;
 mod complete;
 mod create;
+mod following;
 mod list;
 mod local_time;
 mod model;
 mod notices;
 mod queries;
+mod repeat;
 mod roster;
 mod update;
 
 pub use cancel::cancel_company_sessions;
 pub use complete::complete_ended_sessions;
-pub use create::{SessionSchedule, insert_session};
-pub use local_time::{LocalDateTime, resolve_start};
+pub use create::{SessionSchedule, insert_sessions};
+pub use local_time::{LocalDateTime, resolve_start, resolve_starts};
 pub use model::{Session, SessionStatus};
 pub use notices::notify_meeting_point_changed;
+pub use repeat::RepeatRule;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure(config: &mut ServiceConfig) {
@@ -27,5 +30,7 @@ pub fn configure(config: &mut ServiceConfig) {
         .service(roster::get_session)
         .service(roster::list_rosters)
         .service(update::update_session)
+        .service(following::count_following_sessions)
+        .service(cancel::cancel_sessions)
         .service(cancel::cancel_session);
 }

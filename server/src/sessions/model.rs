@@ -20,7 +20,8 @@ pub enum SessionStatus {
     Completed,
 }
 
-// A whole row of the view `session_details`. The fields are in the order of its columns.
+// A whole row of the view `session_details`. The fields are in the order of its columns,
+// which `query!` does not check and tests/api/sessions/columns.rs does.
 #[derive(Debug, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "session_details")]
@@ -36,11 +37,17 @@ pub struct Session {
     pub time_zone: String,
     pub duration_min: i32,
     pub capacity: i32,
+    /// The participants of the active bookings plus `walkInCount`.
     pub booked: i32,
     pub remaining_capacity: i32,
     pub status: SessionStatus,
     #[schema(required)]
     pub cancellation_reason: Option<String>,
+    /// Shared by the sessions that one repeat rule created.
+    #[schema(required)]
+    pub series_id: Option<Uuid>,
+    /// The places of guests who booked with the Organizer directly.
+    pub walk_in_count: i32,
 }
 
 impl Session {
@@ -50,23 +57,40 @@ impl Session {
         format!("{}, {start}", self.activity_title)
     }
 
-    /// Compares times, because the job that updates `status` runs only once a minute.
-    pub fn has_ended(&self) -> bool {
-        self.start + TimeDelta::minutes(self.duration_min.into()) <= Utc::now()
+    /// A session can be cancelled, and its walk-ins changed, only while this succeeds. It compares
+    /// times, because the job that updates `status` runs only once a minute.
+    pub fn check_active(&self) -> Result<(), ApiError> {
+        self.check_not_cancelled()?;
+        if self.has_ended() {
+            return Err(ApiError::conflict(
+                "session_ended",
+                "This session has already ended.",
+            ));
+        }
+        Ok(())
     }
 
     /// A session can be booked or edited, and its bookings changed, only while this succeeds.
     pub fn check_upcoming(&self) -> Result<(), ApiError> {
-        if self.status == SessionStatus::Cancelled {
-            return Err(ApiError::conflict(
-                "session_cancelled",
-                "This session has been cancelled.",
-            ));
-        }
+        self.check_not_cancelled()?;
         if self.start <= Utc::now() {
             return Err(ApiError::conflict(
                 "session_started",
                 "This session has already started.",
+            ));
+        }
+        Ok(())
+    }
+
+    pub fn has_ended(&self) -> bool {
+        self.start + TimeDelta::minutes(self.duration_min.into()) <= Utc::now()
+    }
+
+    fn check_not_cancelled(&self) -> Result<(), ApiError> {
+        if self.status == SessionStatus::Cancelled {
+            return Err(ApiError::conflict(
+                "session_cancelled",
+                "This session has been cancelled.",
             ));
         }
         Ok(())

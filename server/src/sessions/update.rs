@@ -31,28 +31,52 @@ struct UpdateSessionRequest {
     #[validate(range(min = 1, max = 200))]
     #[schema(minimum = 1, maximum = 200)]
     capacity: Option<i32>,
+    /// At most the capacity less the places of the bookings.
+    #[validate(range(min = 0, max = 200))]
+    #[schema(minimum = 0, maximum = 200)]
+    walk_in_count: Option<i32>,
 }
 
 impl UpdateSessionRequest {
     fn check_against(&self, session: &Session) -> Result<(), ApiError> {
+        if self.local_start.is_some() || self.duration_min.is_some() || self.capacity.is_some() {
+            session.check_upcoming()?;
+        }
+        session.check_active()?;
         if self.activity_id.is_some_and(|id| id != session.activity_id) {
             return Err(ApiError::invalid_field(
                 "activityId",
                 "A session can't move to another activity. Cancel it and add a new one.",
             ));
         }
-        let booked = session.booked;
-        if self.capacity.is_some_and(|capacity| capacity < booked) {
-            return Err(ApiError::invalid_field(
+        Ok(())
+    }
+
+    fn check_places(&self, session: &Session) -> Result<(), ApiError> {
+        let capacity = self.capacity.unwrap_or(session.capacity);
+        let walk_in_count = self.walk_in_count.unwrap_or(session.walk_in_count);
+        let participant_count = session.booked - session.walk_in_count;
+        let booked = participant_count + walk_in_count;
+
+        if booked <= capacity {
+            Ok(())
+        } else if capacity < session.capacity {
+            Err(ApiError::invalid_field(
                 "capacity",
                 format!("{booked} places are already booked. Enter {booked} or more."),
-            ));
+            ))
+        } else {
+            let maximum = capacity - participant_count;
+            Err(ApiError::invalid_field(
+                "walkInCount",
+                format!("There's only room for {maximum}. Raise the capacity to add more."),
+            ))
         }
-        Ok(())
     }
 }
 
-/// Change a session that has not started. A new start or duration notifies its Adventurers.
+/// Change a session that has not started, or the walk-ins of one that has not ended. A new start or
+/// duration notifies its Adventurers.
 #[utoipa::path(
     tag = "sessions",
     request_body = UpdateSessionRequest,
@@ -68,8 +92,8 @@ pub async fn update_session(
     let mut transaction = state.pool.begin().await?;
     lock_user(&mut transaction, organizer.user_id).await?;
     let previous = lock_session(&mut transaction, organizer.company_id, *id).await?;
-    previous.check_upcoming()?;
     request.check_against(&previous)?;
+    request.check_places(&previous)?;
 
     let start = resolve_new_start(&mut transaction, &previous, request.local_start).await?;
     save_changes(&mut transaction, *id, start, &request).await?;
@@ -107,12 +131,14 @@ async fn save_changes(
     sqlx::query!(
         "UPDATE sessions
          SET starts_at = $2, duration_min = coalesce($3, duration_min),
-             capacity = coalesce($4, capacity)
+             capacity = coalesce($4, capacity), walk_in_count = coalesce($5, walk_in_count),
+             booked = booked + coalesce($5 - walk_in_count, 0)
          WHERE id = $1",
         session_id,
         start,
         request.duration_min,
         request.capacity,
+        request.walk_in_count,
     )
     .execute(connection)
     .await?;

@@ -12,6 +12,7 @@ mod dashboard;
 mod demand;
 mod follows;
 mod geocode;
+mod idempotency;
 mod matching;
 mod moderation;
 mod notifications;

@@ -7,6 +7,7 @@ use crate::builders::sessions::{build_session_request, create_session, get_sessi
 pub async fn build_cases(callers: &Callers<'_>) -> Vec<AccessCase> {
     let activity = publish_activity(&callers.organizer, json!({})).await;
     let path = get_session_path(&create_session(&callers.organizer, &activity, json!({})).await);
+    let other_session = create_session(&callers.organizer, &activity, json!({})).await;
     vec![
         AccessCase::new("POST /sessions", [401, 403, 403, 201, 404])
             .with_body(build_session_request(&activity, json!({}))),
@@ -18,6 +19,10 @@ pub async fn build_cases(callers: &Callers<'_>) -> Vec<AccessCase> {
         AccessCase::new("PATCH /sessions/{id}", [401, 403, 403, 200, 404])
             .with_path(&path)
             .with_body(json!({ "capacity": 6 })),
+        AccessCase::new("GET /sessions/{id}/following", [401, 403, 403, 200, 404])
+            .with_path(format!("{path}/following")),
+        AccessCase::new("POST /sessions/cancel", [401, 403, 403, 200, 404])
+            .with_body(json!({ "sessionIds": [other_session["id"]] })),
         AccessCase::new("POST /sessions/{id}/cancel", [401, 403, 403, 200, 404])
             .with_path(format!("{path}/cancel"))
             .with_body(json!({})),

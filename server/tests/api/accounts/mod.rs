@@ -68,6 +68,6 @@ async fn request_deletion(user: &TestUser, password: &str) -> TestResponse {
     TestResponse::receive(request.json(&json!({ "password": password }))).await
 }
 
-async fn delete_account(user: &TestUser) {
+pub async fn delete_account(user: &TestUser) {
     request_deletion(user, PASSWORD).await.expect_status(204);
 }

@@ -2,7 +2,7 @@ use chrono::{TimeDelta, Utc};
 use serde_json::{Value, json};
 
 use super::activities::publish_activity;
-use crate::support::{TestApp, TestUser, merge_json, parse_uuid};
+use crate::support::{TestApp, TestResponse, TestUser, merge_json, parse_uuid};
 
 /// Returns the `localStart` at `time` (`HH:MM`) on the day that is `day_offset` days from today.
 pub fn format_local_start(day_offset: i64, time: &str) -> String {
@@ -60,4 +60,40 @@ pub async fn backdate_session(app: &TestApp, session: &Value, minute_count: i32)
 
 pub fn get_session_path(session: &Value) -> String {
     format!("/sessions/{}", parse_uuid(&session["id"]))
+}
+
+/// Returns the overrides for a series at 09:00 on `day_count` consecutive days, from a week ahead.
+pub fn build_daily_repeat(day_count: i64) -> Value {
+    let end_date = Utc::now().date_naive() + TimeDelta::days(7 + day_count - 1);
+    let weekdays = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"];
+    json!({ "repeat": { "weekdays": weekdays, "endDate": end_date } })
+}
+
+/// Creates a series of at most one page of sessions and returns them by start.
+pub async fn create_series(organizer: &TestUser, activity: &Value, overrides: Value) -> Vec<Value> {
+    let first_session = create_session(organizer, activity, overrides).await;
+    let mut sessions = organizer.get("/sessions").await.expect_items();
+    sessions.retain(|session| session["seriesId"] == first_session["seriesId"]);
+    sessions
+}
+
+pub async fn request_walk_ins(organizer: &TestUser, session: &Value, count: i32) -> TestResponse {
+    let request = json!({ "walkInCount": count });
+    organizer.patch(&get_session_path(session), request).await
+}
+
+pub async fn request_bulk_cancellation(
+    organizer: &TestUser,
+    sessions: &[&Value],
+    reason: &str,
+) -> TestResponse {
+    let session_ids: Vec<_> = sessions.iter().map(|session| &session["id"]).collect();
+    let request = json!({ "sessionIds": session_ids, "reason": reason });
+    organizer.post("/sessions/cancel", request).await
+}
+
+/// Returns the value of `field` in each of the Organizer's first page of sessions, by start.
+pub async fn list_session_values(organizer: &TestUser, field: &str) -> Vec<Value> {
+    let sessions = organizer.get("/sessions").await.expect_items();
+    sessions.iter().map(|item| item[field].clone()).collect()
 }

@@ -1,6 +1,11 @@
 mod cancel;
+mod cancel_following;
+mod cancel_several;
+mod columns;
 mod complete;
 mod create;
 mod list;
 mod local_time;
+mod series;
 mod update;
+mod walk_ins;

@@ -13,7 +13,7 @@ const MAX_LENGTH: usize = 128;
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Header, names("Idempotency-Key"))]
 pub struct IdempotencyKey(
-    /// Unique per user and booking attempt. A request that repeats it gets the first booking.
+    /// Unique per user and attempt. A request that repeats it gets the record of the first one.
     #[param(min_length = 1, max_length = 128)]
     pub Option<String>,
 );
