@@ -5,6 +5,7 @@ const COMPANIES = require('./data/companies');
 const { ARCHIVED_ACTIVITY, DRAFT_ACTIVITY, NEW_ACTIVITY } = require('./data/extraActivities');
 const { ADVENTURER_EMAIL } = require('./data/logins');
 const { seedDemand } = require('./demand');
+const { seedSeries } = require('./series');
 const { createSession } = require('./sessions');
 const { spreadTimestamps } = require('./timestamps');
 const { seedPastTrips, seedUpcomingTrips } = require('./trips');
@@ -15,8 +16,8 @@ const { seedPastTrips, seedUpcomingTrips } = require('./trips');
  * @property {{ token: string, user: object }} organizer The owner of Seven Peaks Guides.
  * @property {Record<string, string>} companyIds By name.
  * @property {Record<string, string>} activityIds By title.
- * @property {Record<'nearlyFull' | 'full' | 'empty' | 'cancelled', string>} sessionIds Sessions of
- *   the organizer's Ulriken Sunrise Hike.
+ * @property {Record<'nearlyFull' | 'full' | 'empty' | 'cancelled' | 'inSeries', string>} sessionIds
+ *   The organizer's sessions. All but `inSeries` are of Ulriken Sunrise Hike.
  * @property {Record<'upcoming' | 'cancelled' | 'unreviewed' | 'reviewed', string>} bookingIds The
  *   adventurer's bookings.
  * @property {Record<'matched' | 'unmatched', string>} availabilityIds The adventurer's windows.
@@ -74,6 +75,7 @@ async function seedDatabase(backend) {
   const unpublishedActivities = await seedUnpublishedActivities(context);
   const pastBookings = await seedPastTrips(context);
   const { sessions, bookings } = await seedUpcomingTrips(context);
+  const inSeries = await seedSeries(context);
   await seedFollows(context);
   const newActivity = await createActivity(companies[1].organizer, NEW_ACTIVITY);
   await createSession(newActivity, 5);
@@ -86,7 +88,7 @@ async function seedDatabase(backend) {
     organizer,
     companyIds: indexIds(companies, 'name'),
     activityIds: indexIds(allActivities, 'title'),
-    sessionIds: mapToIds(sessions),
+    sessionIds: mapToIds({ ...sessions, inSeries }),
     bookingIds: mapToIds({ ...pastBookings, ...bookings }),
     availabilityIds: mapToIds(windows),
     demandKeys,

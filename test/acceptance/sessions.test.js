@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createBookedTrip,
@@ -9,7 +9,7 @@ import {
   registerAdventurer,
   registerOrganizer,
 } from '../support/builders';
-import { fillFields, press } from '../support/interactions';
+import { fillFields, pickValue, press } from '../support/interactions';
 import { goOffline } from '../support/network';
 import { renderApp, restartApp, waitUntilStored } from '../support/renderApp';
 
@@ -26,11 +26,6 @@ async function openAddSession() {
   await renderApp({ account: organizer, path: '/schedule' });
   await press('Add session');
   return organizer;
-}
-
-async function pickValue(label, value) {
-  await press(new RegExp(`^${label},`));
-  await fireEventAsync(screen.getByTestId('date-time-picker'), 'confirm', value);
 }
 
 test('check 6: a capacity of 2 with 3 places booked shows an error and is not saved', async () => {

@@ -23,6 +23,12 @@ export async function fillFields(textByLabel) {
   }
 }
 
+/** Sets a date or time field, given by its label, in the fake system picker. */
+export async function pickValue(label, value) {
+  await press(new RegExp(`^${label},`));
+  await fireEventAsync(screen.getByTestId('date-time-picker'), 'confirm', value);
+}
+
 export function openTab(name) {
   return press(new RegExp(`^${name}`), 'tab');
 }

@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
 import { queryKeys } from '../../api/queryKeys';
+import { useIdempotencyHeaders } from '../../api/useIdempotencyHeaders';
 import { useInvalidate } from '../../api/useInvalidate';
 import { usePagedQuery } from '../../api/usePagedQuery';
 import { getActivityKey } from '../activities/api';
@@ -39,9 +40,12 @@ function useStoreSavedActivity() {
 
 /** @returns {import('@tanstack/react-query').UseMutationResult<Schemas['Activity'], Error, Schemas['CreateActivityRequest']>} */
 export function useCreateActivityMutation() {
+  const headers = useIdempotencyHeaders();
   return useMutation({
-    mutationFn: async (request) => (await api.post('/activities', request)).data,
+    mutationFn: async (request) => (await api.post('/activities', request, { headers })).data,
     onSuccess: useStoreSavedActivity(),
+    // A timeout may hide a write.
+    onError: useInvalidate(queryKeys.activities),
   });
 }
 

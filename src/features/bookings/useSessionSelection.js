@@ -5,7 +5,7 @@ import { useActivitySessionsQuery } from '../sessions/api';
 
 /** @typedef {ReturnType<typeof useSessionSelection>} SessionSelection */
 
-function isBookable(session) {
+export function isBookable(session) {
   return session.remainingCapacity > 0 && !session.bookingId;
 }
 

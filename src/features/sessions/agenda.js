@@ -1,5 +1,5 @@
 import { getDatePart } from '../../lib/calendarDates';
-import { isCancelled, sumPlaces } from './sessionState';
+import { isActive, isCancelled, sumPlaces } from './sessionState';
 
 /** The local dates on which a session runs, for the dots of a calendar. */
 export function listSessionDates(sessions) {
@@ -7,7 +7,7 @@ export function listSessionDates(sessions) {
   return [...new Set(running.map((session) => getDatePart(session.localStart)))];
 }
 
-function buildDayItems(date, sessions) {
+function buildDayItems(date, sessions, isSelected) {
   const rows = sessions.map((session, index) => ({
     key: session.id,
     kind: 'session',
@@ -15,10 +15,18 @@ function buildDayItems(date, sessions) {
     isFirst: index === 0,
     isLast: index === sessions.length - 1,
   }));
-  return [{ key: date, kind: 'day', date, places: sumPlaces(sessions) }, ...rows];
+  const canCancelSeveral = isSelected && sessions.filter(isActive).length > 1;
+  return [
+    { key: date, kind: 'day', date, places: sumPlaces(sessions) },
+    ...rows,
+    ...(canCancelSeveral ? [{ key: 'cancelDay', kind: 'cancelDay', date }] : []),
+  ];
 }
 
-/** The list rows for `sessions` from `firstDate` on: each local date, followed by its sessions. */
+/**
+ * The list rows for `sessions` from `firstDate` on: each local date, followed by its sessions. Only
+ * `firstDate` offers to cancel several at once, which keeps the rest of the list plain.
+ */
 export function buildAgendaItems(sessions, firstDate) {
   const shown = sessions
     .filter((session) => getDatePart(session.localStart) >= firstDate)
@@ -28,6 +36,7 @@ export function buildAgendaItems(sessions, firstDate) {
     buildDayItems(
       date,
       shown.filter((session) => session.localStart.startsWith(date)),
+      date === firstDate,
     ),
   );
 }

@@ -4,6 +4,7 @@ import { api, fetchJson } from '../../api/client';
 import { findCachedItem } from '../../api/findCachedItem';
 import { queryKeys } from '../../api/queryKeys';
 import { useAllPages } from '../../api/useAllPages';
+import { useIdempotencyHeaders } from '../../api/useIdempotencyHeaders';
 import { useInvalidate } from '../../api/useInvalidate';
 import { usePagedQuery } from '../../api/usePagedQuery';
 import { getToday, getWeekRange, shiftDate } from '../../lib/calendarDates';
@@ -54,6 +55,24 @@ export function useSessionQuery(sessionId) {
   });
 }
 
+/** The sessions of one local date. Each item is a {@link SessionWithRoster}. */
+export function useDayRostersQuery(date) {
+  const queryKey = [...queryKeys.sessions, 'day', date];
+  const params = { from: date, to: date };
+  return useAllPages(usePagedQuery({ queryKey, path: '/rosters', params, staleTime: 0 }));
+}
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['CancellationPreview']>} */
+export function useFollowingSessionsQuery(sessionId, { enabled }) {
+  return useQuery({
+    queryKey: [...queryKeys.sessions, 'following', sessionId],
+    queryFn: () => fetchJson(`/sessions/${sessionId}/following`),
+    staleTime: 0,
+    enabled,
+  });
+}
+
+/** Passed as `onSettled`: a refusal means that the cache is stale, and a timeout may hide a write. */
 function useInvalidateSessions() {
   return useInvalidate(
     queryKeys.sessions,
@@ -65,10 +84,11 @@ function useInvalidateSessions() {
 }
 
 export function useCreateSessionMutation() {
+  const headers = useIdempotencyHeaders();
   return useMutation({
     /** @param {Schemas['CreateSessionRequest']} request */
-    mutationFn: async (request) => (await api.post('/sessions', request)).data,
-    onSuccess: useInvalidateSessions(),
+    mutationFn: async (request) => (await api.post('/sessions', request, { headers })).data,
+    onSettled: useInvalidateSessions(),
   });
 }
 
@@ -76,7 +96,7 @@ export function useUpdateSessionMutation(sessionId) {
   return useMutation({
     /** @param {Schemas['UpdateSessionRequest']} request */
     mutationFn: async (request) => (await api.patch(`/sessions/${sessionId}`, request)).data,
-    onSuccess: useInvalidateSessions(),
+    onSettled: useInvalidateSessions(),
   });
 }
 
@@ -84,6 +104,14 @@ export function useCancelSessionMutation(sessionId) {
   return useMutation({
     /** @param {Schemas['CancelSessionRequest']} request */
     mutationFn: async (request) => (await api.post(`/sessions/${sessionId}/cancel`, request)).data,
-    onSuccess: useInvalidateSessions(),
+    onSettled: useInvalidateSessions(),
+  });
+}
+
+export function useCancelSessionsMutation() {
+  return useMutation({
+    /** @param {Schemas['CancelSessionsRequest']} request */
+    mutationFn: async (request) => (await api.post('/sessions/cancel', request)).data,
+    onSettled: useInvalidateSessions(),
   });
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import constraints from '../../api/constraints.json';
 import { buildTextSchema } from '../../api/textSchema';
 import { getDatePart, getTimePart, getToday, shiftDate } from '../../lib/calendarDates';
+import { findRepeatError } from './repeat';
 
 const { minimum, maximum } = constraints.CreateSessionRequest.capacity;
 const CAPACITY_MESSAGE = `Enter a number from ${minimum} to ${maximum}.`;
@@ -21,18 +22,33 @@ export const sessionFieldsSchema = z.object({
     .refine((text) => Number(text) >= minimum && Number(text) <= maximum, CAPACITY_MESSAGE),
 });
 
-export const newSessionSchema = sessionFieldsSchema.extend({
-  activityId: z.string().min(1, 'Choose an activity.'),
-});
+function checkRepeatRule({ date, isRepeating, repeat }, context) {
+  const error = isRepeating && findRepeatError(date, repeat);
+  if (error)
+    context.addIssue({ code: 'custom', path: ['repeat', error.field], message: error.message });
+}
+
+export const newSessionSchema = sessionFieldsSchema
+  .extend({
+    activityId: z.string().min(1, 'Choose an activity.'),
+    isRepeating: z.boolean(),
+    repeat: z.object({ weekdays: z.array(z.string()), endDate: z.string() }),
+  })
+  .superRefine(checkRepeatRule);
 
 export const cancellationSchema = z.object({
   reason: buildTextSchema(CANCELLATION_REASON_LIMITS),
 });
 
+/** Whether a route parameter is a real `YYYY-MM-DD` date. */
+export function isCalendarDate(value) {
+  return z.iso.date().safeParse(value).success;
+}
+
 /** The values of a new session: on `date`, or tomorrow if that is missing or has passed. */
 export function getSessionDefaults({ date } = {}) {
   const today = getToday();
-  const isUsable = z.iso.date().safeParse(date).success && date >= today;
+  const isUsable = isCalendarDate(date) && date >= today;
   return {
     date: isUsable ? date : shiftDate(today, 1),
     time: '09:00',

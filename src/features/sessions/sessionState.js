@@ -14,6 +14,11 @@ export function isCancelled(session) {
   return session.status === 'cancelled';
 }
 
+/** An active session can be cancelled, and can take walk-in guests. */
+export function isActive(session) {
+  return !isCancelled(session) && !hasEnded(session);
+}
+
 /** The places booked and offered across `sessions`, without the cancelled ones. */
 export function sumPlaces(sessions) {
   return sessions

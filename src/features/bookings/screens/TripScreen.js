@@ -16,6 +16,7 @@ import { ActivityPhoto } from '../../activities/components/ActivityPhoto';
 import { MeetingPointCard } from '../../activities/components/MeetingPointCard';
 import { useBookingQuery } from '../api';
 import { CancelBookingButton } from '../components/CancelBookingButton';
+import { NextSessions } from '../components/NextSessions';
 import {
   CancellationNotice,
   ReplacementOffer,
@@ -47,7 +48,10 @@ function TripDetails({ trip }) {
       {isBookingCancelled && <CancellationNotice session={trip.session} />}
       <TripFacts trip={trip} />
       {isBookingCancelled ? (
-        <ReplacementOffer trip={trip} />
+        <>
+          <NextSessions activityId={trip.activity.id} />
+          <ReplacementOffer trip={trip} />
+        </>
       ) : (
         <>
           <Heading title="Meeting point" />

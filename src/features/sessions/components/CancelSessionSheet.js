@@ -1,61 +1,63 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
 
-import { ConfirmSheet, showToast, TextField } from '../../../components/ui';
-import { formatCount } from '../../../lib/text';
-import { useCancelSessionMutation } from '../api';
-import { CANCELLATION_REASON_LIMITS, cancellationSchema } from '../sessionSchema';
+import { ListItem, RowGroup, showToast, Switch } from '../../../components/ui';
+import { useCancelSessionMutation, useFollowingSessionsQuery } from '../api';
+import { countCancellations, describeCancellation } from '../cancellationText';
+import { CancellationSheet } from './CancellationSheet';
 
-function describeConsequence(bookingCount) {
-  if (bookingCount === 0) return "Nobody has booked yet. This can't be undone.";
-  return `${formatCount(bookingCount, 'booking')} will be cancelled. We'll tell everyone in the app and by email. This can't be undone.`;
-}
+const SWITCH_LABEL = 'Following sessions too';
+// Shown while the counts are loading, or if they fail to load.
+const UNCOUNTED_MESSAGE =
+  "This and every later session of the series will be cancelled, with their bookings. This can't be undone.";
 
 /**
  * @param {{ session: import('../api').SessionWithRoster, isOpen: boolean, onClose: () => void }} props
  */
 export function CancelSessionSheet({ session, isOpen, onClose }) {
   const mutation = useCancelSessionMutation(session.id);
-  const form = useForm({
-    resolver: zodResolver(cancellationSchema),
-    defaultValues: { reason: '' },
-  });
+  const [includeFollowing, setIncludeFollowing] = useState(false);
+  const isInSeries = Boolean(session.seriesId);
+  const following = useFollowingSessionsQuery(session.id, { enabled: isOpen && isInSeries });
+  const counts = includeFollowing ? following.data : countCancellations([session]);
 
   function close() {
-    mutation.reset();
+    setIncludeFollowing(false);
     onClose();
   }
 
-  function handleSuccess() {
-    showToast('Session cancelled');
-    onClose();
+  function handleCancelled() {
+    showToast(includeFollowing ? 'Sessions cancelled' : 'Session cancelled');
+    close();
   }
 
   return (
-    <ConfirmSheet
+    <CancellationSheet
       isOpen={isOpen}
-      title="Cancel session?"
-      message={describeConsequence(session.roster.length)}
-      confirmLabel="Yes, cancel"
-      cancelLabel="Keep session"
-      loading={mutation.isPending}
-      error={mutation.error}
-      onConfirm={form.handleSubmit((request) =>
-        mutation.mutate(request, { onSuccess: handleSuccess }),
-      )}
+      title={includeFollowing ? 'Cancel sessions?' : 'Cancel session?'}
+      message={counts ? describeCancellation(counts) : UNCOUNTED_MESSAGE}
+      confirmLabel={includeFollowing ? 'Cancel this and following' : 'Yes, cancel'}
+      cancelLabel={includeFollowing ? 'Keep sessions' : 'Keep session'}
+      mutation={mutation}
+      request={{ includeFollowing }}
+      hasBookings={counts?.bookingCount !== 0}
+      onCancelled={handleCancelled}
       onClose={close}
     >
-      {session.roster.length > 0 && (
-        <TextField
-          multiline
-          control={form.control}
-          name="reason"
-          label="Reason (optional)"
-          placeholder="For example, a storm warning"
-          hint="Your guests will see this."
-          maxLength={CANCELLATION_REASON_LIMITS.maxLength}
-        />
+      {isInSeries && (
+        <RowGroup>
+          <ListItem
+            title={SWITCH_LABEL}
+            subtitle="Ends the series here"
+            action={
+              <Switch
+                label={SWITCH_LABEL}
+                value={includeFollowing}
+                onChange={setIncludeFollowing}
+              />
+            }
+          />
+        </RowGroup>
       )}
-    </ConfirmSheet>
+    </CancellationSheet>
   );
 }

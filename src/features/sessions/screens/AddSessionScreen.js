@@ -22,7 +22,9 @@ import { CoverageNotice } from '../../demand/components/CoverageNotice';
 import { DemandBanner } from '../../demand/components/DemandBanner';
 import { suggestResponseDate } from '../../demand/coverage';
 import { useCreateSessionMutation } from '../api';
+import { RepeatFields } from '../components/RepeatFields';
 import { SessionFields } from '../components/SessionFields';
+import { findRepeatError, getDefaultRepeatRule, listSeriesDates } from '../repeat';
 import {
   getSessionDefaults,
   newSessionSchema,
@@ -37,24 +39,50 @@ function toOption({ id, title, status }) {
   return { value: id, label: status === 'published' ? title : `${title} (${status})` };
 }
 
+function getDefaultValues(activities, cell, params) {
+  const session = getSessionDefaults({ date: params.date ?? (cell && suggestResponseDate(cell)) });
+  return {
+    ...session,
+    activityId: params.activityId ?? (activities.length === 1 ? activities[0].id : ''),
+    isRepeating: false,
+    repeat: getDefaultRepeatRule(session.date),
+  };
+}
+
+/** The dates that saving would create. There are none while the repeat rule is invalid. */
+function listDatesToSave({ date, isRepeating, repeat }) {
+  if (!isRepeating) return [date];
+  return findRepeatError(date, repeat) ? [] : listSeriesDates(date, repeat);
+}
+
+function describeSaved(firstSession, sessionCount) {
+  const start = formatLocalDateTime(firstSession.localStart);
+  return sessionCount > 1
+    ? `${sessionCount} sessions added from ${start}`
+    : `Session added for ${start}`;
+}
+
 function AddSessionForm({ activities, cell, params }) {
   const mutation = useCreateSessionMutation();
   const form = useForm({
     resolver: zodResolver(newSessionSchema),
-    defaultValues: {
-      activityId: params.activityId ?? (activities.length === 1 ? activities[0].id : ''),
-      ...getSessionDefaults({ date: params.date ?? (cell && suggestResponseDate(cell)) }),
-    },
+    defaultValues: getDefaultValues(activities, cell, params),
   });
-  const [activityId, date] = useWatch({ control: form.control, name: ['activityId', 'date'] });
-  const activity = activities.find(({ id }) => id === activityId);
+  const draft = useWatch({ control: form.control });
+  const activity = activities.find(({ id }) => id === draft.activityId);
+  const dates = listDatesToSave(draft);
 
-  const submit = form.handleSubmit((values) =>
+  const submit = form.handleSubmit(({ activityId, isRepeating, repeat, ...values }) =>
     mutation.mutate(
-      { ...toSessionRequest(values), activityId, demandKey: params.demandKey },
+      {
+        ...toSessionRequest(values),
+        activityId,
+        repeat: isRepeating ? repeat : undefined,
+        demandKey: params.demandKey,
+      },
       {
         onSuccess: (session) => {
-          showToast(`Session added for ${formatLocalDateTime(session.localStart)}`);
+          showToast(describeSaved(session, dates.length));
           navigateBack();
         },
         onError: (error) => setServerErrors(form, toSessionFormError(error)),
@@ -67,7 +95,13 @@ function AddSessionForm({ activities, cell, params }) {
       title={TITLE}
       form={form}
       isSaved={mutation.isSuccess}
-      footer={<SubmitButton label="Save session" loading={mutation.isPending} onPress={submit} />}
+      footer={
+        <SubmitButton
+          label={dates.length > 1 ? `Save ${dates.length} sessions` : 'Save session'}
+          loading={mutation.isPending}
+          onPress={submit}
+        />
+      }
     >
       {cell && <DemandBanner cell={cell} />}
       <SelectField
@@ -78,10 +112,11 @@ function AddSessionForm({ activities, cell, params }) {
         hint={activity && activity.status !== 'published' ? UNPUBLISHED_HINT : undefined}
       />
       <SessionFields control={form.control} timeZone={activity?.timeZone} />
+      <RepeatFields form={form} dates={dates} />
       {cell && (
         <CoverageNotice
           cell={cell}
-          date={date}
+          date={dates.find((date) => date >= cell.weekStart) ?? dates[0]}
           type={activity?.type}
           lat={activity?.lat}
           lng={activity?.lng}

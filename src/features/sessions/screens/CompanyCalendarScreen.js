@@ -8,6 +8,7 @@ import {
   ListScreen,
   RowGroupItem,
   SegmentedControl,
+  WriteButton,
 } from '../../../components/ui';
 import { getMonthRange, getToday, getWeekRange } from '../../../lib/calendarDates';
 import { formatDateRange, formatLongDate } from '../../../lib/dates';
@@ -30,6 +31,18 @@ function renderAgendaItem({ item, index }) {
         title={formatLongDate(item.date)}
         meta={item.places.capacity > 0 ? formatFilledPlaces(item.places) : undefined}
         style={[styles.day, index > 0 && styles.laterDay]}
+      />
+    );
+  }
+  if (item.kind === 'cancelDay') {
+    return (
+      <WriteButton
+        label="Cancel sessions on this day"
+        variant="text"
+        size="small"
+        icon="cloud-lightning"
+        onPress={() => router.push({ pathname: '/sessions/cancel', params: { date: item.date } })}
+        style={styles.cancelDay}
       />
     );
   }
@@ -89,5 +102,6 @@ export function CompanyCalendarScreen() {
 
 const styles = StyleSheet.create({
   day: { paddingTop: 0, paddingBottom: spacing.sm },
+  cancelDay: { marginBottom: -spacing.md },
   laterDay: { paddingTop: spacing.xl },
 });

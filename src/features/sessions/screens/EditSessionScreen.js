@@ -33,7 +33,7 @@ function EditSessionForm({ session }) {
     defaultValues: toSessionValues(session),
   });
   const { date, time, durationMin } = form.formState.dirtyFields;
-  const willNotifyGuests = session.booked > 0 && (date || time || durationMin);
+  const willNotifyGuests = session.roster.length > 0 && (date || time || durationMin);
 
   const submit = form.handleSubmit((values) =>
     mutation.mutate(toSessionRequest(values), {
@@ -53,6 +53,12 @@ function EditSessionForm({ session }) {
       footer={<SubmitButton label="Save changes" loading={mutation.isPending} onPress={submit} />}
     >
       <SessionSummary session={session} />
+      {session.seriesId && (
+        <Notice
+          icon="repeat"
+          message="Changes apply to this date only, not to the rest of its series."
+        />
+      )}
       <SessionFields
         control={form.control}
         timeZone={session.timeZone}

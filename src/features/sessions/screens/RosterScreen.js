@@ -21,7 +21,8 @@ import { useSessionQuery } from '../api';
 import { CancelSessionSheet } from '../components/CancelSessionSheet';
 import { OccupancyTile } from '../components/OccupancyTile';
 import { SessionSummary } from '../components/SessionSummary';
-import { hasEnded, hasStarted, isCancelled } from '../sessionState';
+import { WalkInRow } from '../components/WalkInRow';
+import { hasStarted, isActive, isCancelled } from '../sessionState';
 
 const SKELETON = (
   <>
@@ -58,6 +59,7 @@ function RosterHeader({ session }) {
       ) : (
         <OccupancyTile session={session} />
       )}
+      <WalkInRow session={session} />
       {roster.length > 0 && (
         <GroupLabel title="Guests" meta={formatCount(roster.length, 'booking')} />
       )}
@@ -111,7 +113,7 @@ export function RosterScreen() {
   const query = useSessionQuery(id);
   const [isCancelling, setIsCancelling] = useState(false);
   const session = hasQueryContent(query) ? query.data : undefined;
-  const hasActions = session && !isCancelled(session) && !hasEnded(session);
+  const hasActions = session && isActive(session);
 
   return (
     <ListScreen

@@ -1,0 +1,1 @@
+export { CancelSessionsScreen as default } from '../../../../src/features/sessions/screens/CancelSessionsScreen';
