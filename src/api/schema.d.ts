@@ -234,41 +234,6 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/blocks": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** List the caller's blocks, newest first. */
-        get: operations["list_blocks"];
-        put?: never;
-        /** Block a company or the author of a review. Repeating the request returns the same block. */
-        post: operations["create_block"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/blocks/{id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        post?: never;
-        /** Remove one of the caller's blocks. A follow that the block ended is not restored. */
-        delete: operations["delete_block"];
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
     "/bookings": {
         parameters: {
             query?: never;
@@ -706,26 +671,6 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/reports": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        /**
-         * Report an activity, a company or a review to the operator.
-         * @description While the caller's report of the target is open, repeating the request updates that report.
-         */
-        post: operations["create_report"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
     "/reviews": {
         parameters: {
             query?: never;
@@ -750,8 +695,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Get a review that the caller wrote, or one of the caller's company that is not hidden. */
-        get: operations["get_review"];
+        get?: never;
         put?: never;
         post?: never;
         /** Delete one of the caller's reviews. Its booking can then be reviewed again. */
@@ -760,27 +704,6 @@ export interface paths {
         head?: never;
         /** Edit one of the caller's reviews. */
         patch: operations["update_review"];
-        trace?: never;
-    };
-    "/reviews/{id}/reply": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        /**
-         * Write or replace the reply to a review of the caller's company.
-         * @description The author is notified of the first reply only.
-         */
-        put: operations["save_reply"];
-        post?: never;
-        /** Remove the reply to a review of the caller's company. It also succeeds if there is none. */
-        delete: operations["delete_reply"];
-        options?: never;
-        head?: never;
-        patch?: never;
         trace?: never;
     };
     "/rosters": {
@@ -810,8 +733,31 @@ export interface paths {
         /** List the own company's sessions of every status, by start. */
         get: operations["list_company_sessions"];
         put?: never;
-        /** Schedule a session of an own activity. */
+        /**
+         * Schedule a session of an own activity or, with `repeat`, a series: all of its sessions or none.
+         *     The answer is the earliest session.
+         */
         post: operations["create_session"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sessions/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Cancel several sessions with one reason: all of them or none. Those that are already cancelled
+         *     stay as they are.
+         */
+        post: operations["cancel_sessions"];
         delete?: never;
         options?: never;
         head?: never;
@@ -832,7 +778,10 @@ export interface paths {
         delete?: never;
         options?: never;
         head?: never;
-        /** Change a session that has not started. A new start or duration notifies its Adventurers. */
+        /**
+         * Change a session that has not started, or the walk-ins of one that has not ended. A new start or
+         *     duration notifies its Adventurers.
+         */
         patch: operations["update_session"];
         trace?: never;
     };
@@ -847,6 +796,23 @@ export interface paths {
         put?: never;
         /** Cancel a session that has not ended, with its bookings. Repeating the request changes nothing. */
         post: operations["cancel_session"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sessions/{id}/following": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Count what cancelling an own session with `includeFollowing` would cancel. */
+        get: operations["count_following_sessions"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -908,8 +874,6 @@ export interface components {
             difficulty: components["schemas"]["Difficulty"];
             /** Format: uuid */
             id: string;
-            /** @description The operator has hidden it or its company. Only its owner receives it. */
-            isHidden: boolean;
             /** Format: double */
             lat: number;
             /** Format: double */
@@ -1013,22 +977,6 @@ export interface components {
             /** Format: uuid */
             userId: string;
         };
-        /** @description It carries no user id, so a block reveals no more about an author than their name on a review. */
-        Block: {
-            /**
-             * Format: uuid
-             * @description Null for the block of an author.
-             */
-            companyId: string | null;
-            /** Format: date-time */
-            createdAt: string;
-            /** Format: uuid */
-            id: string;
-            /** @description The name of the company, or the display name of the author. */
-            name: string;
-        };
-        /** @enum {string} */
-        BlockTargetType: "company" | "review";
         Booking: {
             /** Format: date-time */
             createdAt: string;
@@ -1048,8 +996,23 @@ export interface components {
         /** @enum {string} */
         BookingStatus: "confirmed" | "cancelled" | "completed";
         CancelSessionRequest: {
+            /** @description Also cancels the later sessions of its series. */
+            includeFollowing?: boolean;
             /** @description Shown to the booked Adventurers. */
             reason?: string | null;
+        };
+        CancelSessionsRequest: {
+            /** @description Shown to the booked Adventurers. */
+            reason?: string | null;
+            sessionIds: string[];
+        };
+        CancellationPreview: {
+            /** Format: int64 */
+            bookingCount: number;
+            /** Format: int64 */
+            sessionCount: number;
+            /** Format: int64 */
+            walkInCount: number;
         };
         ChangePasswordRequest: {
             /** Format: password */
@@ -1059,11 +1022,6 @@ export interface components {
         };
         Company: {
             about: string;
-            /**
-             * Format: uuid
-             * @description The caller's block of the company.
-             */
-            blockId?: string | null;
             contactEmail?: string | null;
             coverBlurhash?: string | null;
             coverUrl?: string | null;
@@ -1075,8 +1033,6 @@ export interface components {
             id: string;
             /** @description Whether the caller follows the company. */
             isFollowed: boolean;
-            /** @description The operator has hidden it. Only its owner receives it. */
-            isHidden: boolean;
             logoUrl?: string | null;
             name: string;
             /** Format: uuid */
@@ -1102,8 +1058,6 @@ export interface components {
             /** Format: int32 */
             ratingCount: number;
         };
-        /** @enum {string} */
-        ContentType: "activity" | "company" | "review";
         CreateActivityRequest: {
             /** @description The demand cell that the activity answers. */
             demandKey?: string | null;
@@ -1144,12 +1098,6 @@ export interface components {
             startDate: string;
             types: components["schemas"]["ActivityType"][];
         };
-        CreateBlockRequest: {
-            /** Format: uuid */
-            targetId: string;
-            /** @description `review` blocks the author of that review. */
-            targetType: components["schemas"]["BlockTargetType"];
-        };
         CreateBookingRequest: {
             /** @description The price that the Adventurer saw. If it differs, the answer is 409 `price_changed`. */
             expectedPricePerPerson?: string | null;
@@ -1157,13 +1105,6 @@ export interface components {
             participants: number;
             /** Format: uuid */
             sessionId: string;
-        };
-        CreateReportRequest: {
-            details?: string;
-            reason: components["schemas"]["ReportReason"];
-            /** Format: uuid */
-            targetId: string;
-            targetType: components["schemas"]["ContentType"];
         };
         CreateReviewRequest: {
             /** Format: uuid */
@@ -1182,6 +1123,7 @@ export interface components {
             /** Format: int32 */
             durationMin: number;
             localStart: components["schemas"]["LocalDateTime"];
+            repeat?: components["schemas"]["RepeatRule"] | null;
         };
         Currency: {
             code: string;
@@ -1406,7 +1348,7 @@ export interface components {
             start: string;
         };
         /** @enum {string} */
-        NotificationKind: "booking_confirmed" | "booking_cancelled" | "session_cancelled" | "session_changed" | "review_reply" | "new_activity" | "availability_match";
+        NotificationKind: "booking_confirmed" | "booking_cancelled" | "session_cancelled" | "session_changed" | "new_activity" | "availability_match";
         NotificationPage: components["schemas"]["Page_Notification"] & {
             /** @description The user's toggle, so that a polling device knows whether to show these events. */
             pushEnabled: boolean;
@@ -1492,22 +1434,6 @@ export interface components {
                 types: components["schemas"]["ActivityType"][];
                 /** Format: uuid */
                 userId: string;
-            }[];
-            nextCursor: string | null;
-        };
-        Page_Block: {
-            items: {
-                /**
-                 * Format: uuid
-                 * @description Null for the block of an author.
-                 */
-                companyId: string | null;
-                /** Format: date-time */
-                createdAt: string;
-                /** Format: uuid */
-                id: string;
-                /** @description The name of the company, or the display name of the author. */
-                name: string;
             }[];
             nextCursor: string | null;
         };
@@ -1648,10 +1574,6 @@ export interface components {
                 createdAt: string;
                 /** Format: uuid */
                 id: string;
-                /** @description The operator has hidden it. Only its author receives it, and it counts towards no rating. */
-                isHidden: boolean;
-                /** @description The public reply of the company. */
-                reply?: string | null;
                 /** Format: int32 */
                 stars: number;
                 text: string;
@@ -1669,7 +1591,10 @@ export interface components {
                 activityId: string;
                 activityTitle: string;
                 activityType: components["schemas"]["ActivityType"];
-                /** Format: int32 */
+                /**
+                 * Format: int32
+                 * @description The participants of the active bookings plus `walkInCount`.
+                 */
                 booked: number;
                 cancellationReason: string | null;
                 /** Format: int32 */
@@ -1684,10 +1609,20 @@ export interface components {
                 localStart: components["schemas"]["LocalDateTime"];
                 /** Format: int32 */
                 remainingCapacity: number;
+                /**
+                 * Format: uuid
+                 * @description Shared by the sessions that one repeat rule created.
+                 */
+                seriesId: string | null;
                 /** Format: date-time */
                 start: string;
                 status: components["schemas"]["SessionStatus"];
                 timeZone: string;
+                /**
+                 * Format: int32
+                 * @description The places of guests who booked with the Organizer directly.
+                 */
+                walkInCount: number;
             }[];
             nextCursor: string | null;
         };
@@ -1792,19 +1727,15 @@ export interface components {
             password: string;
             role: components["schemas"]["Role"];
         };
-        Report: {
-            /** Format: date-time */
-            createdAt: string;
-            details: string;
-            /** Format: uuid */
-            id: string;
-            reason: components["schemas"]["ReportReason"];
-            /** Format: uuid */
-            targetId: string;
-            targetType: components["schemas"]["ContentType"];
+        /** @description One session on each of `weekdays` from the date of `localStart` to `endDate`, at most 400. */
+        RepeatRule: {
+            /**
+             * Format: date
+             * @description Inclusive.
+             */
+            endDate: string;
+            weekdays: components["schemas"]["Weekday"][];
         };
-        /** @enum {string} */
-        ReportReason: "spam" | "offensive" | "misleading" | "unsafe" | "other";
         ResetPasswordRequest: {
             code: string;
             /** Format: email */
@@ -1827,10 +1758,6 @@ export interface components {
             createdAt: string;
             /** Format: uuid */
             id: string;
-            /** @description The operator has hidden it. Only its author receives it, and it counts towards no rating. */
-            isHidden: boolean;
-            /** @description The public reply of the company. */
-            reply?: string | null;
             /** Format: int32 */
             stars: number;
             text: string;
@@ -1843,7 +1770,7 @@ export interface components {
         ReviewPage: {
             items: components["schemas"]["Review"][];
             nextCursor: string | null;
-            /** @description Covers every review that is not hidden, including those of authors whom the caller blocks. */
+            /** @description Covers every review, not only this page. */
             summary: components["schemas"]["RatingSummary"];
         };
         /** @enum {string} */
@@ -1860,15 +1787,15 @@ export interface components {
             participants: number;
             pricePerPerson: string;
         };
-        SaveReplyRequest: {
-            text: string;
-        };
         Session: {
             /** Format: uuid */
             activityId: string;
             activityTitle: string;
             activityType: components["schemas"]["ActivityType"];
-            /** Format: int32 */
+            /**
+             * Format: int32
+             * @description The participants of the active bookings plus `walkInCount`.
+             */
             booked: number;
             cancellationReason: string | null;
             /** Format: int32 */
@@ -1883,10 +1810,20 @@ export interface components {
             localStart: components["schemas"]["LocalDateTime"];
             /** Format: int32 */
             remainingCapacity: number;
+            /**
+             * Format: uuid
+             * @description Shared by the sessions that one repeat rule created.
+             */
+            seriesId: string | null;
             /** Format: date-time */
             start: string;
             status: components["schemas"]["SessionStatus"];
             timeZone: string;
+            /**
+             * Format: int32
+             * @description The places of guests who booked with the Organizer directly.
+             */
+            walkInCount: number;
         };
         SessionSchedule: {
             /** Format: int32 */
@@ -2029,6 +1966,11 @@ export interface components {
             /** Format: int32 */
             durationMin?: number | null;
             localStart?: components["schemas"]["LocalDateTime"] | null;
+            /**
+             * Format: int32
+             * @description At most the capacity less the places of the bookings.
+             */
+            walkInCount?: number | null;
         };
         UploadForm: {
             /**
@@ -2060,6 +2002,8 @@ export interface components {
             /** Format: date */
             start: string;
         };
+        /** @enum {string} */
+        Weekday: "mon" | "tue" | "wed" | "thu" | "fri" | "sat" | "sun";
     };
     responses: {
         /** @description The request failed. `code` says why. */
@@ -2114,7 +2058,10 @@ export interface operations {
     create_activity: {
         parameters: {
             query?: never;
-            header?: never;
+            header?: {
+                /** @description Unique per user and attempt. A request that repeats it gets the record of the first one. */
+                "Idempotency-Key"?: string | null;
+            };
             path?: never;
             cookie?: never;
         };
@@ -2516,73 +2463,6 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
-    list_blocks: {
-        parameters: {
-            query?: {
-                /** @description The `nextCursor` of the previous page. */
-                cursor?: string;
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Page_Block"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
-    create_block: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["CreateBlockRequest"];
-            };
-        };
-        responses: {
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Block"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
-    delete_block: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: string;
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            204: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content?: never;
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
     list_trips: {
         parameters: {
             query?: {
@@ -2616,7 +2496,7 @@ export interface operations {
         parameters: {
             query?: never;
             header?: {
-                /** @description Unique per user and booking attempt. A request that repeats it gets the first booking. */
+                /** @description Unique per user and attempt. A request that repeats it gets the record of the first one. */
                 "Idempotency-Key"?: string | null;
             };
             path?: never;
@@ -3345,30 +3225,6 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
-    create_report: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["CreateReportRequest"];
-            };
-        };
-        responses: {
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Report"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
     create_review: {
         parameters: {
             query?: never;
@@ -3383,28 +3239,6 @@ export interface operations {
         };
         responses: {
             201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Review"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
-    get_review: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: string;
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            200: {
                 headers: {
                     [name: string]: unknown;
                 };
@@ -3457,52 +3291,6 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["Review"];
                 };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
-    save_reply: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: string;
-            };
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["SaveReplyRequest"];
-            };
-        };
-        responses: {
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Review"];
-                };
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
-    delete_reply: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: string;
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            204: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content?: never;
             };
             default: components["responses"]["Problem"];
         };
@@ -3564,7 +3352,10 @@ export interface operations {
     create_session: {
         parameters: {
             query?: never;
-            header?: never;
+            header?: {
+                /** @description Unique per user and attempt. A request that repeats it gets the record of the first one. */
+                "Idempotency-Key"?: string | null;
+            };
             path?: never;
             cookie?: never;
         };
@@ -3580,6 +3371,30 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Session"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    cancel_sessions: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CancelSessionsRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Session"];
                 };
             };
             default: components["responses"]["Problem"];
@@ -3654,6 +3469,28 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Session"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    count_following_sessions: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CancellationPreview"];
                 };
             };
             default: components["responses"]["Problem"];
