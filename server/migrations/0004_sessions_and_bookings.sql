@@ -34,6 +34,8 @@ CREATE TABLE bookings (
     price_per_person numeric NOT NULL,
     currency text NOT NULL,
     status booking_status NOT NULL DEFAULT 'confirmed',
+    note text,
+    phone text,
     idempotency_key text,
     created_at timestamptz NOT NULL DEFAULT now(),
     UNIQUE (user_id, idempotency_key)

@@ -1,6 +1,7 @@
 CREATE TYPE notification_kind AS ENUM (
     'booking_confirmed', 'booking_cancelled', 'session_cancelled', 'session_changed',
-    'review_reply', 'new_activity', 'availability_match'
+    'review_reply', 'new_activity', 'availability_match',
+    'announcement', 'waitlist_opening', 'waitlist_cancelled'
 );
 
 CREATE TABLE notifications (
@@ -39,14 +40,14 @@ CREATE TABLE outbox (
 CREATE INDEX ON outbox (channel, next_attempt_at);
 
 -- Every notification is queued for delivery in the transaction that wrote it. Without a push
--- provider a closed app is not woken, so cancellations and changes are queued as email too.
+-- provider a closed app is not woken, so news about a booked trip is queued as email too.
 CREATE FUNCTION enqueue_notifications() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     INSERT INTO outbox (channel, user_id, notification_id)
     SELECT 'push'::outbox_channel, user_id, id FROM new_notifications
     UNION ALL
     SELECT 'email', user_id, id FROM new_notifications
-    WHERE kind IN ('session_cancelled', 'session_changed');
+    WHERE kind IN ('session_cancelled', 'session_changed', 'announcement');
     RETURN NULL;
 END
 $$;

@@ -2,6 +2,7 @@
 
 pub mod accounts;
 pub mod activities;
+pub mod announcements;
 pub mod auth;
 pub mod availability;
 pub mod bookings;
@@ -32,3 +33,4 @@ pub mod sessions;
 pub mod state;
 pub mod telemetry;
 pub mod uploads;
+pub mod waitlist;

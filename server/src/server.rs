@@ -51,6 +51,7 @@ pub fn start_http_server(state: Data<AppState>, listener: TcpListener) -> std::i
 pub fn configure_routes(config: &mut ServiceConfig) {
     crate::accounts::configure(config);
     crate::activities::configure(config);
+    crate::announcements::configure(config);
     crate::availability::configure(config);
     crate::bookings::configure(config);
     crate::companies::configure(config);
@@ -64,6 +65,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     crate::reviews::configure(config);
     crate::sessions::configure(config);
     crate::uploads::configure(config);
+    crate::waitlist::configure(config);
 }
 
 fn build_cors(allowed_origins: &[String]) -> Condition<Cors> {

@@ -234,6 +234,41 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/blocks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the caller's blocks, newest first. */
+        get: operations["list_blocks"];
+        put?: never;
+        /** Block a company or the author of a review. Repeating the request returns the same block. */
+        post: operations["create_block"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/blocks/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Remove one of the caller's blocks. A follow that the block ended is not restored. */
+        delete: operations["delete_block"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/bookings": {
         parameters: {
             query?: never;
@@ -281,6 +316,23 @@ export interface paths {
         put?: never;
         /** Cancel a booking before its session starts. Repeating the request changes nothing. */
         post: operations["cancel_booking"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/bookings/{id}/contact": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Replace the note and the phone number of an own booking. An absent or empty one is erased. */
+        put: operations["update_booking_contact"];
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -671,6 +723,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Report an activity, a company or a review to the operator.
+         * @description While the caller's report of the target is open, repeating the request updates that report.
+         */
+        post: operations["create_report"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/reviews": {
         parameters: {
             query?: never;
@@ -695,7 +767,8 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        get?: never;
+        /** Get a review that the caller wrote, or one of the caller's company that is not hidden. */
+        get: operations["get_review"];
         put?: never;
         post?: never;
         /** Delete one of the caller's reviews. Its booking can then be reviewed again. */
@@ -704,6 +777,27 @@ export interface paths {
         head?: never;
         /** Edit one of the caller's reviews. */
         patch: operations["update_review"];
+        trace?: never;
+    };
+    "/reviews/{id}/reply": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Write or replace the reply to a review of the caller's company.
+         * @description The author is notified of the first reply only.
+         */
+        put: operations["save_reply"];
+        post?: never;
+        /** Remove the reply to a review of the caller's company. It also succeeds if there is none. */
+        delete: operations["delete_reply"];
+        options?: never;
+        head?: never;
+        patch?: never;
         trace?: never;
     };
     "/rosters": {
@@ -785,6 +879,26 @@ export interface paths {
         patch: operations["update_session"];
         trace?: never;
     };
+    "/sessions/{id}/announcements": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Send a message to everyone who is booked on an own session, until it ends.
+         * @description The limits per session are 5 an hour and 20 in all. Repeating the latest text sends nothing.
+         */
+        post: operations["send_announcement"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sessions/{id}/cancel": {
         parameters: {
             query?: never;
@@ -853,6 +967,41 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/waitlist": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the own entries for upcoming sessions of published activities, by start. */
+        get: operations["list_waitlist_entries"];
+        put?: never;
+        /** Wait for places on a session that the party does not fit. Joining again sets the party size. */
+        post: operations["join_waitlist"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/waitlist/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Leave a waitlist. */
+        delete: operations["leave_waitlist"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -874,6 +1023,8 @@ export interface components {
             difficulty: components["schemas"]["Difficulty"];
             /** Format: uuid */
             id: string;
+            /** @description The operator has hidden it or its company. Only its owner receives it. */
+            isHidden: boolean;
             /** Format: double */
             lat: number;
             /** Format: double */
@@ -949,6 +1100,15 @@ export interface components {
         };
         /** @enum {string} */
         ActivityType: "hiking" | "climbing" | "kayaking" | "cycling" | "camping" | "skiing" | "wildlife" | "other";
+        Announcement: {
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            sessionId: string;
+            text: string;
+        };
         AuthResponse: {
             token: string;
             user: components["schemas"]["User"];
@@ -977,14 +1137,34 @@ export interface components {
             /** Format: uuid */
             userId: string;
         };
+        /** @description It carries no user id, so a block reveals no more about an author than their name on a review. */
+        Block: {
+            /**
+             * Format: uuid
+             * @description Null for the block of an author.
+             */
+            companyId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: uuid */
+            id: string;
+            /** @description The name of the company, or the display name of the author. */
+            name: string;
+        };
+        /** @enum {string} */
+        BlockTargetType: "company" | "review";
         Booking: {
             /** Format: date-time */
             createdAt: string;
             currency: string;
             /** Format: uuid */
             id: string;
+            /** @description For the Organizer. */
+            note: string | null;
             /** Format: int32 */
             participants: number;
+            /** @description For the Organizer, as it was typed. */
+            phone: string | null;
             /** @description The price when the booking was made. */
             pricePerPerson: string;
             /** Format: uuid */
@@ -1022,6 +1202,11 @@ export interface components {
         };
         Company: {
             about: string;
+            /**
+             * Format: uuid
+             * @description The caller's block of the company.
+             */
+            blockId?: string | null;
             contactEmail?: string | null;
             coverBlurhash?: string | null;
             coverUrl?: string | null;
@@ -1033,6 +1218,8 @@ export interface components {
             id: string;
             /** @description Whether the caller follows the company. */
             isFollowed: boolean;
+            /** @description The operator has hidden it. Only its owner receives it. */
+            isHidden: boolean;
             logoUrl?: string | null;
             name: string;
             /** Format: uuid */
@@ -1058,6 +1245,8 @@ export interface components {
             /** Format: int32 */
             ratingCount: number;
         };
+        /** @enum {string} */
+        ContentType: "activity" | "company" | "review";
         CreateActivityRequest: {
             /** @description The demand cell that the activity answers. */
             demandKey?: string | null;
@@ -1098,13 +1287,28 @@ export interface components {
             startDate: string;
             types: components["schemas"]["ActivityType"][];
         };
+        CreateBlockRequest: {
+            /** Format: uuid */
+            targetId: string;
+            /** @description `review` blocks the author of that review. */
+            targetType: components["schemas"]["BlockTargetType"];
+        };
         CreateBookingRequest: {
             /** @description The price that the Adventurer saw. If it differs, the answer is 409 `price_changed`. */
             expectedPricePerPerson?: string | null;
+            note?: string | null;
             /** Format: int32 */
             participants: number;
+            phone?: string | null;
             /** Format: uuid */
             sessionId: string;
+        };
+        CreateReportRequest: {
+            details?: string;
+            reason: components["schemas"]["ReportReason"];
+            /** Format: uuid */
+            targetId: string;
+            targetType: components["schemas"]["ContentType"];
         };
         CreateReviewRequest: {
             /** Format: uuid */
@@ -1272,6 +1476,12 @@ export interface components {
         };
         /** @enum {string} */
         InitialStatus: "draft" | "published";
+        JoinWaitlistRequest: {
+            /** Format: int32 */
+            participants: number;
+            /** Format: uuid */
+            sessionId: string;
+        };
         /**
          * @description A date and time of day in the activity's time zone.
          * @example 2027-03-21T09:00
@@ -1348,7 +1558,7 @@ export interface components {
             start: string;
         };
         /** @enum {string} */
-        NotificationKind: "booking_confirmed" | "booking_cancelled" | "session_cancelled" | "session_changed" | "new_activity" | "availability_match";
+        NotificationKind: "booking_confirmed" | "booking_cancelled" | "session_cancelled" | "session_changed" | "review_reply" | "new_activity" | "availability_match" | "announcement" | "waitlist_opening" | "waitlist_cancelled";
         NotificationPage: components["schemas"]["Page_Notification"] & {
             /** @description The user's toggle, so that a polling device knows whether to show these events. */
             pushEnabled: boolean;
@@ -1434,6 +1644,22 @@ export interface components {
                 types: components["schemas"]["ActivityType"][];
                 /** Format: uuid */
                 userId: string;
+            }[];
+            nextCursor: string | null;
+        };
+        Page_Block: {
+            items: {
+                /**
+                 * Format: uuid
+                 * @description Null for the block of an author.
+                 */
+                companyId: string | null;
+                /** Format: date-time */
+                createdAt: string;
+                /** Format: uuid */
+                id: string;
+                /** @description The name of the company, or the display name of the author. */
+                name: string;
             }[];
             nextCursor: string | null;
         };
@@ -1574,6 +1800,10 @@ export interface components {
                 createdAt: string;
                 /** Format: uuid */
                 id: string;
+                /** @description The operator has hidden it. Only its author receives it, and it counts towards no rating. */
+                isHidden: boolean;
+                /** @description The public reply of the company. */
+                reply?: string | null;
                 /** Format: int32 */
                 stars: number;
                 text: string;
@@ -1628,18 +1858,33 @@ export interface components {
         };
         Page_SessionWithRoster: {
             items: (components["schemas"]["Session"] & {
+                /** @description Newest first. */
+                announcements: components["schemas"]["Announcement"][];
                 /** @description The bookings that are not cancelled, oldest first. The capacity bounds the list. */
                 roster: components["schemas"]["RosterEntry"][];
+                waitlist: components["schemas"]["WaitlistSize"];
             })[];
             nextCursor: string | null;
         };
         Page_Trip: {
             items: (components["schemas"]["Booking"] & {
                 activity: components["schemas"]["TripActivity"];
+                /** @description Newest first. A cancelled booking has none. */
+                announcements: components["schemas"]["Announcement"][];
                 company: components["schemas"]["TripCompany"];
                 review: components["schemas"]["TripReview"] | null;
                 session: components["schemas"]["Session"];
             })[];
+            nextCursor: string | null;
+        };
+        Page_WaitlistEntry: {
+            items: {
+                /** Format: uuid */
+                id: string;
+                /** Format: int32 */
+                participants: number;
+                session: components["schemas"]["Session"];
+            }[];
             nextCursor: string | null;
         };
         Photo: {
@@ -1736,6 +1981,19 @@ export interface components {
             endDate: string;
             weekdays: components["schemas"]["Weekday"][];
         };
+        Report: {
+            /** Format: date-time */
+            createdAt: string;
+            details: string;
+            /** Format: uuid */
+            id: string;
+            reason: components["schemas"]["ReportReason"];
+            /** Format: uuid */
+            targetId: string;
+            targetType: components["schemas"]["ContentType"];
+        };
+        /** @enum {string} */
+        ReportReason: "spam" | "offensive" | "misleading" | "unsafe" | "other";
         ResetPasswordRequest: {
             code: string;
             /** Format: email */
@@ -1758,6 +2016,10 @@ export interface components {
             createdAt: string;
             /** Format: uuid */
             id: string;
+            /** @description The operator has hidden it. Only its author receives it, and it counts towards no rating. */
+            isHidden: boolean;
+            /** @description The public reply of the company. */
+            reply?: string | null;
             /** Format: int32 */
             stars: number;
             text: string;
@@ -1770,7 +2032,7 @@ export interface components {
         ReviewPage: {
             items: components["schemas"]["Review"][];
             nextCursor: string | null;
-            /** @description Covers every review, not only this page. */
+            /** @description Covers every review that is not hidden, including those of authors whom the caller blocks. */
             summary: components["schemas"]["RatingSummary"];
         };
         /** @enum {string} */
@@ -1783,9 +2045,17 @@ export interface components {
             createdAt: string;
             currency: string;
             displayName: string;
+            note: string | null;
             /** Format: int32 */
             participants: number;
+            phone: string | null;
             pricePerPerson: string;
+        };
+        SaveReplyRequest: {
+            text: string;
+        };
+        SendAnnouncementRequest: {
+            text: string;
         };
         Session: {
             /** Format: uuid */
@@ -1835,8 +2105,11 @@ export interface components {
         /** @enum {string} */
         SessionStatus: "scheduled" | "cancelled" | "completed";
         SessionWithRoster: components["schemas"]["Session"] & {
+            /** @description Newest first. */
+            announcements: components["schemas"]["Announcement"][];
             /** @description The bookings that are not cancelled, oldest first. The capacity bounds the list. */
             roster: components["schemas"]["RosterEntry"][];
+            waitlist: components["schemas"]["WaitlistSize"];
         };
         StarCount: {
             /** Format: int64 */
@@ -1857,6 +2130,8 @@ export interface components {
         };
         Trip: components["schemas"]["Booking"] & {
             activity: components["schemas"]["TripActivity"];
+            /** @description Newest first. A cancelled booking has none. */
+            announcements: components["schemas"]["Announcement"][];
             company: components["schemas"]["TripCompany"];
             review: components["schemas"]["TripReview"] | null;
             session: components["schemas"]["Session"];
@@ -1939,6 +2214,10 @@ export interface components {
             logoUrl?: string | null;
             name?: string | null;
         };
+        UpdateContactRequest: {
+            note?: string | null;
+            phone?: string | null;
+        };
         /** @description An absent field keeps its value. */
         UpdateMeRequest: {
             /** @description The URL of one of the caller's uploads, or `null` to remove the photo. */
@@ -1991,6 +2270,22 @@ export interface components {
             id: string;
             pushEnabled: boolean;
             role: components["schemas"]["Role"];
+        };
+        WaitlistEntry: {
+            /** Format: uuid */
+            id: string;
+            /** Format: int32 */
+            participants: number;
+            session: components["schemas"]["Session"];
+        };
+        WaitlistSize: {
+            /** Format: int64 */
+            partyCount: number;
+            /**
+             * Format: int64
+             * @description The sum of the party sizes.
+             */
+            placeCount: number;
         };
         /** @description Seats in the week of `today`, Monday to Sunday. */
         WeekOccupancy: {
@@ -2463,6 +2758,73 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
+    list_blocks: {
+        parameters: {
+            query?: {
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Block"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    create_block: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateBlockRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Block"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    delete_block: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
     list_trips: {
         parameters: {
             query?: {
@@ -2577,6 +2939,32 @@ export interface operations {
             cookie?: never;
         };
         requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Booking"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    update_booking_contact: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UpdateContactRequest"];
+            };
+        };
         responses: {
             200: {
                 headers: {
@@ -3225,6 +3613,30 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
+    create_report: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateReportRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Report"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
     create_review: {
         parameters: {
             query?: never;
@@ -3239,6 +3651,28 @@ export interface operations {
         };
         responses: {
             201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Review"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    get_review: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
                 headers: {
                     [name: string]: unknown;
                 };
@@ -3291,6 +3725,52 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["Review"];
                 };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    save_reply: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SaveReplyRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Review"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    delete_reply: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             default: components["responses"]["Problem"];
         };
@@ -3448,6 +3928,32 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
+    send_announcement: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SendAnnouncementRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Announcement"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
     cancel_session: {
         parameters: {
             query?: never;
@@ -3538,6 +4044,73 @@ export interface operations {
                 content: {
                     "image/jpeg": unknown;
                 };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    list_waitlist_entries: {
+        parameters: {
+            query?: {
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_WaitlistEntry"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    join_waitlist: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["JoinWaitlistRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WaitlistEntry"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    leave_waitlist: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             default: components["responses"]["Problem"];
         };

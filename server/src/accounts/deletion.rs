@@ -16,8 +16,8 @@ use crate::extract::ValidJson;
 use crate::rate_limit::ClientAddress;
 use crate::state::AppState;
 use crate::{
-    activities, availability, bookings, companies, follows, idempotency, moderation, notifications,
-    reviews, sessions, uploads,
+    activities, announcements, availability, bookings, companies, follows, idempotency, moderation,
+    notifications, reviews, sessions, uploads, waitlist,
 };
 
 const DELETED_USER_NAME: &str = "Former member";
@@ -85,6 +85,7 @@ pub async fn delete_account(
 async fn close_company(connection: &mut PgConnection, company_id: Uuid) -> Result<(), ApiError> {
     companies::lock_company(connection, company_id).await?;
     activities::archive_company_activities(connection, company_id).await?;
+    announcements::delete_company_announcements(connection, company_id).await?;
     sessions::cancel_company_sessions(connection, company_id).await?;
     reviews::delete_company_replies(connection, company_id).await?;
     Ok(companies::erase_company(connection, company_id).await?)
@@ -97,6 +98,8 @@ async fn remove_adventurer_records(
 ) -> sqlx::Result<()> {
     follows::delete_user_follows(connection, user_id).await?;
     bookings::cancel_user_bookings(connection, user_id).await?;
+    bookings::erase_user_contacts(connection, user_id).await?;
+    waitlist::delete_user_waitlist_entries(connection, user_id).await?;
     availability::delete_user_availability(connection, user_id).await?;
     reviews::anonymize_user_reviews(connection, user_id).await
 }

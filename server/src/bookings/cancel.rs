@@ -11,6 +11,7 @@ use crate::auth::Adventurer;
 use crate::error::ApiError;
 use crate::notifications::{NotificationKind, insert_notifications};
 use crate::state::AppState;
+use crate::waitlist::notify_opening;
 
 /// Cancel a booking before its session starts. Repeating the request changes nothing.
 #[utoipa::path(tag = "bookings", responses((status = OK, body = Booking)))]
@@ -39,14 +40,16 @@ pub async fn cancel_booking(
     Ok(Json(booking))
 }
 
-/// Cancels the future bookings of a locked user who is deleting their account.
+/// Cancels the future bookings of a locked user who is deleting their account. The sessions that
+/// the user waits for are locked by the same statement, to keep the lock order.
 pub async fn cancel_user_bookings(
     connection: &mut PgConnection,
     user_id: Uuid,
 ) -> sqlx::Result<()> {
     let session_ids = sqlx::query_scalar!(
         "SELECT id FROM sessions
-         WHERE id IN (SELECT session_id FROM bookings WHERE user_id = $1 AND status = 'confirmed')
+         WHERE id IN (SELECT session_id FROM bookings WHERE user_id = $1 AND status = 'confirmed'
+                      UNION SELECT session_id FROM waitlist_entries WHERE user_id = $1)
            AND starts_at > now()
          ORDER BY id FOR NO KEY UPDATE",
         user_id,
@@ -62,17 +65,21 @@ async fn release_places(
     user_id: Uuid,
     session_ids: &[Uuid],
 ) -> sqlx::Result<()> {
-    sqlx::query!(
+    let releases = sqlx::query!(
         "WITH cancelled AS (
              UPDATE bookings SET status = 'cancelled'
              WHERE user_id = $1 AND session_id = ANY($2) AND status = 'confirmed'
              RETURNING session_id, participants
          )
-         UPDATE sessions SET booked = booked - participants FROM cancelled WHERE id = session_id",
+         UPDATE sessions SET booked = booked - participants FROM cancelled WHERE id = session_id
+         RETURNING id AS session_id, participants",
         user_id,
         session_ids,
     )
-    .execute(connection)
+    .fetch_all(&mut *connection)
     .await?;
+    for release in releases {
+        notify_opening(connection, release.session_id, release.participants).await?;
+    }
     Ok(())
 }

@@ -7,6 +7,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::Validate;
 
+use super::contact::validate_phone;
 use super::model::Booking;
 use super::offer::fetch_offer;
 use super::queries::fetch_booking;
@@ -28,6 +29,12 @@ struct CreateBookingRequest {
     participants: i32,
     /// The price that the Adventurer saw. If it differs, the answer is 409 `price_changed`.
     expected_price_per_person: Option<Decimal>,
+    #[validate(length(max = 300))]
+    #[schema(max_length = 300)]
+    note: Option<String>,
+    #[validate(length(max = 30), custom(function = "validate_phone"))]
+    #[schema(max_length = 30)]
+    phone: Option<String>,
 }
 
 /// Book places on a session. Too few places is 409 `session_full`, with `remainingCapacity`.
@@ -59,7 +66,9 @@ pub async fn create_booking(
     }
     offer.check_bookable(request.participants, request.expected_price_per_person)?;
 
-    let booking = offer.build_booking(user_id, request.participants);
+    let booking = offer
+        .build_booking(user_id, request.participants)
+        .with_contact(request.note, request.phone);
     let kind = NotificationKind::BookingConfirmed;
     let notification = booking.build_notification(kind, "Booking confirmed", &offer.session);
     insert_notifications(&mut transaction, &[notification]).await?;
@@ -85,8 +94,9 @@ fn replay_booking(
     Ok(HttpResponse::Created().json(booking))
 }
 
-/// Takes the places and inserts `booking`. Returns false if `session` has filled up, moved or been
-/// cancelled since it was read: PostgreSQL evaluates the guard again once it holds the row's lock.
+/// Takes the places, ends the user's waitlist entry and inserts `booking`. Returns false if
+/// `session` has filled up, moved or been cancelled since it was read: PostgreSQL evaluates the
+/// guard again once it holds the row's lock.
 async fn try_insert_booking(
     connection: &mut PgConnection,
     booking: &Booking,
@@ -98,10 +108,11 @@ async fn try_insert_booking(
              UPDATE sessions SET booked = booked + $3
              WHERE id = $1 AND starts_at = $2 AND status = 'scheduled' AND booked + $3 <= capacity
              RETURNING company_id
-         )
+         ),
+         ended_entry AS (DELETE FROM waitlist_entries WHERE session_id = $1 AND user_id = $5)
          INSERT INTO bookings (session_id, participants, id, user_id, price_per_person, currency,
-                               created_at, idempotency_key, company_id)
-         SELECT $1, $3, $4, $5, $6, $7, $8, $9, company_id FROM reserved",
+                               created_at, note, phone, idempotency_key, company_id)
+         SELECT $1, $3, $4, $5, $6, $7, $8, $9, $10, $11, company_id FROM reserved",
         session.id,
         session.start,
         booking.participants,
@@ -110,6 +121,8 @@ async fn try_insert_booking(
         booking.price_per_person,
         booking.currency,
         booking.created_at,
+        booking.note,
+        booking.phone,
         idempotency_key,
     )
     .execute(connection)

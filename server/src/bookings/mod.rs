@@ -2,6 +2,7 @@
 //! the walk-ins, and all of them change only while the session's row is locked.
 
 mod cancel;
+mod contact;
 mod create;
 mod model;
 mod offer;
@@ -10,7 +11,9 @@ mod trips;
 mod update;
 
 pub use cancel::cancel_user_bookings;
+pub use contact::erase_user_contacts;
 pub use model::BookingStatus;
+pub use offer::lock_offer;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure(config: &mut ServiceConfig) {
@@ -19,5 +22,6 @@ pub fn configure(config: &mut ServiceConfig) {
         .service(trips::list_trips)
         .service(trips::get_trip)
         .service(update::update_booking)
+        .service(contact::update_booking_contact)
         .service(cancel::cancel_booking);
 }

@@ -27,10 +27,25 @@ pub struct Booking {
     pub price_per_person: Decimal,
     pub currency: String,
     pub status: BookingStatus,
+    /// For the Organizer.
+    #[schema(required)]
+    pub note: Option<String>,
+    /// For the Organizer, as it was typed.
+    #[schema(required)]
+    pub phone: Option<String>,
     pub created_at: DateTime<Utc>,
 }
 
 impl Booking {
+    /// An empty `note` or `phone` becomes `None`.
+    pub fn with_contact(self, note: Option<String>, phone: Option<String>) -> Self {
+        Self {
+            note: note.filter(|note| !note.is_empty()),
+            phone: phone.filter(|phone| !phone.is_empty()),
+            ..self
+        }
+    }
+
     pub fn build_notification(
         &self,
         kind: NotificationKind,

@@ -19,11 +19,8 @@ pub struct Offer {
 }
 
 impl Offer {
-    pub fn check_bookable(
-        &self,
-        participants: i32,
-        expected_price_per_person: Option<Decimal>,
-    ) -> Result<(), ApiError> {
+    /// Checks everything that does not depend on the party size or the price.
+    pub fn check_available(&self) -> Result<(), ApiError> {
         self.session.check_upcoming()?;
         if self.is_already_booked {
             return Err(ApiError::conflict(
@@ -31,7 +28,16 @@ impl Offer {
                 "You've already booked this session. Open your trip to change the party size.",
             ));
         }
-        self.check_additional_places(participants)?;
+        self.check_published()
+    }
+
+    pub fn check_bookable(
+        &self,
+        participants: i32,
+        expected_price_per_person: Option<Decimal>,
+    ) -> Result<(), ApiError> {
+        self.check_available()?;
+        self.check_capacity(participants)?;
         let price_per_person = self.price_per_person;
         if expected_price_per_person.is_some_and(|expected| expected != price_per_person) {
             return Err(ApiError::PriceChanged { price_per_person });
@@ -40,12 +46,21 @@ impl Offer {
     }
 
     pub fn check_additional_places(&self, place_count: i32) -> Result<(), ApiError> {
+        self.check_published()?;
+        self.check_capacity(place_count)
+    }
+
+    fn check_published(&self) -> Result<(), ApiError> {
         if !self.is_published {
             return Err(ApiError::conflict(
                 "activity_archived",
                 "This activity is no longer taking bookings.",
             ));
         }
+        Ok(())
+    }
+
+    fn check_capacity(&self, place_count: i32) -> Result<(), ApiError> {
         let remaining_capacity = self.session.remaining_capacity;
         if place_count > remaining_capacity {
             return Err(ApiError::SessionFull { remaining_capacity });
@@ -62,10 +77,27 @@ impl Offer {
             price_per_person: self.price_per_person,
             currency: self.currency.clone(),
             status: BookingStatus::Confirmed,
+            note: None,
+            phone: None,
             // PostgreSQL stores microseconds.
             created_at: Utc::now().trunc_subsecs(6),
         }
     }
+}
+
+/// Locks the session, so that its remaining capacity stays as read until the commit.
+pub async fn lock_offer(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    session_id: Uuid,
+) -> Result<Offer, ApiError> {
+    sqlx::query!(
+        "SELECT FROM sessions WHERE id = $1 FOR NO KEY UPDATE",
+        session_id
+    )
+    .execute(&mut *connection)
+    .await?;
+    fetch_offer(connection, user_id, session_id, None).await
 }
 
 /// Takes no lock. Call it after `lock_user`, so that it sees the user's earlier bookings.

@@ -12,7 +12,7 @@ pub async fn fetch_booking(
     sqlx::query_as!(
         Booking,
         r#"SELECT id, session_id, user_id, participants, price_per_person, currency,
-                  status AS "status: BookingStatus", created_at
+                  status AS "status: BookingStatus", note, phone, created_at
            FROM bookings WHERE id = $1 AND user_id = $2"#,
         booking_id,
         user_id,

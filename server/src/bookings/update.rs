@@ -15,6 +15,7 @@ use crate::error::ApiError;
 use crate::extract::ValidJson;
 use crate::notifications::{NotificationKind, insert_notifications};
 use crate::state::AppState;
+use crate::waitlist::notify_opening;
 
 #[derive(Deserialize, Validate, ToSchema)]
 struct UpdateBookingRequest {
@@ -56,6 +57,7 @@ pub async fn update_booking(
     }
 
     add_places(&mut transaction, booking.id, added_place_count).await?;
+    notify_opening(&mut transaction, booking.session_id, -added_place_count).await?;
     booking.participants = request.participants;
     let kind = NotificationKind::BookingConfirmed;
     let notification = booking.build_notification(kind, "Booking updated", &offer.session);

@@ -15,6 +15,9 @@ pub enum NotificationKind {
     ReviewReply,
     NewActivity,
     AvailabilityMatch,
+    Announcement,
+    WaitlistOpening,
+    WaitlistCancelled,
 }
 
 pub struct NewNotification {

@@ -16,6 +16,7 @@ use crate::error::ApiError;
 use crate::extract::ValidJson;
 use crate::pagination::Page;
 use crate::state::AppState;
+use crate::waitlist::close_waitlists;
 
 const COMPANY_DELETED_REASON: &str = "The organizer has left Wildweek.";
 
@@ -137,6 +138,7 @@ async fn cancel_locked_sessions(
     reason: Option<&str>,
 ) -> sqlx::Result<()> {
     notify_sessions_cancelled(connection, session_ids, reason).await?;
+    close_waitlists(connection, session_ids).await?;
     sqlx::query!(
         "WITH cancelled_bookings AS (
              UPDATE bookings SET status = 'cancelled'

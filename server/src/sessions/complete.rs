@@ -1,6 +1,7 @@
 use sqlx::PgConnection;
 
-/// Completes every scheduled session that has ended, with its confirmed bookings.
+/// Completes every scheduled session that has ended, with its confirmed bookings, and deletes its
+/// waitlist.
 pub async fn complete_ended_sessions(connection: &mut PgConnection) -> sqlx::Result<()> {
     // The condition on `starts_at` alone is what the index can serve.
     let session_ids = sqlx::query_scalar!(
@@ -15,7 +16,8 @@ pub async fn complete_ended_sessions(connection: &mut PgConnection) -> sqlx::Res
         "WITH completed_bookings AS (
              UPDATE bookings SET status = 'completed'
              WHERE session_id = ANY($1) AND status = 'confirmed'
-         )
+         ),
+         expired_entries AS (DELETE FROM waitlist_entries WHERE session_id = ANY($1))
          UPDATE sessions SET status = 'completed' WHERE id = ANY($1)",
         &session_ids,
     )

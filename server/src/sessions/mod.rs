@@ -18,7 +18,8 @@ pub use complete::complete_ended_sessions;
 pub use create::{SessionSchedule, insert_sessions};
 pub use local_time::{LocalDateTime, resolve_start, resolve_starts};
 pub use model::{Session, SessionStatus};
-pub use notices::notify_meeting_point_changed;
+pub use notices::{notify_meeting_point_changed, notify_participants};
+pub use queries::lock_session;
 pub use repeat::RepeatRule;
 use utoipa_actix_web::service_config::ServiceConfig;
 

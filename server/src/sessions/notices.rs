@@ -66,7 +66,7 @@ pub async fn notify_meeting_point_changed(
     .await
 }
 
-async fn notify_participants(
+pub async fn notify_participants(
     connection: &mut PgConnection,
     session_ids: &[Uuid],
     kind: NotificationKind,

@@ -11,11 +11,13 @@ use uuid::Uuid;
 use super::Session;
 use super::list::{SessionRangeQuery, fetch_company_sessions};
 use super::queries::fetch_session;
+use crate::announcements::{Announcement, fetch_announcements};
 use crate::auth::Organizer;
 use crate::error::ApiError;
 use crate::extract::ValidQuery;
 use crate::pagination::Page;
 use crate::state::AppState;
+use crate::waitlist::{WaitlistSize, fetch_waitlist_sizes};
 
 #[derive(Serialize, ToSchema)]
 struct SessionWithRoster {
@@ -23,6 +25,9 @@ struct SessionWithRoster {
     session: Session,
     /// The bookings that are not cancelled, oldest first. The capacity bounds the list.
     roster: Vec<RosterEntry>,
+    waitlist: WaitlistSize,
+    /// Newest first.
+    announcements: Vec<Announcement>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -35,10 +40,40 @@ struct RosterEntry {
     participants: i32,
     price_per_person: Decimal,
     currency: String,
+    #[schema(required)]
+    note: Option<String>,
+    #[schema(required)]
+    phone: Option<String>,
     created_at: DateTime<Utc>,
 }
 
 type RostersBySessionId = HashMap<Uuid, Vec<RosterEntry>>;
+
+/// All that the roster screen shows beside the sessions themselves, by session id.
+struct RosterDetails {
+    rosters: RostersBySessionId,
+    waitlists: HashMap<Uuid, WaitlistSize>,
+    announcements: HashMap<Uuid, Vec<Announcement>>,
+}
+
+impl RosterDetails {
+    async fn fetch(state: &AppState, session_ids: &[Uuid]) -> sqlx::Result<Self> {
+        Ok(Self {
+            rosters: fetch_rosters(state, session_ids).await?,
+            waitlists: fetch_waitlist_sizes(&state.pool, session_ids).await?,
+            announcements: fetch_announcements(&state.pool, session_ids).await?,
+        })
+    }
+
+    fn attach_to(&mut self, session: Session) -> SessionWithRoster {
+        SessionWithRoster {
+            roster: self.rosters.remove(&session.id).unwrap_or_default(),
+            waitlist: self.waitlists.remove(&session.id).unwrap_or_default(),
+            announcements: self.announcements.remove(&session.id).unwrap_or_default(),
+            session,
+        }
+    }
+}
 
 /// Read an own session with its roster.
 #[utoipa::path(tag = "sessions", responses((status = OK, body = SessionWithRoster)))]
@@ -49,8 +84,8 @@ pub async fn get_session(
     id: Path<Uuid>,
 ) -> Result<Json<SessionWithRoster>, ApiError> {
     let session = fetch_session(&state.pool, organizer.company_id, *id).await?;
-    let mut rosters = fetch_rosters(&state, &[session.id]).await?;
-    Ok(Json(attach_roster(session, &mut rosters)))
+    let mut details = RosterDetails::fetch(&state, &[session.id]).await?;
+    Ok(Json(details.attach_to(session)))
 }
 
 /// List the own company's sessions with their rosters, for the app to keep offline.
@@ -67,21 +102,14 @@ pub async fn list_rosters(
 ) -> Result<Json<Page<SessionWithRoster>>, ApiError> {
     let page = fetch_company_sessions(&state.pool, organizer.company_id, &query).await?;
     let session_ids: Vec<_> = page.items.iter().map(|session| session.id).collect();
-    let mut rosters = fetch_rosters(&state, &session_ids).await?;
-    Ok(Json(
-        page.map(|session| attach_roster(session, &mut rosters)),
-    ))
-}
-
-fn attach_roster(session: Session, rosters: &mut RostersBySessionId) -> SessionWithRoster {
-    let roster = rosters.remove(&session.id).unwrap_or_default();
-    SessionWithRoster { session, roster }
+    let mut details = RosterDetails::fetch(&state, &session_ids).await?;
+    Ok(Json(page.map(|session| details.attach_to(session))))
 }
 
 async fn fetch_rosters(state: &AppState, session_ids: &[Uuid]) -> sqlx::Result<RostersBySessionId> {
     let rows = sqlx::query!(
         "SELECT bookings.id, session_id, display_name, avatar_upload_id, participants,
-                price_per_person, currency, bookings.created_at
+                price_per_person, currency, note, phone, bookings.created_at
          FROM bookings JOIN users ON users.id = user_id
          WHERE session_id = ANY($1) AND status <> 'cancelled'
          ORDER BY bookings.created_at, bookings.id",
@@ -104,6 +132,8 @@ async fn fetch_rosters(state: &AppState, session_ids: &[Uuid]) -> sqlx::Result<R
                 participants: row.participants,
                 price_per_person: row.price_per_person,
                 currency: row.currency,
+                note: row.note,
+                phone: row.phone,
                 created_at: row.created_at,
             });
     }

@@ -17,6 +17,7 @@ use crate::error::ApiError;
 use crate::extract::ValidJson;
 use crate::matching::{ListingEvent, announce_sessions};
 use crate::state::AppState;
+use crate::waitlist::notify_opening;
 
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -99,6 +100,8 @@ pub async fn update_session(
     save_changes(&mut transaction, *id, start, &request).await?;
     let session = fetch_session(&mut *transaction, organizer.company_id, *id).await?;
     notify_schedule_changed(&mut transaction, &previous, &session).await?;
+    let freed_place_count = session.remaining_capacity - previous.remaining_capacity;
+    notify_opening(&mut transaction, session.id, freed_place_count).await?;
     if session.start != previous.start {
         let event = ListingEvent::SessionsScheduled(&[session.id]);
         announce_sessions(&mut transaction, session.activity_id, event).await?;

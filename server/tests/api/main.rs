@@ -3,6 +3,7 @@
 mod access;
 mod accounts;
 mod activities;
+mod announcements;
 mod availability;
 mod binary;
 mod bookings;
@@ -21,3 +22,4 @@ mod reviews;
 mod sessions;
 mod support;
 mod uploads;
+mod waitlist;

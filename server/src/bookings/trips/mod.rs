@@ -8,7 +8,9 @@ use actix_web::web::{Data, Json, Path};
 use uuid::Uuid;
 
 use self::model::Trip;
-use self::query::{TripsQuery, fetch_trips};
+use self::query::{TripRow, TripsQuery, fetch_trips};
+use super::BookingStatus;
+use crate::announcements::fetch_announcements;
 use crate::auth::Adventurer;
 use crate::error::ApiError;
 use crate::extract::ValidQuery;
@@ -24,7 +26,7 @@ pub async fn list_trips(
     ValidQuery(query): ValidQuery<TripsQuery>,
 ) -> Result<Json<Page<Trip>>, ApiError> {
     let page = fetch_trips(&state.pool, adventurer.user_id, None, &query).await?;
-    Ok(Json(page.map(|row| Trip::new(row, &state.upload_urls))))
+    Ok(Json(build_trips(&state, page).await?))
 }
 
 /// Read an own booking, also after its activity was archived or its company deleted.
@@ -36,7 +38,19 @@ pub async fn get_trip(
     id: Path<Uuid>,
 ) -> Result<Json<Trip>, ApiError> {
     let query = TripsQuery::default();
-    let mut page = fetch_trips(&state.pool, adventurer.user_id, Some(*id), &query).await?;
-    let row = page.items.pop().ok_or(ApiError::NotFound)?;
-    Ok(Json(Trip::new(row, &state.upload_urls)))
+    let page = fetch_trips(&state.pool, adventurer.user_id, Some(*id), &query).await?;
+    let trip = build_trips(&state, page).await?.items.pop();
+    trip.map(Json).ok_or(ApiError::NotFound)
+}
+
+async fn build_trips(state: &AppState, page: Page<TripRow>) -> sqlx::Result<Page<Trip>> {
+    let session_ids: Vec<_> = page.items.iter().map(|row| row.session.id).collect();
+    let mut announcements_by_session = fetch_announcements(&state.pool, &session_ids).await?;
+    Ok(page.map(|row| {
+        let announcements = match row.status {
+            BookingStatus::Cancelled => None,
+            _ => announcements_by_session.remove(&row.session.id),
+        };
+        Trip::new(row, announcements.unwrap_or_default(), &state.upload_urls)
+    }))
 }

@@ -4,6 +4,7 @@ use uuid::Uuid;
 
 use super::query::TripRow;
 use crate::activities::ActivityType;
+use crate::announcements::Announcement;
 use crate::bookings::model::Booking;
 use crate::sessions::Session;
 use crate::uploads::{Photo, UploadUrls};
@@ -17,6 +18,8 @@ pub struct Trip {
     company: TripCompany,
     #[schema(required)]
     review: Option<TripReview>,
+    /// Newest first. A cancelled booking has none.
+    announcements: Vec<Announcement>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -54,7 +57,7 @@ pub struct TripReview {
 }
 
 impl Trip {
-    pub fn new(row: TripRow, upload_urls: &UploadUrls) -> Self {
+    pub fn new(row: TripRow, announcements: Vec<Announcement>, upload_urls: &UploadUrls) -> Self {
         Self {
             booking: Booking {
                 id: row.id,
@@ -64,6 +67,8 @@ impl Trip {
                 price_per_person: row.price_per_person,
                 currency: row.currency,
                 status: row.status,
+                note: row.note,
+                phone: row.phone,
                 created_at: row.created_at,
             },
             activity: TripActivity {
@@ -87,6 +92,7 @@ impl Trip {
             },
             review: row.review.map(|review| review.0),
             session: row.session,
+            announcements,
         }
     }
 }

@@ -57,7 +57,7 @@ fn build_email(title: &str, body: &str, trip: TripDetails) -> Email {
             "Times are local to the meeting point ({}). Open Wildweek to see your trip.",
             trip.time_zone.replace('_', " ")
         ),
-        "We always email changes to a trip you booked, even with push notifications off.",
+        "We always email news about a trip you booked, even with push notifications off.",
     ];
     Email {
         to: trip.email_address,

@@ -16,6 +16,9 @@ pub async fn build_cases(callers: &Callers<'_>) -> Vec<AccessCase> {
         AccessCase::new("PATCH /bookings/{id}", [401, 200, 404, 403, 403])
             .with_path(&path)
             .with_body(json!({ "participants": 2 })),
+        AccessCase::new("PUT /bookings/{id}/contact", [401, 200, 404, 403, 403])
+            .with_path(format!("{path}/contact"))
+            .with_body(json!({ "note": "Two children" })),
         AccessCase::new("POST /bookings/{id}/cancel", [401, 200, 404, 403, 403])
             .with_path(format!("{path}/cancel")),
     ]

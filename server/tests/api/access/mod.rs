@@ -3,6 +3,7 @@
 
 mod accounts;
 mod activities;
+mod announcements;
 mod availability;
 mod bookings;
 mod case;
@@ -16,6 +17,7 @@ mod notifications;
 mod reviews;
 mod sessions;
 mod uploads;
+mod waitlist;
 
 use std::collections::BTreeSet;
 
@@ -31,6 +33,7 @@ async fn every_operation_answers_each_caller_as_expected() {
     let checked_operations = [
         check_cases(&app, accounts::build_cases).await,
         check_cases(&app, activities::build_cases).await,
+        check_cases(&app, announcements::build_cases).await,
         check_cases(&app, availability::build_cases).await,
         check_cases(&app, bookings::build_cases).await,
         check_cases(&app, companies::build_cases).await,
@@ -43,6 +46,7 @@ async fn every_operation_answers_each_caller_as_expected() {
         check_cases(&app, reviews::build_cases).await,
         check_cases(&app, sessions::build_cases).await,
         check_cases(&app, uploads::build_cases).await,
+        check_cases(&app, waitlist::build_cases).await,
     ]
     .concat();
 

@@ -2,18 +2,22 @@ use serde_json::json;
 use wildweek_server::jobs::Job;
 
 use super::{delete_account, log_in, request_deletion, request_reset_code};
+use crate::builders::announcements::send_announcement;
 use crate::builders::availability::create_window;
-use crate::builders::bookings::{complete_booking, create_booking};
+use crate::builders::bookings::{complete_booking, create_booking, update_contact};
 use crate::builders::companies::{follow_company, update_company};
 use crate::builders::moderation::{block_author, block_company, request_report};
 use crate::builders::reviews::{create_review, request_reply};
 use crate::builders::sessions::publish_session;
 use crate::builders::uploads::upload_photo;
+use crate::builders::waitlist::{join_waitlist, publish_full_session};
 use crate::support::{PASSWORD, TestApp, TestUser};
 
 const DISPLAY_NAME: &str = "Sigrun Traceable";
 const PRIVATE_TEXT: &str = "traceable private text";
 const REPLY_TEXT: &str = "traceable reply";
+const PHONE: &str = "+47 912 34 567";
+const ANNOUNCEMENT_TEXT: &str = "traceable announcement";
 
 /// Writes a row about the user to every table that either role can reach.
 async fn use_account_features(app: &TestApp, user: &TestUser) {
@@ -58,6 +62,10 @@ async fn register_active_users(app: &TestApp) -> (TestUser, TestUser) {
             .await
             .expect_status(201);
     }
+    let contact = json!({ "note": PRIVATE_TEXT, "phone": PHONE });
+    update_contact(&adventurer, &booking, contact).await;
+    let other_session = publish_full_session(app, &other_organizer).await;
+    join_waitlist(&adventurer, &other_session, 1).await;
     update_company(&organizer, json!({ "contactEmail": organizer.email })).await;
     (adventurer, organizer)
 }
@@ -84,7 +92,11 @@ async fn deleted_adventurer_leaves_only_anonymous_bookings() {
 
     delete_and_clean_up(&app, &adventurer).await;
 
-    assert_in_no_table(&app, &[&adventurer.email, DISPLAY_NAME, PRIVATE_TEXT]).await;
+    assert_in_no_table(
+        &app,
+        &[&adventurer.email, DISPLAY_NAME, PRIVATE_TEXT, PHONE],
+    )
+    .await;
     assert_eq!(
         app.find_tables_containing(&adventurer.id.to_string()).await,
         ["bookings", "users"]
@@ -96,10 +108,21 @@ async fn deleted_organizer_leaves_only_an_anonymous_company_owner() {
     let app = TestApp::start().await;
     let (_, organizer) = register_active_users(&app).await;
     use_account_features(&app, &organizer).await;
+    let session = publish_session(&organizer, json!({})).await;
+    send_announcement(&organizer, &session, ANNOUNCEMENT_TEXT).await;
 
     delete_and_clean_up(&app, &organizer).await;
 
-    assert_in_no_table(&app, &[&organizer.email, REPLY_TEXT, DISPLAY_NAME]).await;
+    assert_in_no_table(
+        &app,
+        &[
+            &organizer.email,
+            DISPLAY_NAME,
+            REPLY_TEXT,
+            ANNOUNCEMENT_TEXT,
+        ],
+    )
+    .await;
     assert_eq!(
         app.find_tables_containing(&organizer.id.to_string()).await,
         ["companies", "users"]
@@ -115,8 +138,10 @@ async fn both_sides_of_a_booking_can_be_deleted_concurrently() {
         tokio::join!(delete_account(&adventurer), delete_account(&organizer));
     }
 
-    let booked =
-        sqlx::query_scalar::<_, i64>("SELECT sum(booked) FROM sessions WHERE starts_at > now()");
+    let booked = sqlx::query_scalar::<_, i64>(
+        "SELECT sum(booked) FROM sessions JOIN companies ON companies.id = company_id
+         WHERE starts_at > now() AND deleted_at IS NOT NULL",
+    );
     assert_eq!(booked.fetch_one(&app.pool).await.unwrap(), 0);
 }
 

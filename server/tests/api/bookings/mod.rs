@@ -1,5 +1,6 @@
 mod cancel;
 mod concurrency;
+mod contact;
 mod create;
 pub mod fixture;
 mod idempotency;

@@ -40,6 +40,11 @@ pub async fn request_cancellation(adventurer: &TestUser, booking: &Value) -> Tes
     adventurer.post(&path, json!({})).await
 }
 
+pub async fn update_contact(adventurer: &TestUser, booking: &Value, contact: Value) -> Value {
+    let path = format!("{}/contact", get_booking_path(booking));
+    adventurer.put(&path, contact).await.expect_status(200)
+}
+
 pub fn get_booking_path(booking: &Value) -> String {
     format!("/bookings/{}", parse_uuid(&booking["id"]))
 }

@@ -1,0 +1,160 @@
+use serde_json::json;
+
+use crate::bookings::fixture::SessionFixture;
+use crate::builders::announcements::{request_announcement, send_announcement};
+use crate::builders::bookings::{fetch_booking, request_cancellation};
+use crate::builders::sessions::{backdate_session, cancel_session, fetch_session};
+use crate::support::parse_uuid;
+
+const TEXT: &str = "Meet at the upper car park";
+
+#[tokio::test]
+async fn each_participant_gets_one_notification() {
+    let fixture = SessionFixture::with_capacity(4).await;
+    fixture.book_places(2).await;
+    fixture.book_places_as_other_adventurer(1).await;
+
+    send_announcement(&fixture.organizer, &fixture.session, TEXT).await;
+
+    let day = fixture.format_session_day();
+    let expected = format!("Dawn Ridge Hike, {day}, 09:00. “{TEXT}”");
+    assert_eq!(
+        fixture.fetch_notification_bodies("announcement").await,
+        vec![expected; 2]
+    );
+}
+
+#[tokio::test]
+async fn announcement_is_also_emailed() {
+    let fixture = SessionFixture::with_capacity(4).await;
+    fixture.book_places(1).await;
+
+    send_announcement(&fixture.organizer, &fixture.session, TEXT).await;
+    fixture.app.drain_outbox().await;
+
+    assert!(fixture.app.mailer.get_messages()[0].body.contains(TEXT));
+}
+
+#[tokio::test]
+async fn trip_and_roster_list_announcements_newest_first() {
+    let fixture = SessionFixture::with_capacity(4).await;
+    let first = send_announcement(&fixture.organizer, &fixture.session, TEXT).await;
+    fixture.book_places(1).await;
+    let second = send_announcement(&fixture.organizer, &fixture.session, "Bring gloves").await;
+
+    let trips = fixture.adventurer.get("/bookings").await.expect_items();
+    let session = fetch_session(&fixture.organizer, &fixture.session).await;
+
+    assert_eq!(trips[0]["announcements"], json!([second, first]));
+    assert_eq!(session["announcements"], json!([second, first]));
+}
+
+#[tokio::test]
+async fn cancelled_booking_receives_nothing() {
+    let fixture = SessionFixture::with_capacity(4).await;
+    let booking = fixture.book_places(1).await;
+    request_cancellation(&fixture.adventurer, &booking)
+        .await
+        .expect_status(200);
+
+    send_announcement(&fixture.organizer, &fixture.session, TEXT).await;
+
+    let trip = fetch_booking(&fixture.adventurer, &booking).await;
+    assert_eq!(trip["announcements"], json!([]));
+    assert!(
+        fixture
+            .fetch_notification_bodies("announcement")
+            .await
+            .is_empty()
+    );
+}
+
+#[tokio::test]
+async fn repeated_text_is_sent_once() {
+    let fixture = SessionFixture::with_capacity(4).await;
+    fixture.book_places(1).await;
+
+    let first = send_announcement(&fixture.organizer, &fixture.session, TEXT).await;
+    let second = send_announcement(&fixture.organizer, &fixture.session, TEXT).await;
+
+    assert_eq!(first, second);
+    assert_eq!(
+        fixture
+            .fetch_notification_bodies("announcement")
+            .await
+            .len(),
+        1
+    );
+}
+
+#[tokio::test]
+async fn sixth_announcement_in_an_hour_returns_429() {
+    let fixture = SessionFixture::with_capacity(4).await;
+    for number in 1..=5 {
+        send_announcement(
+            &fixture.organizer,
+            &fixture.session,
+            &format!("Update {number}"),
+        )
+        .await;
+    }
+
+    let response = request_announcement(&fixture.organizer, &fixture.session, TEXT).await;
+
+    assert!(response.headers.contains_key("retry-after"));
+    response.expect_status(429);
+}
+
+#[tokio::test]
+async fn twenty_first_announcement_returns_409() {
+    let fixture = SessionFixture::with_capacity(4).await;
+    sqlx::query("INSERT INTO announcements (session_id, text) SELECT $1, generate_series(1, 20)")
+        .bind(parse_uuid(&fixture.session["id"]))
+        .execute(&fixture.app.pool)
+        .await
+        .unwrap();
+
+    let response = request_announcement(&fixture.organizer, &fixture.session, TEXT).await;
+
+    assert_eq!(
+        response.expect_status(409)["code"],
+        "too_many_announcements"
+    );
+}
+
+#[tokio::test]
+async fn blank_text_returns_422() {
+    let fixture = SessionFixture::with_capacity(4).await;
+
+    let response = request_announcement(&fixture.organizer, &fixture.session, "  ").await;
+
+    assert_eq!(response.expect_field_error("text"), "This is required.");
+}
+
+#[tokio::test]
+async fn session_takes_announcements_until_it_ends() {
+    let fixture = SessionFixture::with_capacity(4).await;
+
+    backdate_session(&fixture.app, &fixture.session, 1).await;
+    send_announcement(
+        &fixture.organizer,
+        &fixture.session,
+        "We leave in five minutes",
+    )
+    .await;
+
+    backdate_session(&fixture.app, &fixture.session, 24 * 60).await;
+    request_announcement(&fixture.organizer, &fixture.session, TEXT)
+        .await
+        .expect_status(409);
+}
+
+#[tokio::test]
+async fn cancelled_session_returns_409() {
+    let fixture = SessionFixture::with_capacity(4).await;
+    cancel_session(&fixture.organizer, &fixture.session, json!({})).await;
+
+    let response = request_announcement(&fixture.organizer, &fixture.session, TEXT).await;
+
+    assert_eq!(response.expect_status(409)["code"], "session_closed");
+}

@@ -1,0 +1,128 @@
+use serde_json::{Value, json};
+
+use super::WaitlistFixture;
+use crate::accounts::delete_account;
+use crate::builders::activities::update_activity;
+use crate::builders::sessions::get_session_path;
+
+async fn update_session(fixture: &WaitlistFixture, changes: Value) {
+    let path = get_session_path(&fixture.base.session);
+    fixture
+        .base
+        .organizer
+        .patch(&path, changes)
+        .await
+        .expect_status(200);
+}
+
+async fn mark_notifications_read(fixture: &WaitlistFixture) {
+    let adventurer = &fixture.waiting_adventurer;
+    adventurer
+        .post("/notifications/read-all", json!({}))
+        .await
+        .expect_status(204);
+}
+
+#[tokio::test]
+async fn cancelled_booking_notifies_the_waiting_party() {
+    let fixture = WaitlistFixture::with_party_size(2).await;
+
+    fixture.cancel_booking().await;
+
+    let notifications = fixture
+        .waiting_adventurer
+        .get("/notifications")
+        .await
+        .expect_items();
+    let day = fixture.base.format_session_day();
+    assert_eq!(notifications[0]["targetId"], fixture.base.activity["id"]);
+    assert_eq!(
+        notifications[0]["body"],
+        format!("Dawn Ridge Hike, {day}, 09:00. The first to book gets the places.")
+    );
+}
+
+#[tokio::test]
+async fn smaller_party_notifies_once_enough_places_are_free() {
+    let fixture = WaitlistFixture::with_party_size(2).await;
+
+    fixture.resize_booking(3).await;
+    assert_eq!(fixture.count_opening_notifications().await, 0);
+
+    fixture.resize_booking(2).await;
+    assert_eq!(fixture.count_opening_notifications().await, 1);
+}
+
+#[tokio::test]
+async fn larger_capacity_notifies_the_waiting_party() {
+    let fixture = WaitlistFixture::with_party_size(2).await;
+
+    update_session(&fixture, json!({ "capacity": 6 })).await;
+
+    assert_eq!(fixture.count_opening_notifications().await, 1);
+}
+
+#[tokio::test]
+async fn fewer_walk_ins_notify_the_waiting_party() {
+    let fixture = WaitlistFixture::with_party_size(2).await;
+    update_session(&fixture, json!({ "capacity": 6, "walkInCount": 2 })).await;
+    assert_eq!(fixture.count_opening_notifications().await, 0);
+
+    update_session(&fixture, json!({ "walkInCount": 0 })).await;
+
+    assert_eq!(fixture.count_opening_notifications().await, 1);
+}
+
+#[tokio::test]
+async fn deleted_account_notifies_the_waiting_party() {
+    let fixture = WaitlistFixture::with_party_size(2).await;
+
+    delete_account(&fixture.base.adventurer).await;
+
+    assert_eq!(fixture.count_opening_notifications().await, 1);
+}
+
+#[tokio::test]
+async fn more_places_in_the_same_opening_do_not_notify_again() {
+    let fixture = WaitlistFixture::with_party_size(2).await;
+    fixture.resize_booking(2).await;
+    mark_notifications_read(&fixture).await;
+
+    fixture.cancel_booking().await;
+
+    assert_eq!(fixture.count_opening_notifications().await, 1);
+}
+
+#[tokio::test]
+async fn second_opening_notifies_again() {
+    let fixture = WaitlistFixture::with_party_size(2).await;
+    fixture.resize_booking(2).await;
+    mark_notifications_read(&fixture).await;
+    fixture.resize_booking(4).await;
+
+    fixture.resize_booking(2).await;
+
+    assert_eq!(fixture.count_opening_notifications().await, 2);
+}
+
+#[tokio::test]
+async fn recent_unread_notification_suppresses_the_next_one() {
+    let fixture = WaitlistFixture::with_party_size(2).await;
+    fixture.resize_booking(2).await;
+    fixture.resize_booking(4).await;
+
+    fixture.resize_booking(2).await;
+
+    assert_eq!(fixture.count_opening_notifications().await, 1);
+}
+
+#[tokio::test]
+async fn archived_activity_notifies_nobody() {
+    let fixture = WaitlistFixture::with_party_size(2).await;
+    let changes = json!({ "status": "archived" });
+    update_activity(&fixture.base.organizer, &fixture.base.activity, changes).await;
+
+    fixture.cancel_booking().await;
+
+    assert_eq!(fixture.count_opening_notifications().await, 0);
+}
