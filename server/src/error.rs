@@ -10,9 +10,9 @@ use utoipa::ToSchema;
 
 pub const PROBLEM_CONTENT_TYPE: &str = "application/problem+json";
 
-/// Connection exception, no such database, insufficient resources, and operator intervention (a
-/// shutdown or a statement timeout).
-const UNAVAILABLE_SQLSTATE_CLASSES: [&str; 4] = ["08", "3D", "53", "57"];
+/// Connection exception, read-only standby, idle transaction timeout, no such database,
+/// insufficient resources, and operator intervention (a shutdown or a statement timeout).
+const UNAVAILABLE_SQLSTATE_PREFIXES: [&str; 6] = ["08", "25006", "25P03", "3D", "53", "57"];
 /// chrono accepts years that PostgreSQL cannot store, such as -9999.
 const DATETIME_OVERFLOW_SQLSTATE: &str = "22008";
 
@@ -149,9 +149,9 @@ impl From<sqlx::Error> for ApiError {
                 Self::Unavailable(error.into())
             }
             (_, Some(code))
-                if UNAVAILABLE_SQLSTATE_CLASSES
+                if UNAVAILABLE_SQLSTATE_PREFIXES
                     .iter()
-                    .any(|class| code.starts_with(class)) =>
+                    .any(|prefix| code.starts_with(prefix)) =>
             {
                 Self::Unavailable(error.into())
             }

@@ -1,7 +1,11 @@
 //! Periodic work. Each job is idempotent, and runs in one transaction under an advisory lock.
 
+use std::sync::Arc;
+use std::time::Duration;
+
 use actix_web::web::Data;
 use anyhow::Context;
+use tokio::sync::Mutex;
 use tokio_cron_scheduler::JobScheduler;
 
 use crate::state::AppState;
@@ -9,6 +13,10 @@ use crate::{accounts, demand, rate_limit, sessions, uploads};
 
 const EVERY_MINUTE: &str = "0 * * * * *";
 const EVERY_HOUR: &str = "0 30 * * * *";
+const JOB_TIMEOUT: Duration = Duration::from_secs(10 * 60);
+/// A job may run long queries, and deletes files between two statements.
+const RAISE_TIMEOUTS: &str = "SET LOCAL statement_timeout = '10min';
+                              SET LOCAL idle_in_transaction_session_timeout = '5min'";
 
 /// The discriminant is the advisory lock key.
 #[derive(Clone, Copy, Debug, clap::ValueEnum)]
@@ -26,7 +34,7 @@ pub enum Job {
 /// Waits while another instance runs the same job, so the result is current on return.
 pub async fn run_job(state: &AppState, job: Job) -> anyhow::Result<()> {
     let mut transaction = state.pool.begin().await?;
-    sqlx::query!("SET LOCAL statement_timeout = '10min'")
+    sqlx::raw_sql(RAISE_TIMEOUTS)
         .execute(&mut *transaction)
         .await?;
     sqlx::query!("SELECT FROM pg_advisory_xact_lock($1)", job as i64)
@@ -56,10 +64,11 @@ pub async fn start_scheduler(state: &Data<AppState>) -> anyhow::Result<JobSchedu
         (Job::CleanUpAccounts, EVERY_HOUR),
     ];
     for (job, schedule) in schedules {
-        tokio::spawn(run_and_log_job(state.clone(), job));
+        let run_lock = Arc::new(Mutex::new(()));
+        tokio::spawn(run_scheduled_job(state.clone(), job, run_lock.clone()));
         let state = state.clone();
         let cron_job = tokio_cron_scheduler::Job::new_async(schedule, move |_, _| {
-            Box::pin(run_and_log_job(state.clone(), job))
+            Box::pin(run_scheduled_job(state.clone(), job, run_lock.clone()))
         })
         .with_context(|| format!("invalid schedule {schedule:?} for job {job:?}"))?;
         scheduler.add(cron_job).await?;
@@ -68,8 +77,15 @@ pub async fn start_scheduler(state: &Data<AppState>) -> anyhow::Result<JobSchedu
     Ok(scheduler)
 }
 
-async fn run_and_log_job(state: Data<AppState>, job: Job) {
-    if let Err(error) = run_job(&state, job).await {
-        tracing::error!(?job, "job failed: {error:#}");
+/// Skips the tick while the previous run holds `run_lock`, so that runs which wait for another
+/// instance do not fill the connection pool.
+async fn run_scheduled_job(state: Data<AppState>, job: Job, run_lock: Arc<Mutex<()>>) {
+    let Ok(_guard) = run_lock.try_lock() else {
+        return;
+    };
+    match tokio::time::timeout(JOB_TIMEOUT, run_job(&state, job)).await {
+        Ok(Ok(())) => {}
+        Ok(Err(error)) => tracing::error!(?job, "job failed: {error:#}"),
+        Err(_) => tracing::error!(?job, "job failed: exceeded JOB_TIMEOUT"),
     }
 }

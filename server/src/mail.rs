@@ -1,9 +1,10 @@
 use std::time::Duration;
 
-use anyhow::Context;
+use anyhow::{Context, anyhow};
 use askama::Template;
 use async_trait::async_trait;
 use lettre::message::{Mailbox, MultiPart};
+use lettre::transport::smtp;
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 
 /// Covers the whole exchange. lettre's own timeout covers only the connect.
@@ -49,8 +50,18 @@ impl Mailer for SmtpMailer {
             .multipart(MultiPart::alternative_plain_html(email.body, html))?;
         tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message))
             .await
-            .context("SMTP send exceeded SEND_TIMEOUT")??;
+            .context("SMTP send exceeded SEND_TIMEOUT")?
+            .map_err(remove_reply_text)?;
         Ok(())
+    }
+}
+
+/// A mail server's reply often quotes the recipient's address, which must not reach the log.
+fn remove_reply_text(error: smtp::Error) -> anyhow::Error {
+    match error.status() {
+        Some(code) => anyhow!("SMTP server answered {code}"),
+        None if error.is_response() => anyhow!("SMTP server sent a malformed reply"),
+        None => error.into(),
     }
 }
 

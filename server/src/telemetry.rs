@@ -3,6 +3,8 @@ use std::time::Instant;
 
 use actix_web::body::MessageBody;
 use actix_web::dev::{ServiceRequest, ServiceResponse};
+use actix_web::error::InternalError;
+use actix_web::http::StatusCode;
 use actix_web::http::header::{HeaderName, HeaderValue};
 use actix_web::middleware::Next;
 use tracing::Instrument;
@@ -34,22 +36,33 @@ pub async fn log_request(
     let route = request.match_pattern();
     let span = tracing::error_span!("request", id, method = %request.method(), route);
 
-    let mut response = next.call(request).instrument(span.clone()).await?;
+    let result = next.call(request).instrument(span.clone()).await;
 
-    let status = response.status().as_u16();
-    let duration_ms = start_time.elapsed().as_millis();
-    match response
-        .response()
-        .error()
-        .and_then(|error| error.as_error())
-    {
-        Some(ApiError::Internal(cause) | ApiError::Unavailable(cause)) => {
-            tracing::error!(parent: &span, status, duration_ms, "{cause:#}");
+    let _entered = span.enter();
+    let id = HeaderValue::from_str(&id)?;
+    match result {
+        Ok(mut response) => {
+            log_outcome(response.status(), response.response().error(), start_time);
+            response.headers_mut().insert(REQUEST_ID_HEADER, id);
+            Ok(response)
         }
-        _ => tracing::info!(parent: &span, status, duration_ms),
+        // A middleware failed after it had passed the request on, so there is no `ServiceResponse`.
+        Err(error) => {
+            let mut response = error.error_response();
+            log_outcome(response.status(), Some(&error), start_time);
+            response.headers_mut().insert(REQUEST_ID_HEADER, id);
+            Err(InternalError::from_response(error, response).into())
+        }
     }
-    response
-        .headers_mut()
-        .insert(REQUEST_ID_HEADER, HeaderValue::from_str(&id)?);
-    Ok(response)
+}
+
+fn log_outcome(status: StatusCode, error: Option<&actix_web::Error>, start_time: Instant) {
+    let status = status.as_u16();
+    let duration_ms = start_time.elapsed().as_millis();
+    match error.and_then(|error| error.as_error()) {
+        Some(ApiError::Internal(cause) | ApiError::Unavailable(cause)) => {
+            tracing::error!(status, duration_ms, "{cause:#}");
+        }
+        _ => tracing::info!(status, duration_ms),
+    }
 }

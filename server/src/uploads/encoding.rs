@@ -2,19 +2,26 @@
 //! Only pixels are carried over, so no metadata survives. All of it is CPU-bound and blocking.
 
 use std::io::Cursor;
+use std::sync::Mutex;
 
 use anyhow::Context;
 use image::codecs::jpeg::JpegEncoder;
-use image::metadata::Orientation;
-use image::{DynamicImage, ImageDecoder, ImageError, ImageReader};
+use image::{DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, Limits};
 
 const MAX_PIXEL_COUNT: u64 = 64_000_000;
 /// Four bytes a pixel. An image with 16-bit channels reaches this limit before `MAX_PIXEL_COUNT`.
 const MAX_DECODED_BYTES: u64 = MAX_PIXEL_COUNT * 4;
+/// What a decoder may allocate besides pixels. A PNG's colour profile can inflate a thousandfold.
+const MAX_METADATA_BYTES: u64 = 16 * 1024 * 1024;
+/// Far more than the app sends, which scales photos down.
+const LARGE_PHOTO_BYTES: u64 = 32_000_000;
 const FULL_SIZE_EDGE_PX: u32 = 1920;
 const THUMBNAIL_EDGE_PX: u32 = 480;
 const BLURHASH_SAMPLE_EDGE_PX: u32 = 32;
 const JPEG_QUALITY: u8 = 82;
+
+/// Keeps at most one photo over [`LARGE_PHOTO_BYTES`] in memory.
+static LARGE_PHOTO_LOCK: Mutex<()> = Mutex::new(());
 
 pub struct EncodedPhoto {
     pub full_size_jpeg: Vec<u8>,
@@ -42,10 +49,16 @@ impl From<ImageError> for EncodingError {
 }
 
 pub fn encode_photo(content: &[u8]) -> Result<EncodedPhoto, EncodingError> {
-    let orientation = inspect_header(content)?;
-    // Unlike `ImageReader::decode`, this function is not generic, so its decoders are compiled
-    // inside the `image` crate, which the dev profile optimises.
-    let original = image::load_from_memory(content)?;
+    let format = image::guess_format(content)?;
+    let mut decoder = open_decoder(content, format)?;
+    let orientation = decoder.orientation()?;
+    let _guard = (decoder.total_bytes() > LARGE_PHOTO_BYTES).then(|| LARGE_PHOTO_LOCK.lock());
+    let original = match format {
+        ImageFormat::Png => DynamicImage::from_decoder(decoder)?,
+        // These formats do not compress their metadata. This function is not generic, so its
+        // decoders are compiled inside the `image` crate, which the dev profile optimises.
+        _ => image::load_from_memory(content)?,
+    };
 
     let mut full_size = scale_down(flatten_onto_white(original), FULL_SIZE_EDGE_PX);
     full_size.apply_orientation(orientation);
@@ -59,17 +72,19 @@ pub fn encode_photo(content: &[u8]) -> Result<EncodedPhoto, EncodingError> {
     })
 }
 
-/// Checks the declared dimensions before any pixel buffer is allocated, and returns the EXIF
-/// orientation.
-fn inspect_header(content: &[u8]) -> Result<Orientation, EncodingError> {
-    let format = image::guess_format(content)?;
-    let mut decoder = ImageReader::with_format(Cursor::new(content), format).into_decoder()?;
+/// Checks the declared dimensions before any pixel buffer is allocated.
+fn open_decoder(content: &[u8], format: ImageFormat) -> Result<impl ImageDecoder, EncodingError> {
+    let mut limits = Limits::default();
+    limits.max_alloc = Some(MAX_METADATA_BYTES);
+    let mut reader = ImageReader::with_format(Cursor::new(content), format);
+    reader.limits(limits);
+    let decoder = reader.into_decoder()?;
     let (width, height) = decoder.dimensions();
     let pixel_count = u64::from(width) * u64::from(height);
     if pixel_count > MAX_PIXEL_COUNT || decoder.total_bytes() > MAX_DECODED_BYTES {
         return Err(EncodingError::TooLarge);
     }
-    Ok(decoder.orientation()?)
+    Ok(decoder)
 }
 
 /// Runs before scaling, which would blend the hidden colour of transparent pixels into the edges.
