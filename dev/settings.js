@@ -49,6 +49,7 @@ function buildServerSettings({ databaseUrl, smtpUrl, ports, lanHost }) {
     BCRYPT_COST: '10',
     // Every minute, so that new availability shows on the Demand screen while trying the app.
     DEMAND_SCHEDULE: '0 * * * * *',
+    REQUEST_TIMEOUT_SECONDS: '120',
     RUST_LOG: process.env.RUST_LOG ?? 'warn',
   };
 }

@@ -31,6 +31,8 @@ async function startTestBackend(overrides, options) {
     AUTH_RATE_LIMIT_PER_MINUTE: '10000',
     BCRYPT_COST: '4',
     DATABASE_MAX_CONNECTIONS: '6',
+    // A debug build loads the gazetteer slowly, and the first requests wait for it.
+    REQUEST_TIMEOUT_SECONDS: '120',
     RUST_LOG: 'error',
     ...overrides,
   };

@@ -21,6 +21,10 @@ pub struct Config {
     #[arg(long, env, default_value_t = 16, value_parser = value_parser!(u32).range(4..))]
     pub database_max_connections: u32,
 
+    /// When a request ends with 503. The default is below the 15 seconds that the app waits.
+    #[arg(long, env, default_value_t = 12, value_parser = value_parser!(u64).range(1..=120))]
+    pub request_timeout_seconds: u64,
+
     /// At least 32 random bytes. Changing it invalidates every token and reset code.
     #[arg(long, env, hide_env_values = true, value_parser = parse_jwt_secret)]
     pub jwt_secret: String,

@@ -13,17 +13,18 @@ const RELEASE_TIMEOUT: Duration = Duration::from_secs(5);
 const MIGRATION_CONNECT_TIMEOUT: Duration = Duration::from_secs(30);
 /// A connection that was idle for longer is pinged before use. A busy pool pays for no ping.
 const MAX_UNCHECKED_IDLE_TIME: Duration = Duration::from_secs(1);
-
-const SESSION_SETTINGS: [(&str, &str); 3] = [
-    ("statement_timeout", "10s"),
-    // Frees the row locks of an instance that froze or lost its network during a transaction.
-    ("idle_in_transaction_session_timeout", "15s"),
-    // JIT compilation takes longer than any query here runs.
-    ("jit", "off"),
-];
+const STATEMENT_TIMEOUT: &str = "10s";
 
 /// Connects lazily. Short timeouts turn an outage or an overload into a prompt 503.
 pub fn create_pool(config: &Config) -> PgPool {
+    let request_timeout = format!("{}s", config.request_timeout_seconds);
+    let settings = [
+        ("statement_timeout", STATEMENT_TIMEOUT),
+        // Frees the row locks of an instance that froze or lost its network during a transaction.
+        ("idle_in_transaction_session_timeout", &request_timeout),
+        // JIT compilation takes longer than any query here runs.
+        ("jit", "off"),
+    ];
     PgPoolOptions::new()
         .max_connections(config.database_max_connections)
         .acquire_timeout(ACQUIRE_TIMEOUT)
@@ -32,7 +33,7 @@ pub fn create_pool(config: &Config) -> PgPool {
             Box::pin(ping_if_stale(connection, metadata.idle_for))
         })
         .after_release(|connection, _| Box::pin(finish_cancelled_query(connection)))
-        .connect_lazy_with(config.database_url.clone().options(SESSION_SETTINGS))
+        .connect_lazy_with(config.database_url.clone().options(settings))
 }
 
 /// Uses a connection of its own, because a migration may outlast the pool's statement timeout.

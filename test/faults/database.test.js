@@ -13,7 +13,10 @@ const { startTcpProxy } = require('./support/tcpProxy');
 
 const POOL_SIZE = 4;
 
-/** `server` reaches the database through `proxy`. The deployment's first instance does not. */
+/**
+ * `server` reaches the database through `proxy`. The deployment's first instance does not.
+ * `server` also has the default request timeout.
+ */
 async function startProxiedServer(context) {
   const deployment = await startDeployment();
   const proxy = await startTcpProxy(deployment.settings.DATABASE_URL);
@@ -21,6 +24,7 @@ async function startProxiedServer(context) {
   const server = await deployment.startInstance({
     DATABASE_URL: proxy.url,
     DATABASE_MAX_CONNECTIONS: String(POOL_SIZE),
+    REQUEST_TIMEOUT_SECONDS: undefined,
   });
   return { deployment, proxy, server };
 }
@@ -37,8 +41,8 @@ async function stallBookings({ deployment, proxy, server }) {
 describe('database faults', { concurrency: 3 }, () => {
   for (const fault of ['disconnect', 'stall']) {
     test(`after a ${fault}, requests and /health get 503 until the database is back`, async (context) => {
-      const { proxy, server } = await startProxiedServer(context);
-      const [{ token }] = await registerAdventurers(server, 1);
+      const { deployment, proxy, server } = await startProxiedServer(context);
+      const [{ token }] = await registerAdventurers(deployment, 1);
 
       proxy[fault]();
       const [response, healthStatus] = await Promise.all([
@@ -74,7 +78,7 @@ describe('database faults', { concurrency: 3 }, () => {
   test('a disconnect during a booking run loses and doubles no booking', async (context) => {
     const { deployment, proxy, server } = await startProxiedServer(context);
 
-    const run = await runBookings([server], proxy.reset);
+    const run = await runBookings(deployment, [server], proxy.reset);
 
     await assertRunIsConsistent(deployment, run);
   });

@@ -18,7 +18,7 @@ describe('two instances on one database', () => {
   after(() => deployment.stop());
 
   test('no session is oversold', async () => {
-    await assertRunIsConsistent(deployment, await runBookings(servers));
+    await assertRunIsConsistent(deployment, await runBookings(deployment, servers));
   });
 
   test('one key sent to both makes one booking', async () => {

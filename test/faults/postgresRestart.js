@@ -54,7 +54,7 @@ describe('a PostgreSQL restart during a booking run', () => {
   // `immediate` skips the checkpoint, so the start recovers from the write-ahead log.
   for (const mode of ['fast', 'immediate']) {
     test(`in ${mode} mode loses and doubles no booking`, async () => {
-      const run = await runBookings([deployment], () => cluster.restart(mode));
+      const run = await runBookings(deployment, [deployment], () => cluster.restart(mode));
 
       await assertRunIsConsistent(deployment, run);
     });

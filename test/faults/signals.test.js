@@ -16,7 +16,7 @@ describe('signals', () => {
   test('SIGKILL during a booking run loses and doubles no booking', async () => {
     const server = await deployment.startInstance();
 
-    const run = await runBookings([server], async () => {
+    const run = await runBookings(deployment, [server], async () => {
       process.kill(server.pid, 'SIGKILL');
       await server.exited;
       await deployment.startInstance({}, server.port);
@@ -28,7 +28,7 @@ describe('signals', () => {
   test('SIGTERM completes the requests in progress, then exits with 0', async () => {
     const server = await deployment.startInstance({ DATABASE_MAX_CONNECTIONS: '16' });
     // A burst makes every worker thread open database connections, which the others then share.
-    await runBookings([server]);
+    await runBookings(deployment, [server]);
     const bookings = await startBlockedBookings(deployment, server, 3);
 
     process.kill(server.pid, 'SIGTERM');

@@ -30,10 +30,10 @@ function retryBooking(server, adventurer, session) {
  * Has more clients than places book one session after another, and calls `injectFault` partway.
  * Resolves to the sessions and the final response to each booking.
  */
-async function runBookings(servers, injectFault) {
-  const adventurers = await registerAdventurers(servers[0], RUN_CLIENT_COUNT);
+async function runBookings(deployment, servers, injectFault) {
+  const adventurers = await registerAdventurers(deployment, RUN_CLIENT_COUNT);
   const options = { count: RUN_SESSION_COUNT, capacity: RUN_CAPACITY };
-  const sessions = await createSessions(servers[0], options);
+  const sessions = await createSessions(deployment, options);
   const responses = [];
 
   async function runClient(adventurer, index) {
@@ -73,8 +73,8 @@ async function assertRunIsConsistent(deployment, { sessions, responses }) {
  * session's row, until `releaseLock`. `responses` is a promise.
  */
 async function startBlockedBookings(deployment, server, count) {
-  const adventurers = await registerAdventurers(server, count);
-  const [session] = await createSessions(server);
+  const adventurers = await registerAdventurers(deployment, count);
+  const [session] = await createSessions(deployment);
   const client = new Client(deployment.settings.DATABASE_URL);
   await client.connect();
   await client.query('BEGIN');

@@ -104,6 +104,7 @@ fn build_base_config() -> Config {
         "wildweek-server",
         "--database-url=postgres://",
         "--database-max-connections=12",
+        "--request-timeout-seconds=120",
         "--jwt-secret=a-test-secret-of-at-least-32-bytes",
         "--smtp-url=smtp://localhost",
         "--mail-from=hello@example.com",
