@@ -25,6 +25,7 @@ function createApiClient(apiUrl, token) {
   return {
     get: (endpoint) => sendRequest('GET', endpoint),
     post: (endpoint, body) => sendRequest('POST', endpoint, body),
+    put: (endpoint, body) => sendRequest('PUT', endpoint, body),
     patch: (endpoint, body) => sendRequest('PATCH', endpoint, body),
     delete: (endpoint, body) => sendRequest('DELETE', endpoint, body),
 

@@ -5,6 +5,7 @@ const COMPANIES = require('./data/companies');
 const { ARCHIVED_ACTIVITY, DRAFT_ACTIVITY, NEW_ACTIVITY } = require('./data/extraActivities');
 const { ADVENTURER_EMAIL } = require('./data/logins');
 const { seedDemand } = require('./demand');
+const { seedModeration } = require('./moderation');
 const { seedSeries } = require('./series');
 const { createSession } = require('./sessions');
 const { spreadTimestamps } = require('./timestamps');
@@ -22,6 +23,7 @@ const { seedPastTrips, seedUpcomingTrips } = require('./trips');
  *   adventurer's bookings.
  * @property {Record<'matched' | 'unmatched', string>} availabilityIds The adventurer's windows.
  * @property {Record<'covered' | 'uncovered', string>} demandKeys
+ * @property {string} answeredReviewId The adventurer's review that the organizer has replied to.
  */
 
 function mapToIds(records) {
@@ -80,6 +82,7 @@ async function seedDatabase(backend) {
   const newActivity = await createActivity(companies[1].organizer, NEW_ACTIVITY);
   await createSession(newActivity, 5);
   const { windows, demandKeys, proposedActivity } = await seedDemand(context);
+  const answeredReview = await seedModeration(context);
   await spreadTimestamps(backend);
 
   const allActivities = [...activities, ...unpublishedActivities, newActivity, proposedActivity];
@@ -92,6 +95,7 @@ async function seedDatabase(backend) {
     bookingIds: mapToIds({ ...pastBookings, ...bookings }),
     availabilityIds: mapToIds(windows),
     demandKeys,
+    answeredReviewId: answeredReview.id,
   };
 }
 

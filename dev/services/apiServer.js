@@ -59,9 +59,13 @@ async function startApiServer({ port, settings, isRelease, logDescriptor }) {
 }
 
 /** @param {'demand' | 'complete-sessions'} jobName */
-async function runServerJob(settings, jobName, { isRelease } = {}) {
+async function runServerCommand(settings, commandArguments, { isRelease } = {}) {
   const env = { ...process.env, ...settings };
-  await promisify(execFile)(getBinaryPath(isRelease), ['run-job', jobName], { env });
+  await promisify(execFile)(getBinaryPath(isRelease), commandArguments, { env });
 }
 
-module.exports = { buildApiServer, runServerJob, startApiServer };
+function runServerJob(settings, jobName, options) {
+  return runServerCommand(settings, ['run-job', jobName], options);
+}
+
+module.exports = { buildApiServer, runServerCommand, runServerJob, startApiServer };

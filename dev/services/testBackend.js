@@ -2,7 +2,7 @@ const { randomBytes } = require('node:crypto');
 const { mkdtemp, rm } = require('node:fs/promises');
 const { tmpdir } = require('node:os');
 const path = require('node:path');
-const { runServerJob, startApiServer } = require('./apiServer');
+const { runServerCommand, runServerJob, startApiServer } = require('./apiServer');
 const { createTemporaryDatabase, dropDatabase, runQuery } = require('./database');
 const { startMailCatcher } = require('./mailCatcher');
 const { findFreePort } = require('./ports');
@@ -54,6 +54,7 @@ async function startTestBackend(overrides, options) {
     serverPid: server.pid,
     mailMessages: mailCatcher.messages,
     runQuery: (sql, parameters) => runQuery(databaseUrl, sql, parameters),
+    runCommand: (commandArguments) => runServerCommand(settings, commandArguments, options),
     runJob: (jobName) => runServerJob(settings, jobName, options),
     stop: () => server.stop().then(releaseResources),
   };

@@ -5,6 +5,7 @@
 export const queryKeys = {
   activities: ['activities'],
   availability: ['availability'],
+  blocks: ['blocks'],
   bookings: ['bookings'],
   companies: ['companies'],
   currencies: ['currencies'],

@@ -4,6 +4,7 @@ const KINDS = {
   booking_cancelled: { icon: 'x', route: '/bookings' },
   session_cancelled: { icon: 'x', route: '/bookings', tone: 'danger' },
   session_changed: { icon: 'clock', route: '/bookings', tone: 'warning' },
+  review_reply: { icon: 'message-circle', route: '/reviews' },
   new_activity: { icon: 'flag', route: '/activities' },
   availability_match: { icon: 'calendar', route: '/activities' },
   trip_reminder: { route: '/bookings' },

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { api } from '../../api/client';
+import { api, fetchJson } from '../../api/client';
 import { queryKeys } from '../../api/queryKeys';
 import { useInvalidate } from '../../api/useInvalidate';
 import { usePagedQuery } from '../../api/usePagedQuery';
@@ -32,12 +32,25 @@ export function useOwnReviewsQuery() {
   return usePagedQuery({ queryKey: [...queryKeys.reviews, 'own'], path: '/me/reviews' });
 }
 
+/**
+ * One review, for its author or its company.
+ *
+ * @returns {import('@tanstack/react-query').UseQueryResult<Schemas['Review']>}
+ */
+export function useReviewQuery(reviewId) {
+  return useQuery({
+    queryKey: [...queryKeys.reviews, 'detail', reviewId],
+    queryFn: () => fetchJson(`/reviews/${reviewId}`),
+  });
+}
+
 /** Also refreshes after a failure, because a request that timed out may have been stored. */
 function useReviewMutation(mutationFn) {
   const onSettled = useInvalidate(
     queryKeys.activities,
     queryKeys.bookings,
     queryKeys.companies,
+    queryKeys.dashboard,
     queryKeys.follows,
     queryKeys.reviews,
     queryKeys.statistics,
@@ -54,7 +67,15 @@ export function useSaveReviewMutation(booking) {
   );
 }
 
-/** Takes the id of the review. */
-export function useDeleteReviewMutation() {
-  return useReviewMutation((reviewId) => api.delete(`/reviews/${reviewId}`));
+export function useDeleteReviewMutation(reviewId) {
+  return useReviewMutation(() => api.delete(`/reviews/${reviewId}`));
+}
+
+/** Takes `{ text }`, and creates or replaces the reply. */
+export function useSaveReplyMutation(reviewId) {
+  return useReviewMutation((values) => api.put(`/reviews/${reviewId}/reply`, values));
+}
+
+export function useDeleteReplyMutation(reviewId) {
+  return useReviewMutation(() => api.delete(`/reviews/${reviewId}/reply`));
 }

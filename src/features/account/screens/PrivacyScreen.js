@@ -1,8 +1,4 @@
-import { Fragment } from 'react';
-
-import { GroupLabel, StackScreen } from '../../../components/ui';
-import { FactList } from '../components/FactList';
-import { Introduction } from '../components/Introduction';
+import { PolicyScreen } from '../components/PolicyScreen';
 
 // These statements describe the server's behaviour. Keep them in step with docs/privacy.md.
 const SECTIONS = [
@@ -18,6 +14,11 @@ const SECTIONS = [
         icon: 'bookmark',
         title: 'What you do here',
         text: "Your trips, reviews, follows and notifications. For an Organizer: the company's storefront, activities, sessions and photos.",
+      },
+      {
+        icon: 'flag',
+        title: 'Your reports and blocks',
+        text: "Only Wildweek sees them. We don't tell anyone that you reported or blocked them.",
       },
       {
         icon: 'calendar',
@@ -62,7 +63,7 @@ const SECTIONS = [
       {
         icon: 'trash-2',
         title: 'Delete your account in Settings',
-        text: 'Your details, free days, follows and notifications are erased at once, and your photos within an hour. Reviews and past trips stay without your name. A company keeps its name and activities on past trips.',
+        text: 'Your details, free days, follows, blocks and notifications are erased at once, and your photos within an hour. Reviews, reports and past trips stay without your name. A company keeps its name and activities on past trips.',
       },
     ],
   },
@@ -70,16 +71,11 @@ const SECTIONS = [
 
 export function PrivacyScreen() {
   return (
-    <StackScreen title="Privacy">
-      <Introduction variant="section" title="No ads. No tracking.">
-        This is what Wildweek keeps about you, and who can see it.
-      </Introduction>
-      {SECTIONS.map(({ title, facts }) => (
-        <Fragment key={title}>
-          <GroupLabel title={title} />
-          <FactList facts={facts} />
-        </Fragment>
-      ))}
-    </StackScreen>
+    <PolicyScreen
+      title="Privacy"
+      headline="No ads. No tracking."
+      summary="This is what Wildweek keeps about you, and who can see it."
+      sections={SECTIONS}
+    />
   );
 }

@@ -34,10 +34,12 @@ export function SettingsScreen() {
       <RowGroup>
         <LinkItem icon="user" title="Edit profile" href="/settings/profile" />
         <LinkItem icon="lock" title="Change password" href="/settings/password" />
+        <LinkItem icon="slash" title="Blocked" href="/settings/blocked" />
       </RowGroup>
 
       <GroupLabel title="Wildweek" />
       <RowGroup>
+        <LinkItem icon="file-text" title="Terms of use" href="/terms" />
         <LinkItem icon="shield" title="Privacy" href="/privacy" />
         <LinkItem icon="info" title="About" href="/about" />
       </RowGroup>

@@ -7,6 +7,8 @@ import { BookingBar } from '../../bookings/components/BookingBar';
 import { BookingSheet } from '../../bookings/components/BookingSheet';
 import { useSessionSelection } from '../../bookings/useSessionSelection';
 import { CompanyRow } from '../../companies/components/CompanyRow';
+import { HiddenNotice } from '../../moderation/components/HiddenNotice';
+import { ModerationMenu } from '../../moderation/components/ModerationMenu';
 import { ReviewPreview } from '../../reviews/components/ReviewPreview';
 import { useReviewsQuery } from '../../reviews/api';
 import { useActivityQuery } from '../api';
@@ -16,12 +18,13 @@ import { MeetingPointCard } from '../components/MeetingPointCard';
 
 const GONE = {
   title: 'This activity is no longer available',
-  message: 'The organizer has taken it off Wildweek.',
+  message: 'It has been taken off Wildweek.',
   actions: [{ label: 'Go back', onPress: navigateBack }],
 };
 
 function StatusNotice({ activity }) {
   const isOwner = useAuthStore((state) => state.companyId === activity.companyId);
+  if (activity.isHidden) return <HiddenNotice type="activity" />;
   if (activity.status === 'archived') {
     return (
       <Notice
@@ -38,6 +41,19 @@ function StatusNotice({ activity }) {
       ? 'Adventurers will see this page once you publish it.'
       : 'This is how adventurers see your activity.';
   return <Notice icon="eye" title="Preview" message={message} />;
+}
+
+function ActivityMenu({ activity: { id, company } }) {
+  const isOwner = useAuthStore((state) => state.companyId === company.id);
+  const canBlock = useAuthStore((state) => state.role === 'adventurer');
+  if (isOwner) return null;
+  return (
+    <ModerationMenu
+      label="Report or block"
+      reportTarget={{ type: 'activity', id }}
+      blockTarget={canBlock && { type: 'company', id: company.id, name: company.name }}
+    />
+  );
 }
 
 export function ActivityDetailScreen() {
@@ -66,6 +82,7 @@ export function ActivityDetailScreen() {
       onRefresh={refresh}
       title={activity?.title}
       isHeroLight={activity?.photos.length === 0}
+      actions={<ActivityMenu activity={activity} />}
       hero={<ActivityGallery activity={activity} />}
       footer={isOffered && <BookingBar activity={activity} selection={selection} />}
     >

@@ -9,6 +9,7 @@ import { useActivityQuery } from '../../activities/api';
 import { ActivityGallery } from '../../activities/components/ActivityGallery';
 import { ActivitySummary } from '../../activities/components/ActivitySummary';
 import { MeetingPointCard } from '../../activities/components/MeetingPointCard';
+import { HiddenNotice } from '../../moderation/components/HiddenNotice';
 import { useActivitySessionsQuery } from '../../sessions/api';
 import { ArchiveButton } from '../components/ArchiveButton';
 import { DraftDemand } from '../components/DraftDemand';
@@ -42,7 +43,11 @@ function ListingContent({ activity, sessionsQuery }) {
   const sessions = sessionsQuery.data?.items;
   return (
     <>
-      <VisibilityNotice status={activity.status} sessions={sessions} />
+      {activity.isHidden ? (
+        <HiddenNotice type="activity" />
+      ) : (
+        <VisibilityNotice status={activity.status} sessions={sessions} />
+      )}
       {activity.status === 'draft' && <DraftDemand activity={activity} sessions={sessions} />}
       <ActivitySummary activity={activity} />
       <ListingLinks activity={activity} />
@@ -71,7 +76,7 @@ export function ListingScreen() {
       hero={<ActivityGallery activity={activity} />}
       isHeroLight={activity?.photos.length === 0}
       actions={<IconButton icon="edit-3" label="Edit activity" onPress={() => openEditor(id)} />}
-      footer={<ListingFooter activity={activity} />}
+      footer={!activity?.isHidden && <ListingFooter activity={activity} />}
       onRefresh={() => Promise.all([query.refetch(), sessionsQuery.refetch()])}
     >
       {() => <ListingContent activity={activity} sessionsQuery={sessionsQuery} />}

@@ -9,6 +9,7 @@ import { setPendingHref } from '../../navigation/pendingHref';
 import { useRegisterMutation } from '../api';
 import { EmailField } from '../components/EmailField';
 import { NewPasswordField } from '../components/NewPasswordField';
+import { PolicyLinks } from '../components/PolicyLinks';
 import { PromptLink } from '../components/PromptLink';
 import { REGISTER_SCHEMAS } from '../schemas';
 
@@ -79,6 +80,7 @@ export function RegisterScreen() {
         returnKeyType="go"
         onSubmitEditing={submit}
       />
+      <PolicyLinks />
       <PromptLink
         question="Have an account?"
         label="Log in"

@@ -4,6 +4,9 @@ import { StyleSheet } from 'react-native';
 import { useAuthStore } from '../../../api/authStore';
 import { HeroScreen, navigateBack, Notice } from '../../../components/ui';
 import { useCompanyActivitiesQuery } from '../../activity-editor/api';
+import { HiddenNotice } from '../../moderation/components/HiddenNotice';
+import { ModerationMenu } from '../../moderation/components/ModerationMenu';
+import { UnblockButton } from '../../moderation/components/UnblockButton';
 import { useReviewsQuery } from '../../reviews/api';
 import { ReviewPreview } from '../../reviews/components/ReviewPreview';
 import { useCompanyQuery } from '../api';
@@ -15,10 +18,29 @@ import { PublishedActivities } from '../components/PublishedActivities';
 
 const GONE = {
   icon: 'flag',
-  title: 'This organizer has left Wildweek',
+  title: 'This organizer is no longer on Wildweek',
   message: 'Your past trips with them stay in your profile.',
   actions: [{ label: 'Go back', onPress: navigateBack }],
 };
+
+const BLOCKED_NOTICE = (
+  <Notice
+    tone="muted"
+    icon="slash"
+    title="You've blocked this organizer"
+    message="Their activities stay out of your map, matches and notifications."
+  />
+);
+
+function FollowAction({ company }) {
+  if (company.blockId) return <UnblockButton blockId={company.blockId} name={company.name} />;
+  return <FollowButton company={company} />;
+}
+
+function OwnerNotice({ company }) {
+  if (company.isHidden) return <HiddenNotice type="company" />;
+  return <Notice icon="eye" title="Preview" message="This is how adventurers see you." />;
+}
 
 export function CompanyProfileScreen() {
   const { id } = useLocalSearchParams();
@@ -29,6 +51,7 @@ export function CompanyProfileScreen() {
   const activitiesQuery = useCompanyActivitiesQuery(id, 'published');
   const reviewsQuery = useReviewsQuery({ companyId: id });
   const company = query.data;
+  const canBlock = canFollow && !company?.blockId;
 
   async function refresh() {
     const queries = [query, activitiesQuery, reviewsQuery];
@@ -44,19 +67,27 @@ export function CompanyProfileScreen() {
       onRefresh={refresh}
       title={company?.name}
       isHeroLight={!company?.coverUrl}
+      actions={
+        !isOwner && (
+          <ModerationMenu
+            label="Report or block"
+            reportTarget={{ type: 'company', id }}
+            blockTarget={canBlock && { type: 'company', id, name: company?.name }}
+          />
+        )
+      }
       hero={<CompanyCover company={company} style={StyleSheet.absoluteFill} />}
     >
       {() => (
         <>
           <CompanyIntro
             company={company}
-            action={canFollow && <FollowButton company={company} />}
+            action={canFollow && <FollowAction company={company} />}
           />
-          {isOwner && (
-            <Notice icon="eye" title="Preview" message="This is how adventurers see you." />
-          )}
+          {isOwner && <OwnerNotice company={company} />}
+          {company.blockId && BLOCKED_NOTICE}
           <CompanyAbout company={company} />
-          <PublishedActivities query={activitiesQuery} />
+          {!company.blockId && <PublishedActivities query={activitiesQuery} />}
           <ReviewPreview companyId={id} />
         </>
       )}

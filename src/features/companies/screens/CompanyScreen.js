@@ -9,6 +9,7 @@ import {
 } from '../../../components/ui';
 import { useCompanyActivitiesQuery } from '../../activity-editor/api';
 import { CompanyActivityList } from '../../activity-editor/components/CompanyActivityList';
+import { HiddenNotice } from '../../moderation/components/HiddenNotice';
 import { SettingsButton } from '../../profile/components/SettingsButton';
 import { useOwnCompanyQuery } from '../api';
 import { CompanySetup } from '../components/CompanySetup';
@@ -45,6 +46,7 @@ export function CompanyScreen() {
       header={
         <>
           {HEADER}
+          {query.data.isHidden && <HiddenNotice type="company" />}
           <StorefrontCard company={query.data} />
         </>
       }

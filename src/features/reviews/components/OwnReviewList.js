@@ -1,15 +1,19 @@
 import { router } from 'expo-router';
 
 import { Card, Column, EmptyCard, Icon, ListScreen, Row, Text } from '../../../components/ui';
+import { HiddenNotice } from '../../moderation/components/HiddenNotice';
 import { useOwnReviewsQuery } from '../api';
 import { ReviewBody } from './ReviewCard';
 import { ReviewSkeleton } from './ReviewSkeleton';
 
 function OwnReviewCard({ review }) {
+  const openEditor = () => router.push(`/bookings/${review.bookingId}/review`);
   return (
     <Card
-      accessibilityHint="Opens the review to edit or delete it"
-      onPress={() => router.push(`/bookings/${review.bookingId}/review`)}
+      {...(!review.isHidden && {
+        accessibilityHint: 'Opens the review to edit or delete it',
+        onPress: openEditor,
+      })}
     >
       <Row gap="md" align="flex-start">
         <Column fill>
@@ -20,9 +24,10 @@ function OwnReviewCard({ review }) {
             {review.companyName}
           </Text>
         </Column>
-        <Icon name="edit-2" size={18} />
+        {!review.isHidden && <Icon name="edit-2" size={18} />}
       </Row>
       <ReviewBody review={review} />
+      {review.isHidden && <HiddenNotice type="review" />}
     </Card>
   );
 }

@@ -1,26 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import constraints from '../../../api/constraints.json';
 import { setServerErrors } from '../../../api/formErrors';
 import { buildTextSchema } from '../../../api/textSchema';
-import {
-  ConfirmSheet,
-  FormScreen,
-  ListItem,
-  navigateBack,
-  RowGroup,
-  showToast,
-  SubmitButton,
-  TextField,
-  WriteButton,
-} from '../../../components/ui';
+import { FormScreen, ListItem, RowGroup, SubmitButton, TextField } from '../../../components/ui';
 import { formatDayMonth } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
 import { ActivityPhoto } from '../../activities/components/ActivityPhoto';
 import { useDeleteReviewMutation, useSaveReviewMutation } from '../api';
+import { leaveForm } from '../leaveForm';
+import { DeletionButton } from './DeletionButton';
 import { StarsField } from './StarsField';
 
 const limits = constraints.CreateReviewRequest;
@@ -29,11 +20,6 @@ const reviewSchema = z.object({
   stars: z.number().min(limits.stars.minimum, 'Choose 1 to 5 stars.'),
   text: buildTextSchema(limits.text),
 });
-
-function leaveForm(message) {
-  showToast(message);
-  navigateBack();
-}
 
 function TripHeading({ booking: { activity, company, session } }) {
   return (
@@ -47,42 +33,11 @@ function TripHeading({ booking: { activity, company, session } }) {
   );
 }
 
-function DeleteReviewButton({ reviewId, deletion }) {
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function handleDeleted() {
-    setIsConfirming(false);
-    leaveForm('Review deleted');
-  }
-
-  return (
-    <>
-      <WriteButton
-        label="Delete review"
-        icon="trash-2"
-        variant="dangerText"
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        title="Delete your review?"
-        message="It will no longer count towards the rating. You can write a new one for this trip."
-        confirmLabel="Delete"
-        cancelLabel="Keep it"
-        loading={deletion.isPending}
-        error={deletion.error}
-        onConfirm={() => deletion.mutate(reviewId, { onSuccess: handleDeleted })}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
-  );
-}
-
 /** Writes the review of a completed booking, or edits the one that it has. */
 export function ReviewForm({ booking }) {
   const { review } = booking;
   const save = useSaveReviewMutation(booking);
-  const deletion = useDeleteReviewMutation();
+  const deletion = useDeleteReviewMutation(review?.id);
   // The booking can come from a stale cached list, so untouched fields follow its refresh.
   const form = useForm({
     resolver: zodResolver(reviewSchema),
@@ -121,7 +76,13 @@ export function ReviewForm({ booking }) {
         hint="Optional. Others see it with your name and photo."
         maxLength={limits.text.maxLength}
       />
-      {review && <DeleteReviewButton reviewId={review.id} deletion={deletion} />}
+      {review && (
+        <DeletionButton
+          subject="review"
+          consequence="It will no longer count towards the rating. You can write a new one for this trip."
+          mutation={deletion}
+        />
+      )}
     </FormScreen>
   );
 }

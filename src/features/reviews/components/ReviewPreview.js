@@ -17,7 +17,7 @@ const PREVIEW_LINE_COUNT = 4;
  */
 export function ReviewPreview(subject) {
   const query = useReviewsQuery(subject);
-  const hasReviews = query.data?.items.length > 0;
+  const hasReviews = query.data?.summary.ratingCount > 0;
   const seeAll = { label: 'See all', onPress: () => router.push(getReviewsPath(subject)) };
 
   return (

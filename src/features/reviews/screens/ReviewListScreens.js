@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { hasQueryContent, ListScreen, Skeleton } from '../../../components/ui';
+import { hasQueryContent, ListScreen, Notice, Skeleton } from '../../../components/ui';
 import { useReviewsQuery } from '../api';
 import { NoReviewsCard } from '../components/NoReviewsCard';
 import { ReviewCard } from '../components/ReviewCard';
@@ -14,10 +14,14 @@ const SKELETON = (
   </>
 );
 
+const ALL_BLOCKED_NOTICE = (
+  <Notice tone="muted" icon="slash" message="These reviews are all by people you've blocked." />
+);
+
 /** @param {import('../api').ReviewSubject} subject */
 function ReviewList(subject) {
   const query = useReviewsQuery(subject);
-  const hasReviews = hasQueryContent(query) && query.data.items.length > 0;
+  const hasReviews = hasQueryContent(query) && query.data.summary.ratingCount > 0;
   return (
     <ListScreen
       title="Reviews"
@@ -26,7 +30,7 @@ function ReviewList(subject) {
       listHeader={hasReviews && <ReviewSummary summary={query.data.summary} />}
       renderItem={({ item }) => <ReviewCard review={item} showActivity={!subject.activityId} />}
       skeleton={SKELETON}
-      empty={<NoReviewsCard />}
+      empty={hasReviews ? ALL_BLOCKED_NOTICE : <NoReviewsCard />}
     />
   );
 }

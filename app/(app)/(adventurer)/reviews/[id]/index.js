@@ -1,0 +1,1 @@
+export { OwnReviewScreen as default } from '../../../../../src/features/reviews/screens/OwnReviewScreen';

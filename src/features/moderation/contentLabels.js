@@ -1,0 +1,2 @@
+/** What users call each type of content that can be reported. */
+export const CONTENT_LABELS = { activity: 'activity', company: 'organizer', review: 'review' };

@@ -1,0 +1,6 @@
+import { navigateBack, showToast } from '../../components/ui';
+
+export function leaveForm(message) {
+  showToast(message);
+  navigateBack();
+}
