@@ -26,6 +26,7 @@ module.exports = defineConfig({
       name: 'screenshots',
       testDir: './dev/screenshots/scenes',
       testMatch: '*.js',
+      fullyParallel: true,
       use: { deviceScaleFactor: 2 },
     },
   ],

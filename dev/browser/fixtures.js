@@ -59,11 +59,14 @@ export const test = base.extend({
     });
   },
 
-  app: async ({ environment, page }, provide) => {
+  /** Turn it off for a test that makes the app throw on purpose. */
+  isConsoleChecked: [true, { option: true }],
+
+  app: async ({ environment, page, isConsoleChecked }, provide) => {
     const problems = collectConsoleProblems(page);
     const app = createAppDriver(page, environment.apiUrl);
     await provide(app);
     await app.network.reset();
-    expect([...new Set(problems)], 'console warnings and errors').toEqual([]);
+    if (isConsoleChecked) expect([...new Set(problems)], 'console warnings and errors').toEqual([]);
   },
 });

@@ -8,6 +8,7 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
 const LARGE_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
+const WIDE_PHONE = { width: 430, height: 932, insets: { top: 59, bottom: 34 } };
 const TALL_PHONE = { ...LARGE_PHONE, height: 1800 };
 
 const BLOCKING_IMPACTS = ['serious', 'critical'];
@@ -30,9 +31,9 @@ async function findAccessibilityViolations(page) {
 }
 
 /**
- * Declares a scene: a Playwright test whose `capture(state?, { isTall }?)` fixture scans the screen
+ * Declares a scene: a Playwright test whose `capture(state?, { isTall, isWide }?)` fixture scans the screen
  * for accessibility violations and saves it at each phone size. `isTall` adds an image that shows a
- * long screen whole.
+ * long screen whole, and `isWide` one of the largest phones.
  */
 export const scene = test.extend({
   capture: async ({ app, page }, provide, { file, title }) => {
@@ -43,20 +44,28 @@ export const scene = test.extend({
       await page.setViewportSize({ width, height });
     }
 
+    function saveImage(name, { width, height }) {
+      const fileName = `${name}.${width}x${height}.png`;
+      return page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, path.parse(file).name, fileName),
+      });
+    }
+
     await emulatePhone(LARGE_PHONE);
-    await provide(async (state, { isTall = false } = {}) => {
+    await provide(async (state, { isTall, isWide } = {}) => {
       const name = toFileName(state ? `${title} ${state}` : title);
-      for (const phone of [LARGE_PHONE, SMALL_PHONE, ...(isTall ? [TALL_PHONE] : [])]) {
+      await app.waitUntilSettled();
+      await saveImage(name, LARGE_PHONE);
+      expect.soft(await findAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
+
+      for (const phone of [SMALL_PHONE, isWide && WIDE_PHONE, isTall && TALL_PHONE].filter(
+        Boolean,
+      )) {
         await emulatePhone(phone);
         await app.waitUntilSettled();
-        const fileName = `${name}.${phone.width}x${phone.height}.png`;
-        await page.screenshot({
-          path: path.join(OUTPUT_DIRECTORY, path.parse(file).name, fileName),
-        });
+        await saveImage(name, phone);
       }
       await emulatePhone(LARGE_PHONE);
-      await app.waitUntilSettled();
-      expect.soft(await findAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
     });
   },
 });

@@ -38,6 +38,11 @@ test("a time follows the phone's 12-hour setting, whatever the locale", () => {
   expect(formatLocalTime('2027-07-17T18:30')).toMatch(/^6:30\spm$/);
 });
 
+test("without a clock setting, times follow the locale's own clock", () => {
+  setPhoneSettings({ uses24hourClock: null });
+  expect(formatLocalTime('2027-07-17T18:30')).toBe('18:30');
+});
+
 test("a local time is shown unchanged, also where the phone's clocks skip it", () => {
   expect(formatLocalTime('2027-03-28T02:30')).toBe('02:30');
 });

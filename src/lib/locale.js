@@ -18,7 +18,11 @@ export const getNumberFormatter = (options) => getFormatter(Intl.NumberFormat, o
 
 /** Intl options for a time of day that honour the phone's 12/24-hour setting. */
 export function getClockOptions() {
-  return getCalendars()[0].uses24hourClock
+  // The setting is null where the system does not report it.
+  const uses24hourClock =
+    getCalendars()[0].uses24hourClock ??
+    !getDateFormatter({ hour: 'numeric' }).resolvedOptions().hour12;
+  return uses24hourClock
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 }

@@ -22,7 +22,10 @@ export function formatRating(average, count) {
   return getNumberFormatter({ minimumFractionDigits: 1, maximumFractionDigits: 1 }).format(average);
 }
 
-/** Joins the non-empty parts with a middle dot: "3.2 km · Moderate · 4 h". */
+/**
+ * Joins the non-empty parts with a middle dot: "3.2 km · Moderate · 4 h". Non-breaking spaces keep
+ * a number with its unit, and a dot from starting a line.
+ */
 export function joinDetails(...parts) {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00A0· ').replace(/(\d) /g, '$1\u00A0');
 }

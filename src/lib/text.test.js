@@ -1,4 +1,4 @@
-import { countCodePoints, formatCount, formatRating, getInitials } from './text';
+import { countCodePoints, formatCount, formatRating, getInitials, joinDetails } from './text';
 
 test('an emoji counts as one code point', () => {
   expect(countCodePoints('Hi 🥾')).toBe(4);
@@ -26,4 +26,8 @@ test('a rating has one decimal', () => {
 
 test('a rating without reviews is "New", not 0.0', () => {
   expect(formatRating(0, 0)).toBe('New');
+});
+
+test('details can wrap only after a dot or between words', () => {
+  expect(joinDetails('Very hard', null, '2 places')).toBe('Very hard\u00A0· 2\u00A0places');
 });

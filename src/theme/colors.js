@@ -1,5 +1,6 @@
 export const colors = {
   background: '#F5F4EE',
+  backgroundClear: 'rgba(245, 244, 238, 0)',
   surface: '#FFFFFF',
   surfaceMuted: '#E9E8DF',
   surfaceInverse: '#17241C',

@@ -26,7 +26,7 @@ test('a prefilled form is saved in one tap', async () => {
   const account = await registerAdventurer();
   await renderApp({ account, path: PREFILLED_PATH });
 
-  await press('Save free days');
+  await press('Save availability');
 
   await screen.findByText('50 km around Voss');
   const { items } = await account.api.get('/availability');
@@ -37,7 +37,7 @@ test('a prefilled form is saved in one tap', async () => {
 test('an empty form names what is missing, and repeats the first error by the button', async () => {
   await renderApp({ account: await registerAdventurer(), path: '/availability/new' });
 
-  await press('Save free days');
+  await press('Save availability');
 
   expect(await screen.findAllByText('Tap the days you are free.')).toHaveLength(2);
   expect(screen.getByText('Choose at least one activity.')).toBeOnTheScreen();
@@ -48,11 +48,11 @@ test('a failed save keeps the input and can be repeated', async () => {
   await renderApp({ account: await registerAdventurer(), path: PREFILLED_PATH });
   await fillFields({ 'Private note': 'With my sister' });
   const restore = failRequests('POST /availability');
-  await press('Save free days');
+  await press('Save availability');
   await screen.findByText(/Something went wrong/);
 
   restore();
-  await press('Save free days');
+  await press('Save availability');
 
   await screen.findByText('Nothing fits yet');
   expect(screen.getByText('With my sister')).toBeOnTheScreen();
@@ -60,10 +60,10 @@ test('a failed save keeps the input and can be repeated', async () => {
 
 test('an edit shows on the calendar', async () => {
   await openCalendarWithWindow();
-  await press('Edit free days');
+  await press('Edit availability');
 
   await press('100 km', 'radio');
-  await press('Save free days');
+  await press('Save availability');
 
   expect(await screen.findByText('Kayaking · 100 km around Bergen')).toBeOnTheScreen();
 });
@@ -72,7 +72,7 @@ test('a deleted window leaves the calendar', async () => {
   await openCalendarWithWindow();
   await press('Details');
 
-  await press('Delete free days');
+  await press('Delete availability');
   await press('Delete');
 
   expect(await screen.findByText('Nothing planned')).toBeOnTheScreen();
@@ -115,5 +115,5 @@ test('offline, the calendar stays and its writes are disabled', async () => {
   await goOffline();
 
   expect(screen.getByRole('button', { name: 'Add availability' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Edit free days' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Edit availability' })).toBeDisabled();
 });

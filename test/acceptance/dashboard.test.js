@@ -49,5 +49,5 @@ test('a failed load can be retried', async () => {
   restoreServer();
   await press('Retry');
 
-  expect(await screen.findByText('Seats filled this week')).toBeOnTheScreen();
+  expect(await screen.findByText('Places filled this week')).toBeOnTheScreen();
 });

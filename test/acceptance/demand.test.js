@@ -11,7 +11,7 @@ import {
 } from '../support/builders';
 import { fillFields, openTab, press } from '../support/interactions';
 import { failRequests, goOffline } from '../support/network';
-import { renderApp } from '../support/renderApp';
+import { renderApp, restartApp } from '../support/renderApp';
 
 const NEXT_SUNDAY = getWeekRange(getDateInDays(7)).to;
 const NEXT_WEEKEND = { startDate: shiftDate(NEXT_SUNDAY, -1), endDate: NEXT_SUNDAY };
@@ -45,7 +45,7 @@ test('check 7: a third Adventurer makes an uncovered cell appear with a count of
   await press(/^Where/);
   await press(/Use current location/);
   await screen.findByRole('button', { name: 'Where, Bergen' });
-  await press('Save free days');
+  await press('Save availability');
   await screen.findByText('Nothing fits yet');
   await backend.runJob('demand');
   await openDemand(organizer);
@@ -139,6 +139,17 @@ test('a company without activities measures from a town that it searches for', a
   await press(/Vestland, Norway/);
 
   expect(await screen.findByText(/^15 km away/)).toBeOnTheScreen();
+});
+
+test('the chosen town is remembered after a restart', async () => {
+  const app = await openDemand(await registerOrganizer());
+  await press('Choose a town');
+  await fillFields({ Town: 'bergen' });
+  await press(/Vestland, Norway/);
+
+  await restartApp(app, { path: '/demand' });
+
+  expect(await screen.findByText('Around Bergen')).toBeOnTheScreen();
 });
 
 test('a failed load offers a retry', async () => {

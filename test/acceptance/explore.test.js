@@ -71,7 +71,7 @@ test('the permission is requested only when the user asks for their location', a
 
 test('a blocked permission leads to the settings', async () => {
   const { platform } = await openExplore({ status: 'blocked' });
-  await press('Open Settings');
+  await press('Open settings');
   expect(platform.location.openSettings).toHaveBeenCalled();
 });
 

@@ -18,10 +18,10 @@ test('a window that is reopened and saved in Los Angeles keeps its dates', async
   const { id } = await account.api.post('/availability', { ...dates, ...area, types: ['hiking'] });
   await app.open(`/availability/${id}`, { account });
 
-  await app.press('Edit free days');
+  await app.press('Edit availability');
   await expect(page.getByText(/^24 – 28 .* 5 days$/)).toBeVisible();
-  await app.press('Save free days');
+  await app.press('Save availability');
 
-  await expect(page.getByText('Free days saved')).toBeVisible();
+  await expect(page.getByText('Availability saved')).toBeVisible();
   expect(await account.api.get(`/availability/${id}`)).toMatchObject(dates);
 });

@@ -24,7 +24,7 @@ test('free days become demand, and a response reaches the Adventurer', async ({
     await app.press('Kayaking');
     await app.press(/^Where/);
     await chooseTown(app, 'Trondheim');
-    await app.press('Save free days');
+    await app.press('Save availability');
     await copyAvailabilityToNewAdventurer(backend, adventurer);
     await copyAvailabilityToNewAdventurer(backend, adventurer);
     await backend.runJob('demand');

@@ -10,7 +10,7 @@ function patchActivity(app, changes) {
 
 scene('content', async ({ app, seed, capture }) => {
   await openActivity(app, seed);
-  await capture('', { isTall: true });
+  await capture('', { isTall: true, isWide: true });
   await app.press(/^Photo 1 of/);
   await capture('full-screen photo');
   await app.press('Close');

@@ -2,7 +2,7 @@ import { scene } from '../scene';
 
 scene('onboarding', async ({ app, capture }) => {
   await app.open('/');
-  await capture('1');
+  await capture('1', { isWide: true });
   await app.press('Next');
   await capture('2');
   await app.press('Next');
@@ -44,10 +44,5 @@ scene('login', async ({ app, capture }) => {
 scene('login expired', async ({ app, backend, capture }) => {
   const account = await backend.register({ role: 'adventurer' });
   await app.open('/', { account: { ...account, token: 'expired' } });
-  await capture();
-});
-
-scene('not found', async ({ app, capture }) => {
-  await app.open('/no-such-screen');
   await capture();
 });

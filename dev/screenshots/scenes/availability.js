@@ -14,7 +14,7 @@ scene('calendar', async ({ app, capture, seed, page }) => {
   await app.open('/calendar', { account: seed.adventurer });
   await capture();
   await selectDay({ app, page }, getDate(9));
-  await capture('free day', { isTall: true });
+  await capture('free day', { isTall: true, isWide: true });
   await app.network.goOffline();
   await capture('offline');
 });
@@ -40,7 +40,7 @@ scene('calendar error', async ({ app, capture, seed, page }) => {
 scene('form', async ({ app, capture, backend }) => {
   await app.open('/availability/new', { account: await backend.register({ role: 'adventurer' }) });
   await capture();
-  await app.press('Save free days');
+  await app.press('Save availability');
   await capture('invalid');
   await app.press('Next week');
   await app.press('Kayaking');
@@ -49,18 +49,20 @@ scene('form', async ({ app, capture, backend }) => {
   await app.fill('Town', 'Bergen');
   await app.press(/^Bergen.*Norway/);
   await capture('filled', { isTall: true });
-  await app.press('Save free days');
+  await app.press('Save availability');
   await capture('saved');
 });
 
 scene('window', async ({ app, capture, seed }) => {
   await app.open(`/availability/${seed.availabilityIds.matched}`, { account: seed.adventurer });
   await capture();
-  await app.press('Delete free days');
+  await app.press('Delete availability');
   await capture('delete');
-  await app.press('Keep them');
-  await app.press('Edit free days');
+  await app.press('Keep it');
+  await app.press('Edit availability');
   await capture('edit');
+  await app.network.goOffline();
+  await capture('edit offline');
 });
 
 scene('window with a response', async ({ app, capture, seed }) => {

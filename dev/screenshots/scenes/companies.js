@@ -17,6 +17,8 @@ scene('set-up', async ({ app, capture, backend }) => {
 scene('tab', async ({ app, capture, seed }) => {
   await app.open('/company', { account: seed.organizer });
   await capture();
+  await app.press('Drafts');
+  await capture('drafts');
   await app.network.goOffline();
   await capture('offline');
 });
@@ -57,6 +59,9 @@ scene('profile', async ({ app, capture, seed }) => {
   await capture(null, { isTall: true });
   await app.scrollTo('See all');
   await capture('reviews');
+  await app.network.goOffline();
+  await app.scrollTo("You're offline");
+  await capture('offline');
 });
 
 scene('profile gone', async ({ app, capture, seed }) => {

@@ -5,7 +5,7 @@ const LONG_NAME =
 
 scene('content', async ({ app, capture, seed }) => {
   await app.open('/dashboard', { account: seed.organizer });
-  await capture('online', { isTall: true });
+  await capture('online', { isTall: true, isWide: true });
   await app.network.goOffline();
   await capture('offline');
 });

@@ -4,7 +4,7 @@ const LONG_TOWN_NAME = 'Saint-Remy-en-Bouzemont-Saint-Genest-et-Isson';
 
 scene('demand', async ({ app, capture, seed, page }) => {
   await app.open('/demand', { account: seed.organizer });
-  await capture(undefined, { isTall: true });
+  await capture(undefined, { isTall: true, isWide: true });
   await page
     .getByRole('button', { name: /^Week of/ })
     .nth(1)
@@ -13,7 +13,7 @@ scene('demand', async ({ app, capture, seed, page }) => {
   await app.press(/^Clear Week of/);
   await app.press('Show map');
   await capture('map');
-  await app.press('Any dates');
+  await app.press('Any date');
   await capture('dates');
   await app.press('Close');
   await app.press('Show chart');
@@ -91,4 +91,6 @@ scene('longest text', async ({ app, capture, seed }) => {
 scene('proposals', async ({ app, capture, seed }) => {
   await app.open('/proposals', { account: seed.organizer });
   await capture();
+  await app.network.goOffline();
+  await capture('offline');
 });

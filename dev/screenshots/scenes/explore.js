@@ -16,7 +16,7 @@ const openExplore = (app, seed, settings) =>
 
 scene('content', async ({ app, seed, capture }) => {
   await openExplore(app, seed);
-  await capture();
+  await capture(undefined, { isWide: true });
   await app.press(/Nearest first/);
   await capture('list');
 });
@@ -51,6 +51,9 @@ scene('town search', async ({ app, seed, capture }) => {
   await capture('results');
   await app.fill('Town', 'zzzzqq');
   await capture('no match');
+  await app.network.fail('GET /geocode', { status: 429 });
+  await app.fill('Town', 'voss');
+  await capture('error');
 });
 
 for (const locationStatus of LOCATION_STATUSES) {

@@ -5,6 +5,8 @@ const getListRoute = (seed) => `/companies/${seed.organizer.user.companyId}/revi
 scene('list', async ({ app, capture, seed }) => {
   await app.open(getListRoute(seed), { account: seed.adventurer });
   await capture();
+  await app.network.goOffline();
+  await capture('offline');
 });
 
 scene('list empty', async ({ app, capture, seed }) => {

@@ -17,7 +17,7 @@ const MAX_BAR_HEIGHT = 56;
  *   value: number,
  *   description: string,
  *   isHighlighted?: boolean,
- * }} Bar `description` is announced by screen readers, e.g. "Monday, 4 seats".
+ * }} Bar `description` is announced by screen readers, e.g. "Monday, 4 places".
  */
 
 function BarColumn({ bar, maxValue, onPress }) {

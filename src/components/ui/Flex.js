@@ -1,6 +1,8 @@
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../theme';
+import { useIsLargeText } from './useScreenSize';
 
 /**
  * @typedef {import('react-native').ViewProps & {
@@ -34,6 +36,20 @@ export function Row({ gap = 'sm', align = 'center', wrap, style, ...flexProps })
       style={[styles.row, wrap && styles.wrap, style]}
       {...flexProps}
     />
+  );
+}
+
+/**
+ * A Row that gives each child a line of its own at large text sizes.
+ *
+ * @param {FlexProps} props
+ */
+export function AdaptiveRow({ children, ...rowProps }) {
+  if (!useIsLargeText()) return <Row {...rowProps}>{children}</Row>;
+  return (
+    <Column gap="sm" {...rowProps} align="stretch">
+      {Children.map(children, (child) => (child ? <Row>{child}</Row> : null))}
+    </Column>
   );
 }
 

@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
  */
 export function Heading({ title, meta, action }) {
   return (
-    <Row style={styles.heading}>
+    <Row wrap style={styles.heading}>
       <Text variant="section" role="heading" aria-level={2} style={styles.title}>
         {title}
       </Text>
@@ -35,7 +35,7 @@ export function Heading({ title, meta, action }) {
  */
 export function GroupLabel({ title, meta, style }) {
   return (
-    <Row style={[styles.groupLabel, style]}>
+    <Row wrap style={[styles.groupLabel, style]}>
       <Text variant="label" role="heading" aria-level={2} style={styles.title}>
         {title}
       </Text>
@@ -47,7 +47,7 @@ export function GroupLabel({ title, meta, style }) {
 const styles = StyleSheet.create({
   heading: { paddingTop: spacing.md, paddingHorizontal: spacing.xs },
   groupLabel: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   action: {
     alignItems: 'flex-end',
     justifyContent: 'center',

@@ -1,16 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Column } from './Flex';
+import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useScreenSize';
 
 /**
  * A row for a RowGroup. With `onPress` it is a button and ends in a chevron, unless `trailing` or
  * `meta` takes that position. `trailing` is part of the pressable area; a control of its own (a
- * Button, a Switch) goes in `action`. `children` render under the subtitle.
+ * Button, a Switch) goes in `action`. `children` render under the subtitle. At large text sizes
+ * the icon is left out, and `meta`, `trailing` and `action` move below the text.
  *
  * @param {import('react-native').PressableProps & {
  *   title: string,
@@ -43,30 +45,50 @@ export function ListItem({
   ...props
 }) {
   const Container = props.onPress ? Touchable : View;
+  const isLargeText = useIsLargeText();
+  const hasActionBeside = action && !isLargeText;
+  const accessories = Boolean(meta || trailing) && (
+    <Row gap="md">
+      {meta ? <Text variant="caption">{meta}</Text> : null}
+      {trailing}
+    </Row>
+  );
   return (
-    <View style={styles.row}>
-      <Container style={[styles.content, action && styles.contentBeforeAction, style]} {...props}>
-        {icon ? <IconCircle icon={icon} tone={iconTone} /> : leading}
+    <View style={!isLargeText && styles.row}>
+      <Container
+        style={[
+          styles.content,
+          hasActionBeside && styles.contentBeforeAction,
+          !isLargeText && styles.fill,
+          style,
+        ]}
+        {...props}
+      >
+        {icon ? !isLargeText && <IconCircle icon={icon} tone={iconTone} /> : leading}
         <Column fill gap="xxs">
-          <Text variant="rowTitle" color={titleColor} numberOfLines={titleLines}>
+          <Text
+            variant="rowTitle"
+            color={titleColor}
+            numberOfLines={isLargeText ? undefined : titleLines}
+          >
             {title}
           </Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
           {children}
+          {isLargeText && accessories}
         </Column>
-        {meta ? <Text variant="caption">{meta}</Text> : null}
-        {trailing}
+        {!isLargeText && accessories}
         {props.onPress && showChevron && <Icon name="chevron-right" />}
       </Container>
-      {action && <View style={styles.action}>{action}</View>}
+      {action && <View style={isLargeText ? styles.actionBelow : styles.action}>{action}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -76,4 +98,9 @@ const styles = StyleSheet.create({
   },
   contentBeforeAction: { paddingRight: spacing.sm },
   action: { maxWidth: '50%', paddingRight: spacing.lg, paddingVertical: spacing.sm },
+  actionBelow: {
+    alignItems: 'flex-start',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
 });

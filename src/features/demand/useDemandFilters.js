@@ -1,12 +1,14 @@
 import { useState } from 'react';
 
+import { useDemandTown } from './useDemandTown';
+
 /** The chart ignores `weekStart`, which is picked on it. `areaCell` is picked on the map. */
 const NO_FILTERS = { type: null, range: null, weekStart: null, areaCell: null };
 
 /** The filters of the Demand tab, and the query parameters that they stand for. */
 export function useDemandFilters() {
   const [filters, setFilters] = useState(NO_FILTERS);
-  const [town, setTown] = useState(null);
+  const [town, setTown] = useDemandTown();
   const { type, range, weekStart } = filters;
   const updateFilters = (changes) => setFilters({ ...filters, areaCell: null, ...changes });
 

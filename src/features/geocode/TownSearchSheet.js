@@ -52,7 +52,7 @@ function CurrentLocationOption({ onSelect }) {
           tone="warning"
           message={problem.message}
           action={
-            status === 'blocked' ? { label: 'Open Settings', onPress: openSettings } : undefined
+            status === 'blocked' ? { label: 'Open settings', onPress: openSettings } : undefined
           }
         />
       )}

@@ -16,14 +16,21 @@ export function OfflineHint() {
 }
 
 /**
- * A Button that starts a write. Offline it is disabled and marked with an icon; use it where the
+ * A Button that starts a write. Offline it is disabled; use it where the
  * screen's offline banner or an OfflineHint gives the reason.
  *
  * @param {import('../Button').ButtonProps} props
  */
 export function WriteButton(props) {
   if (useIsOnline()) return <Button {...props} />;
-  return <Button {...props} disabled icon="wifi-off" accessibilityHint={OFFLINE_REASON} />;
+  return (
+    <Button
+      {...props}
+      disabled
+      icon={props.icon && 'wifi-off'}
+      accessibilityHint={OFFLINE_REASON}
+    />
+  );
 }
 
 /**

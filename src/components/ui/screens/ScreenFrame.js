@@ -59,6 +59,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.surfaceMuted,
     backgroundColor: colors.surface,
   },
   floatingAction: { ...shadows.floating, position: 'absolute', right: spacing.gutter },

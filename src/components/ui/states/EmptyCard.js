@@ -1,30 +1,41 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../theme';
+import { radii, spacing } from '../../../theme';
+import { RidgeScene } from '../artwork/RidgeScene';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Column, Row } from '../Flex';
 import { IconCircle } from '../IconCircle';
 import { Text } from '../Text';
+import { useIsShortScreen } from '../useScreenSize';
 
 /**
  * Says that there is nothing to show, and what to do next. The first action is the accent one.
+ * `hasScene` draws a landscape behind the icon, for a card that is alone on its screen.
  *
  * @param {{
  *   icon: string,
  *   iconTone?: import('../../../theme/colors').ToneName,
+ *   hasScene?: boolean,
  *   title: string,
  *   message?: string,
  *   actions?: import('../Button').ButtonProps[],
  *   children?: import('react').ReactNode,
  * }} props
  */
-export function EmptyCard({ icon, iconTone, title, message, actions = [], children }) {
+export function EmptyCard({ icon, iconTone, hasScene, title, message, actions = [], children }) {
+  const showsScene = !useIsShortScreen() && hasScene;
   return (
     <Card style={styles.card}>
-      <IconCircle icon={icon} tone={iconTone} size={60} />
+      {showsScene ? (
+        <View style={styles.sceneFrame}>
+          <RidgeScene icon={icon} iconSize={60} style={styles.scene} />
+        </View>
+      ) : (
+        <IconCircle icon={icon} tone={iconTone} size={60} />
+      )}
       <Column gap="xs" style={styles.text}>
-        <Text variant="rowTitle" align="center">
+        <Text variant={showsScene ? 'section' : 'rowTitle'} align="center">
           {title}
         </Text>
         {message ? (
@@ -52,5 +63,12 @@ export function EmptyCard({ icon, iconTone, title, message, actions = [], childr
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: spacing.xl },
-  text: { maxWidth: 270 },
+  sceneFrame: {
+    alignSelf: 'stretch',
+    marginTop: -spacing.lg,
+    marginHorizontal: -spacing.sm,
+    marginBottom: spacing.sm,
+  },
+  scene: { height: 190, borderRadius: radii.photo },
+  text: { maxWidth: 290 },
 });

@@ -1,7 +1,7 @@
 import { useIsOnline } from '../../../api/useIsOnline';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { Column, Row } from '../Flex';
+import { AdaptiveRow, Column } from '../Flex';
 import { Text } from '../Text';
 import { EmptyCard } from './EmptyCard';
 import { LoadingRegion, RowsSkeleton } from './Skeleton';
@@ -10,13 +10,13 @@ import { LoadingRegion, RowsSkeleton } from './Skeleton';
 export function ErrorCard({ subject, error, onRetry }) {
   return (
     <Card>
-      <Row gap="md">
+      <AdaptiveRow gap="md">
         <Column fill gap="xxs" role="alert">
           <Text variant="rowTitle">{`We couldn't load ${subject}`}</Text>
           <Text variant="caption">{error.message}</Text>
         </Column>
         <Button label="Retry" variant="dark" size="small" onPress={() => onRetry()} />
-      </Row>
+      </AdaptiveRow>
     </Card>
   );
 }
@@ -46,6 +46,7 @@ export function QueryView({ query, subject, skeleton = <RowsSkeleton />, gone, c
   if (query.error?.status === 404) {
     return (
       <EmptyCard
+        hasScene
         icon="compass"
         title="This is no longer available"
         message="It may have been removed since you last saw it."

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Card, Column, Rating, Row, Text } from '../../../components/ui';
+import { Card, Column, Rating, Row, Text, useIsLargeText } from '../../../components/ui';
 import { formatDuration, formatLocalDateTime } from '../../../lib/dates';
 import { formatDistance } from '../../../lib/geo';
 import { formatPrice } from '../../../lib/money';
@@ -48,6 +48,7 @@ function Price({ amount, currency }) {
  */
 export function ActivityCard({ activity, onPress, badge }) {
   const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { id, title, type, difficulty, distanceKm, nextSession } = activity;
   const details = joinDetails(
     distanceKm !== undefined && formatDistance(distanceKm),
@@ -59,14 +60,19 @@ export function ActivityCard({ activity, onPress, badge }) {
     <Card
       padding="sm"
       onPress={onPress ?? (() => router.push(`/activities/${id}`))}
-      style={styles.card}
+      style={!isLargeText && styles.card}
     >
       <ActivityPhoto
         photo={activity.coverPhoto}
         type={type}
-        style={[styles.photo, { width: width * PHOTO_WIDTH_RATIO }]}
+        style={[styles.photo, !isLargeText && { width: width * PHOTO_WIDTH_RATIO }]}
       />
-      <Column fill justify="center" gap="xxs" style={styles.text}>
+      <Column
+        fill={!isLargeText}
+        justify="center"
+        gap="xxs"
+        style={[styles.text, isLargeText && styles.textBelow]}
+      >
         <Text variant="rowTitle" numberOfLines={2}>
           {title}
         </Text>
@@ -85,5 +91,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   photo: { minHeight: 104, borderRadius: radii.photo },
   text: { paddingVertical: spacing.xs, paddingRight: spacing.sm },
+  textBelow: { paddingLeft: spacing.sm },
   priceRow: { marginTop: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Column, Row, Text } from '../../../components/ui';
+import { AdaptiveRow, Card, Column, Text } from '../../../components/ui';
 import { usePlatform } from '../../../platform';
 import { radii, spacing } from '../../../theme';
 import { getPinIcon } from '../activityTypes';
@@ -41,12 +41,12 @@ export function MeetingPointCard({ activity }) {
     <Card padding="sm" gap="none">
       {map.isAvailable && <MeetingPointMap activity={activity} />}
       <Column gap="sm" style={styles.details}>
-        <Row gap="md">
+        <AdaptiveRow gap="md">
           <Column fill>
             <Text variant="rowTitle">{activity.placeName}</Text>
           </Column>
           <DirectionsButton destination={activity} />
-        </Row>
+        </AdaptiveRow>
         {activity.meetingInstructions ? <Text>{activity.meetingInstructions}</Text> : null}
       </Column>
     </Card>

@@ -1,6 +1,6 @@
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { FormScreen, Row, SelectField, TextField } from '../../../components/ui';
+import { AdaptiveRow, FormScreen, SelectField, TextField } from '../../../components/ui';
 import { getCurrencySymbol } from '../../../lib/money';
 import { ACTIVITY_TYPE_OPTIONS, DIFFICULTY_OPTIONS } from '../../activities/activityTypes';
 import { PhotoGridField } from '../../uploads/components/PhotoGridField';
@@ -51,7 +51,7 @@ export function ActivityForm({ editor, title, isDraft, banner, footerNotice, chi
         returnKeyType="next"
       />
       <SelectField control={control} name="type" label="Type" options={ACTIVITY_TYPE_OPTIONS} />
-      <Row gap="md" align="flex-start">
+      <AdaptiveRow gap="md" align="flex-start">
         <SelectField
           fill
           control={control}
@@ -68,7 +68,7 @@ export function ActivityForm({ editor, title, isDraft, banner, footerNotice, chi
           inputMode="decimal"
           returnKeyType="done"
         />
-      </Row>
+      </AdaptiveRow>
       <MeetingPointFields form={form} />
       <TextField
         multiline

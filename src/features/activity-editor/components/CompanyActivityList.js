@@ -29,7 +29,7 @@ const STATUS_FILTERS = {
   draft: {
     label: 'Drafts',
     empty: {
-      icon: 'edit-3',
+      icon: 'edit-2',
       title: 'No drafts',
       message: 'Save an activity as a draft to finish it later. Only you can see drafts.',
       actions: [POST_ACTION],
@@ -75,7 +75,7 @@ export function CompanyActivityList({ header, onRefresh }) {
 
   const filters = (
     <>
-      <Heading title="Activities" action={{ ...POST_ACTION, label: 'New' }} />
+      <Heading title="Activities" action={{ ...POST_ACTION, label: 'Post new' }} />
       <ChipRow>
         {Object.entries(STATUS_FILTERS).map(([value, { label }]) => (
           <Chip

@@ -3,7 +3,7 @@ import { Notice } from '../../../components/ui';
 const NOTICES = {
   draft: {
     tone: 'muted',
-    icon: 'edit-3',
+    icon: 'edit-2',
     title: 'Draft',
     message: 'Only you can see it until you publish.',
   },

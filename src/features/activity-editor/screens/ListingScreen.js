@@ -24,7 +24,7 @@ function ListingLinks({ activity: { id, pricePerPerson, currency, photos } }) {
   return (
     <RowGroup>
       <ListItem
-        icon="edit-3"
+        icon="edit-2"
         title="Edit details"
         subtitle={joinDetails(formatPrice(pricePerPerson, currency), photoCount)}
         onPress={() => openEditor(id)}
@@ -75,7 +75,7 @@ export function ListingScreen() {
       title={activity?.title}
       hero={<ActivityGallery activity={activity} />}
       isHeroLight={activity?.photos.length === 0}
-      actions={<IconButton icon="edit-3" label="Edit activity" onPress={() => openEditor(id)} />}
+      actions={<IconButton icon="edit-2" label="Edit activity" onPress={() => openEditor(id)} />}
       footer={!activity?.isHidden && <ListingFooter activity={activity} />}
       onRefresh={() => Promise.all([query.refetch(), sessionsQuery.refetch()])}
     >

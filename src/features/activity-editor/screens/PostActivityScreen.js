@@ -66,6 +66,7 @@ function SetUpFirstScreen() {
   return (
     <StackScreen title={TITLE}>
       <EmptyCard
+        hasScene
         icon="briefcase"
         title="Set up your company first"
         message="Your prices need a currency. It takes a minute."

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
-import { Text } from '../../../components/ui';
-import { useIsShortScreen } from '../useIsShortScreen';
+import { Text, useIsShortScreen } from '../../../components/ui';
 
 /** A bold line above a light one. */
 export function Headline({ title, subtitle, style }) {

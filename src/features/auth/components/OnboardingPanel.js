@@ -1,8 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Column, OnboardingScene, Text } from '../../../components/ui';
+import { Column, OnboardingScene, Text, useIsShortScreen } from '../../../components/ui';
 import { colors, radii, spacing } from '../../../theme';
-import { useIsShortScreen } from '../useIsShortScreen';
 import { Headline } from './Headline';
 
 /** One page of onboarding: a landscape above a two-weight headline. It scrolls at large text sizes. */

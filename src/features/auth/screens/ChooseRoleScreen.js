@@ -18,13 +18,13 @@ const ROLES = [
     role: 'adventurer',
     scene: 'fjord',
     title: "I'm an Adventurer",
-    description: 'Find activities nearby, book places and say when you are free.',
+    description: "Find activities nearby, book places and say when you're free.",
   },
   {
     role: 'organizer',
     scene: 'camp',
     title: "I'm an Organizer",
-    description: 'List your trips, fill your sessions and see what people ask for.',
+    description: 'Post your activities, fill your sessions and see what people ask for.',
   },
 ];
 

@@ -14,6 +14,7 @@ import {
   PasswordField,
   RidgeScene,
   SubmitButton,
+  useIsShortScreen,
 } from '../../../components/ui';
 import { radii, spacing } from '../../../theme';
 import { useLoginMutation } from '../api';
@@ -21,7 +22,6 @@ import { EmailField } from '../components/EmailField';
 import { Headline } from '../components/Headline';
 import { PromptLink } from '../components/PromptLink';
 import { loginSchema } from '../schemas';
-import { useIsShortScreen } from '../useIsShortScreen';
 
 export function LoginFormScreen() {
   const { email = '' } = useLocalSearchParams();

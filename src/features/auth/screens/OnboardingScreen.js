@@ -27,7 +27,7 @@ const PANELS = [
     scene: 'camp',
     headline: 'Book in a few taps.',
     subheadline: 'Then just show up\nand go.',
-    body: 'Pay the Organizer directly, and hear from us whenever the plan changes.',
+    body: 'Pay the organizer directly, and hear from us whenever the plan changes.',
   },
 ];
 

@@ -20,7 +20,7 @@ export function AvailabilityCard({ availability }) {
         <IconButton
           tone="plain"
           icon="edit-2"
-          label="Edit free days"
+          label="Edit availability"
           disabled={!isOnline}
           onPress={() => router.push(`/availability/${id}/edit`)}
         />

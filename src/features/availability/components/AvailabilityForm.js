@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, useFormState } from 'react-hook-form';
 
 import { setServerErrors } from '../../../api/formErrors';
-import { Field, FormScreen, Notice, SubmitButton, TextField } from '../../../components/ui';
+import { Field, FormScreen, Notice, SubmitButton, Text, TextField } from '../../../components/ui';
 import { ActivityTypePicker } from '../../activities/components/ActivityTypeChips';
 import { useSaveAvailabilityMutation } from '../api';
 import { availabilitySchema, NOTE_MAX_LENGTH, toAvailabilityRequest } from '../availabilitySchema';
@@ -10,7 +10,7 @@ import { AreaField } from './AreaField';
 import { FreeDaysField } from './FreeDaysField';
 
 const PRIVACY_STATEMENT =
-  'Organizers only see how many people want an activity in an area each week, once there are 3 or more, and never your name, exact location or note.';
+  'Organizers see only a count, from 3 people up. They never see your name, exact location or note.';
 
 function TypesField({ control }) {
   const { field, fieldState } = useController({ control, name: 'types' });
@@ -25,7 +25,12 @@ function TypesField({ control }) {
 function FirstFieldError({ control }) {
   const { errors } = useFormState({ control });
   const name = Object.keys(availabilitySchema.shape).find((fieldName) => errors[fieldName]);
-  return name ? <Notice tone="danger" message={errors[name].message} /> : null;
+  if (!name) return null;
+  return (
+    <Text variant="caption" color="danger" align="center">
+      {errors[name].message}
+    </Text>
+  );
 }
 
 /**
@@ -58,7 +63,7 @@ export function AvailabilityForm({ title, availabilityId, defaultValues, onSaved
         <>
           <FirstFieldError control={form.control} />
           <SubmitButton
-            label="Save free days"
+            label="Save availability"
             loading={mutation.isPending}
             onPress={saveAvailability}
           />

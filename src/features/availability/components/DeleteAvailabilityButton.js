@@ -14,19 +14,23 @@ export function DeleteAvailabilityButton({ availabilityId }) {
 
   function leaveScreen() {
     setIsConfirming(false);
-    showToast('Free days deleted');
+    showToast('Availability deleted');
     navigateBack();
   }
 
   return (
     <>
-      <IconButton icon="trash-2" label="Delete free days" onPress={() => setIsConfirming(true)} />
+      <IconButton
+        icon="trash-2"
+        label="Delete availability"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         isOpen={isConfirming}
-        title="Delete these free days?"
-        message="You won't hear about new matches for them, and organizers will stop counting you. Trips you have booked stay booked."
+        title="Delete availability?"
+        message="You won't hear about new matches for these days, and organizers will stop counting you. Trips you have booked stay booked."
         confirmLabel="Delete"
-        cancelLabel="Keep them"
+        cancelLabel="Keep it"
         loading={mutation.isPending}
         error={mutation.error}
         onConfirm={() => mutation.mutate(undefined, { onSuccess: leaveScreen })}

@@ -8,6 +8,7 @@ import {
   QueryView,
   RowsSkeleton,
   TabScreen,
+  useIsNarrowScreen,
   WriteButton,
 } from '../../../components/ui';
 import { getDatePart, getMonthRange, getToday } from '../../../lib/calendarDates';
@@ -22,6 +23,7 @@ import { DayAgenda } from '../components/DayAgenda';
 const getBookingDate = (booking) => getDatePart(booking.session.localStart);
 
 export function AdventurerCalendarScreen() {
+  const isNarrow = useIsNarrowScreen();
   const today = getToday();
   const [selectedDate, setSelectedDate] = useState(today);
   const windowsQuery = useAvailabilityListQuery();
@@ -49,7 +51,15 @@ export function AdventurerCalendarScreen() {
     <TabScreen
       eyebrow="Trips and free days"
       title="Calendar"
-      actions={<WriteButton size="small" icon="plus" label="Add availability" onPress={openForm} />}
+      actions={
+        <WriteButton
+          size="small"
+          icon="plus"
+          label={isNarrow ? 'Add' : 'Add availability'}
+          aria-label="Add availability"
+          onPress={openForm}
+        />
+      }
       query={windowsQuery}
       onRefresh={refetchAll}
     >

@@ -18,7 +18,7 @@ import { DeleteAvailabilityButton } from '../components/DeleteAvailabilityButton
 import { MatchingSessionCard } from '../components/MatchingSessionCard';
 import { AVAILABILITY_GONE } from '../goneState';
 
-const TITLE = 'Free days';
+const TITLE = 'Availability';
 
 const SKELETON = (
   <>
@@ -40,7 +40,7 @@ export function AvailabilityScreen() {
       <StackScreen title={TITLE} onRefresh={refetchAll}>
         <QueryView
           query={{ ...windowQuery, refetch: refetchAll }}
-          subject="these free days"
+          subject="this availability"
           skeleton={SKELETON}
           gone={AVAILABILITY_GONE}
         />
@@ -55,7 +55,7 @@ export function AvailabilityScreen() {
         <>
           <IconButton
             icon="edit-2"
-            label="Edit free days"
+            label="Edit availability"
             disabled={!isOnline}
             onPress={openForm}
           />

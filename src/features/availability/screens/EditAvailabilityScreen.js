@@ -14,7 +14,7 @@ import { toAvailabilityValues } from '../availabilitySchema';
 import { AvailabilityForm } from '../components/AvailabilityForm';
 import { AVAILABILITY_GONE } from '../goneState';
 
-const TITLE = 'Edit free days';
+const TITLE = 'Edit availability';
 
 const SKELETON = (
   <>
@@ -24,7 +24,7 @@ const SKELETON = (
 );
 
 function closeForm() {
-  showToast('Free days saved');
+  showToast('Availability saved');
   navigateBack();
 }
 
@@ -37,7 +37,7 @@ export function EditAvailabilityScreen() {
       <StackScreen title={TITLE} query={query}>
         <QueryView
           query={query}
-          subject="these free days"
+          subject="this availability"
           skeleton={SKELETON}
           gone={AVAILABILITY_GONE}
         />

@@ -2,16 +2,24 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { showToast } from '../../../components/ui';
 import { getToday } from '../../../lib/calendarDates';
+import { useSearchStore } from '../../explore/searchStore';
 import { useNotificationPrompt } from '../../notifications/useNotificationPrompt';
 import { parseAvailabilityParams } from '../availabilitySchema';
 import { AvailabilityForm } from '../components/AvailabilityForm';
 
 export function NewAvailabilityScreen() {
   const params = useLocalSearchParams();
+  const { center, radiusKm } = useSearchStore();
+  const exploredArea = center && {
+    lat: center.lat,
+    lng: center.lng,
+    placeName: center.name,
+    radiusKm,
+  };
   const promptForNotifications = useNotificationPrompt();
 
   function showMatches({ id }) {
-    showToast('Free days added');
+    showToast('Availability added');
     router.replace(`/availability/${id}`);
     promptForNotifications();
   }
@@ -19,7 +27,7 @@ export function NewAvailabilityScreen() {
   return (
     <AvailabilityForm
       title="Add availability"
-      defaultValues={parseAvailabilityParams(params, getToday())}
+      defaultValues={parseAvailabilityParams({ ...exploredArea, ...params }, getToday())}
       onSaved={showMatches}
     />
   );

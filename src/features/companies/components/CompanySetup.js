@@ -5,11 +5,11 @@ import { StorefrontFields } from './StorefrontFields';
 
 /** The Company tab of a company that has no currency yet. */
 export function CompanySetup({ company }) {
-  const storefront = useStorefrontForm(company, () => showToast('Your storefront is ready'));
+  const storefront = useStorefrontForm(company, () => showToast('Your company is ready'));
   return (
     <TabFormScreen
       eyebrow="Welcome"
-      title="Set up storefront"
+      title="Set up company"
       actions={<SettingsButton />}
       form={storefront.form}
       footer={
@@ -20,7 +20,7 @@ export function CompanySetup({ company }) {
         />
       }
     >
-      <Text>This is the page that adventurers see. You can change all of it later.</Text>
+      <Text>Only the name and currency are required. You can add the rest later.</Text>
       <StorefrontFields storefront={storefront} />
     </TabFormScreen>
   );

@@ -4,7 +4,7 @@ import { useSetFollowMutation } from '../api';
 export function FollowButton({ company }) {
   const setFollow = useSetFollowMutation(company.id);
   const appearance = company.isFollowed
-    ? { label: 'Unfollow', icon: 'check', variant: 'muted' }
+    ? { label: 'Unfollow', variant: 'muted' }
     : { label: 'Follow', icon: 'plus' };
   return (
     <WriteButton

@@ -25,6 +25,7 @@ export function FollowingList({ header }) {
       )}
       empty={
         <EmptyCard
+          hasScene
           icon="flag"
           title="You're not following anyone yet"
           message="Follow an organizer to hear about their new activities."

@@ -19,7 +19,7 @@ import { StorefrontFields } from '../components/StorefrontFields';
 import { StorefrontPreviewSheet } from '../components/StorefrontPreviewSheet';
 import { useStorefrontForm } from '../useStorefrontForm';
 
-const TITLE = 'Your storefront';
+const TITLE = 'Edit storefront';
 
 const SKELETON = (
   <>

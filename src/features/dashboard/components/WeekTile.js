@@ -3,7 +3,7 @@ import { formatWeekday } from '../../../lib/dates';
 import { getNumberFormatter } from '../../../lib/locale';
 
 function toBar({ date, booked, capacity }, today) {
-  const occupancy = capacity > 0 ? `${booked} of ${capacity} seats filled` : 'no sessions';
+  const occupancy = capacity > 0 ? `${booked} of ${capacity} places filled` : 'no sessions';
   return {
     key: date,
     label: formatWeekday(date, 'narrow'),
@@ -14,7 +14,7 @@ function toBar({ date, booked, capacity }, today) {
 }
 
 /**
- * Seats filled against capacity, with a bar for each day of the week.
+ * Places filled against capacity, with a bar for each day of the week.
  *
  * @param {Pick<import('../api').Dashboard, 'week' | 'today'>} props
  */
@@ -28,5 +28,5 @@ export function WeekTile({ week: { booked, capacity, days }, today }) {
         }
       : { figure: 'No sessions' };
   const bars = days.map((day) => toBar(day, today));
-  return <BarChartTile label="Seats filled this week" bars={bars} {...figures} />;
+  return <BarChartTile label="Places filled this week" bars={bars} {...figures} />;
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import {
+  AdaptiveRow,
   Column,
   FigureTile,
   QueryView,
@@ -48,7 +49,7 @@ function Overview({ dashboard }) {
   return (
     <>
       <WeekTile week={dashboard.week} today={dashboard.today} />
-      <Row gap="md" align="stretch">
+      <AdaptiveRow gap="md" align="stretch">
         <FigureTile figure={dashboard.upcomingBookingCount} caption="Bookings, next 7 days" />
         <FigureTile
           figure={dashboard.openDemandCount}
@@ -56,7 +57,7 @@ function Overview({ dashboard }) {
           tone="accentMuted"
           onPress={() => router.navigate('/demand')}
         />
-      </Row>
+      </AdaptiveRow>
       <WriteButton label="Post activity" icon="plus" onPress={() => router.push('/listings/new')} />
       <NewestBookings bookings={dashboard.newestBookings} />
       <NewReviews reviews={dashboard.newReviews} />

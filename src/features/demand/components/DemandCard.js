@@ -1,6 +1,17 @@
-import { Badge, Card, Column, IconCircle, Row, Text, WriteButton } from '../../../components/ui';
+import {
+  AdaptiveRow,
+  Badge,
+  Card,
+  Column,
+  IconCircle,
+  Row,
+  Text,
+  useIsLargeText,
+  WriteButton,
+} from '../../../components/ui';
 import { formatWeekday } from '../../../lib/dates';
 import { formatDistance } from '../../../lib/geo';
+import { getNumberFormatter } from '../../../lib/locale';
 import { joinDetails } from '../../../lib/text';
 import { ACTIVITY_TYPES } from '../../activities/activityTypes';
 import { formatDemandTitle, formatDemandWeek } from '../demandText';
@@ -13,6 +24,7 @@ function getCoverageBadge({ covered, coveredByOwnCompany }) {
 /** @param {{ cell: import('../api').Schemas['DemandCell'], onRespond: () => void }} props */
 export function DemandCard({ cell, onRespond }) {
   const { type, town, adventurerCount, bestDay, distanceKm } = cell;
+  const isLargeText = useIsLargeText();
   const details = joinDetails(
     distanceKm !== null && `${formatDistance(Math.max(1, Math.round(distanceKm)))} away`,
     bestDay && `Best day ${formatWeekday(bestDay, 'long')}`,
@@ -21,17 +33,17 @@ export function DemandCard({ cell, onRespond }) {
   return (
     <Card gap="sm">
       <Row accessible gap="md" align="flex-start">
-        <IconCircle icon={ACTIVITY_TYPES[type].icon} />
+        {!isLargeText && <IconCircle icon={ACTIVITY_TYPES[type].icon} />}
         <Column fill gap="xxs">
-          <Row align="flex-start">
+          <AdaptiveRow align="flex-start">
             <Column fill gap="xxs">
               <Text variant="rowTitle">{formatDemandTitle(type, town.name)}</Text>
               <Text variant="control" weight="semibold" color="textBody">
                 {formatDemandWeek(cell)}
               </Text>
             </Column>
-            <Column align="flex-end">
-              <Text variant="title">{adventurerCount}</Text>
+            <Column align={isLargeText ? 'flex-start' : 'flex-end'}>
+              <Text variant="title">{getNumberFormatter().format(adventurerCount)}</Text>
               <Text
                 variant="small"
                 weight="medium"
@@ -41,7 +53,7 @@ export function DemandCard({ cell, onRespond }) {
                 adventurers
               </Text>
             </Column>
-          </Row>
+          </AdaptiveRow>
           {details ? <Text variant="caption">{details}</Text> : null}
         </Column>
       </Row>

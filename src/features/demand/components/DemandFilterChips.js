@@ -41,7 +41,7 @@ export function DemandFilterChips({ filters, hasOrigin = true, onOpenSheet }) {
       />
       <FilterChip
         icon="calendar"
-        label="Any dates"
+        label="Any date"
         activeLabel={describeDates(filters)}
         onOpen={() => onOpenSheet('dates')}
         onClear={() => clearDates(null)}

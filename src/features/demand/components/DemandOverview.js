@@ -21,7 +21,7 @@ export function DemandOverview({ page, weeksQuery, filters, isMapShown, onChoose
     return (
       <Notice
         icon="map-pin"
-        title="Where do you run trips?"
+        title="Where do you guide?"
         message="Pick a town to see what people are asking for around it."
         action={{ label: 'Choose a town', onPress: onChooseTown }}
       />

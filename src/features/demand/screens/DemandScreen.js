@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { useAllPages } from '../../../api/useAllPages';
 import {
   Button,
   DateRangeSheet,
@@ -30,6 +31,7 @@ function NoDemand({ filters }) {
     : { label: 'Post activity', onPress: () => router.push('/listings/new') };
   return (
     <EmptyCard
+      hasScene
       icon="trending-up"
       title="No demand in this range"
       message="It shows up once 3 adventurers are free for the same activity, area and week."
@@ -47,6 +49,8 @@ export function DemandScreen() {
   const [isMapShown, setIsMapShown] = useState(false);
   const [openSheet, setOpenSheet] = useState(null);
   const page = cellsQuery.data;
+  // Nearby cells rank first, and the map needs all of them.
+  useAllPages(cellsQuery, { enabled: isMapShown && Boolean(page?.items.at(-1)?.isNearby) });
   const closeSheet = () => setOpenSheet(null);
 
   function toggleMap() {
@@ -123,7 +127,7 @@ export function DemandScreen() {
         onClose={closeSheet}
         range={filters.range}
         onChange={filters.selectRange}
-        clearLabel="Any dates"
+        clearLabel="Any date"
         minDate={getToday()}
       />
       {sheetProps && <RespondSheet {...sheetProps} />}

@@ -13,6 +13,7 @@ export function ProposalsScreen() {
       renderItem={({ item }) => <ProposalCard proposal={item} />}
       empty={
         <EmptyCard
+          hasScene
           icon="send"
           title="No proposals yet"
           message="Respond to demand, and the adventurers behind it hear from you. Watch those sessions fill up here."

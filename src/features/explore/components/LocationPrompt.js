@@ -20,7 +20,7 @@ export function LocationPrompt({ deviceLocation, onLocate, onSearchTown }) {
     locating: [searchTown],
     undetermined: [locate, searchTown],
     denied: [searchTown, locate],
-    blocked: [searchTown, { label: 'Open Settings', onPress: deviceLocation.openSettings }],
+    blocked: [searchTown, { label: 'Open settings', onPress: deviceLocation.openSettings }],
     servicesOff: [searchTown, retry],
     timeout: [searchTown, retry],
   };

@@ -1,10 +1,15 @@
 import { selectionAsync } from 'expo-haptics';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable, useTabBarInsets } from '../../../components/ui';
 import { colors, radii, shadows, sizes, spacing } from '../../../theme';
 
 const MAX_BADGE_COUNT = 9;
+
+// Content fades out behind the bar, so that no cut-off line shows beneath it.
+const FADE_COLORS = [colors.backgroundClear, colors.background];
+const FADE_LOCATIONS = [0, 0.5];
 
 function TabBadge({ count }) {
   return (
@@ -41,7 +46,7 @@ function TabButton({ title, icon, badgeCount, isSelected, onPress }) {
 
 /** The floating tab bar. Screens keep clear of it with `useTabBarInsets`. */
 export function PillTabBar({ state, descriptors, navigation }) {
-  const { offset } = useTabBarInsets();
+  const { offset, clearance } = useTabBarInsets();
 
   function selectTab(route) {
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -50,25 +55,33 @@ export function PillTabBar({ state, descriptors, navigation }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: offset }]}>
-      {state.routes.map((route, index) => {
-        const { title, icon, tabBarBadge } = descriptors[route.key].options;
-        return (
-          <TabButton
-            key={route.key}
-            title={title}
-            icon={icon}
-            badgeCount={tabBarBadge}
-            isSelected={index === state.index}
-            onPress={() => selectTab(route)}
-          />
-        );
-      })}
-    </View>
+    <>
+      <LinearGradient
+        colors={FADE_COLORS}
+        locations={FADE_LOCATIONS}
+        style={[styles.fade, { height: clearance }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom: offset }]}>
+        {state.routes.map((route, index) => {
+          const { title, icon, tabBarBadge } = descriptors[route.key].options;
+          return (
+            <TabButton
+              key={route.key}
+              title={title}
+              icon={icon}
+              badgeCount={tabBarBadge}
+              isSelected={index === state.index}
+              onPress={() => selectTab(route)}
+            />
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     ...shadows.floating,
     position: 'absolute',

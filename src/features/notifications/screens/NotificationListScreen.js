@@ -35,6 +35,7 @@ function MarkAllReadButton() {
 function NoNotifications() {
   return (
     <EmptyCard
+      hasScene
       icon="inbox"
       title="Nothing here yet"
       message="Bookings, changes to your trips and matches for your free days will show up here."

@@ -5,8 +5,10 @@ import { useStatisticsQuery } from '../api';
 import { SettingsButton } from './SettingsButton';
 
 const AVATAR_SIZE = 68;
+const MAX_LARGE_NAME_LENGTH = 20;
 
 function formatStatistics({ tripCount, reviewCount, followCount }) {
+  if (tripCount + reviewCount + followCount === 0) return 'Adventurer';
   return joinDetails(
     formatCount(tripCount, 'trip'),
     formatCount(reviewCount, 'review'),
@@ -17,6 +19,7 @@ function formatStatistics({ tripCount, reviewCount, followCount }) {
 /** The list below reports a failure to load, so this only leaves out what it lacks. */
 export function ProfileHeader() {
   const user = useMeQuery().data;
+  const name = user?.displayName ?? 'Profile';
   const statisticsQuery = useStatisticsQuery();
   return (
     <Row gap="md">
@@ -26,8 +29,12 @@ export function ProfileHeader() {
         <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius="round" />
       )}
       <Column fill gap="xxs">
-        <Text variant="title" role="heading" numberOfLines={2}>
-          {user?.displayName ?? 'Profile'}
+        <Text
+          variant={name.length > MAX_LARGE_NAME_LENGTH ? 'section' : 'title'}
+          role="heading"
+          numberOfLines={2}
+        >
+          {name}
         </Text>
         {statisticsQuery.data && (
           <Text variant="caption">{formatStatistics(statisticsQuery.data)}</Text>

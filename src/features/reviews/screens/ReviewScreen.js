@@ -30,6 +30,7 @@ export function ReviewScreen() {
       <QueryView query={query} subject="this trip" skeleton={SKELETON}>
         {() => (
           <EmptyCard
+            hasScene
             icon="star"
             title="Nothing to review yet"
             message="You can review a trip once you've been on it."

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 
 import {
+  AdaptiveRow,
   Column,
   DatePickerField,
-  Row,
   SelectField,
   TextField,
   TimePickerField,
@@ -36,7 +36,7 @@ export function SessionFields({ control, prefix = '', timeZone, capacityHint }) 
   const durationMin = useWatch({ control, name: `${prefix}durationMin` });
   return (
     <Column gap="lg">
-      <Row gap="md">
+      <AdaptiveRow gap="md">
         <DatePickerField
           fill
           control={control}
@@ -51,7 +51,7 @@ export function SessionFields({ control, prefix = '', timeZone, capacityHint }) 
           label="Start time"
           hint={timeZone && formatForeignTimeZone(timeZone)}
         />
-      </Row>
+      </AdaptiveRow>
       <SelectField
         control={control}
         name={`${prefix}durationMin`}

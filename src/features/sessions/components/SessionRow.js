@@ -1,7 +1,15 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Column, Icon, ProgressBar, Row, Text, Touchable } from '../../../components/ui';
+import {
+  AdaptiveRow,
+  Badge,
+  Column,
+  Icon,
+  ProgressBar,
+  Text,
+  Touchable,
+} from '../../../components/ui';
 import { countDaysBetween } from '../../../lib/calendarDates';
 import { formatForeignTimeZone, formatLocalTime, formatShortDate } from '../../../lib/dates';
 import { getClockOptions } from '../../../lib/locale';
@@ -51,7 +59,7 @@ export function SessionRow({ session, showDate = false }) {
         </Text>
       </Column>
       <Column fill gap="sm">
-        <Row>
+        <AdaptiveRow>
           <Column fill>
             <Text variant="rowTitle" color={color} numberOfLines={2}>
               {title}
@@ -59,7 +67,7 @@ export function SessionRow({ session, showDate = false }) {
             {zone && <Text variant="caption">{zone}</Text>}
           </Column>
           {cancelled ? <Badge label="Cancelled" /> : <Text variant="caption">{fill}</Text>}
-        </Row>
+        </AdaptiveRow>
         {!cancelled && <ProgressBar value={session.booked} max={session.capacity} />}
       </Column>
       {!cancelled && <Icon name="chevron-right" />}

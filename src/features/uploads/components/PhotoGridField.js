@@ -37,7 +37,7 @@ export function PhotoGridField({ uploads, error }) {
           </View>
         ))}
         {photos.length < maxCount && (
-          <View style={styles.cell}>
+          <View style={photos.length > 0 ? styles.cell : styles.onlyCell}>
             <AddPhotoTile label="Add photos" onPress={uploads.addPhotos} />
           </View>
         )}
@@ -48,5 +48,6 @@ export function PhotoGridField({ uploads, error }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  onlyCell: { width: '100%', height: 120, padding: spacing.xs },
   cell: { width: '33.33%', aspectRatio: 1.1, padding: spacing.xs },
 });
