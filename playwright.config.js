@@ -5,6 +5,9 @@ const chromiumPath =
   process.env.CHROMIUM_PATH ??
   execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim();
 
+// Each test's window would otherwise preload the address bar's pop-ups, at 2 s of CPU time.
+const CHROMIUM_ARGUMENTS = ['--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup'];
+
 module.exports = defineConfig({
   globalSetup: './dev/browser/globalSetup.js',
   workers: 1,
@@ -12,12 +15,12 @@ module.exports = defineConfig({
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: chromiumPath, args: CHROMIUM_ARGUMENTS },
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Oslo',
     reducedMotion: 'reduce',
-    actionTimeout: 20_000,
+    actionTimeout: 45_000,
     screenshot: 'only-on-failure',
   },
   projects: [

@@ -39,7 +39,10 @@ export function MapOverlay({ map, attributionOffset = 0, ...markerProps }) {
         visibleFeatures={visibleFeatures}
         onClusterPress={expandCluster}
       />
-      <Text style={[styles.attribution, { bottom: attributionOffset + 6 }]}>
+      <Text
+        allowFontScaling={false}
+        style={[styles.attribution, { bottom: attributionOffset + 6 }]}
+      >
         © OpenStreetMap, GeoNames
       </Text>
     </MapContext>

@@ -21,7 +21,7 @@ const layers = [
     ...water,
     id: 'shore',
     type: 'line',
-    layout: { 'line-join': 'round' },
+    layout: { 'line-join': 'bevel' },
     paint: { 'line-color': SHORE_COLOR, 'line-width': 14, 'line-blur': 10 },
   },
   {

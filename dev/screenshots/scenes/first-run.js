@@ -51,7 +51,9 @@ scene('organizer', async ({ app, capture, page }) => {
     'Company name': 'Ridge Trails Co',
     'Your name': 'Eli Berg',
   });
-  await page.getByRole('combobox', { name: 'Currency' }).selectOption('NOK');
+  await page
+    .getByRole('combobox', { name: 'Currency' })
+    .selectOption({ label: 'Norwegian krone (NOK)' });
   await app.press('Finish set-up');
   await capture('1 company');
   await app.press('Post activity');

@@ -29,7 +29,13 @@ export function Chip({
   const pill = (
     <View style={[styles.pill, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={17} color={foreground} />}
-      <Text variant="control" weight="semibold" color={foreground} style={styles.label}>
+      <Text
+        variant="control"
+        weight="semibold"
+        color={foreground}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -86,6 +92,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 38,
     minWidth: sizes.touchTarget,
+    paddingVertical: spacing.xs,
     paddingHorizontal: 14,
     borderRadius: radii.round,
   },

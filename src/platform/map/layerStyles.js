@@ -1,8 +1,8 @@
 import { colors } from '../../theme';
 
 export const CLUSTER_OPTIONS = {
-  // Clusters are computed at whole zoom levels, so this spans 52 to 104 points: a pin's width.
-  radius: 52,
+  // Clusters are computed at whole zoom levels, so this spans 40 to 80 points, up to a pin's width.
+  radius: 40,
   maxZoom: 17,
   // A cluster is highlighted when any of its pins is.
   properties: {

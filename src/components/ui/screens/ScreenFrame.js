@@ -26,7 +26,7 @@ export function ScreenFooter({ children }) {
 }
 
 /** A dark WriteButton that floats above the tab bar. */
-export function FloatingAction(buttonProps) {
+function FloatingAction(buttonProps) {
   const { clearance } = useTabBarInsets();
   return (
     <WriteButton

@@ -75,7 +75,7 @@ export function ActivityForm({ editor, title, isDraft, banner, footerNotice, chi
         control={control}
         name="description"
         label="Description"
-        placeholder="What you'll do, what is included and what to bring"
+        placeholder="What you'll do and what to bring"
         maxLength={ACTIVITY_LIMITS.description.maxLength}
       />
       {children}

@@ -20,7 +20,8 @@ export function OnboardingPanel({ scene, headline, subheadline, body }) {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
-  scene: { minHeight: 180 },
+  // Any lower, and the header would lie over the dark ridges.
+  scene: { minHeight: 270 },
   tallPanel: { minHeight: 232, paddingTop: spacing.xxl },
   panel: {
     marginTop: -radii.sheet,

@@ -44,12 +44,7 @@ export function DemandCard({ cell, onRespond }) {
             </Column>
             <Column align={isLargeText ? 'flex-start' : 'flex-end'}>
               <Text variant="title">{getNumberFormatter().format(adventurerCount)}</Text>
-              <Text
-                variant="small"
-                weight="medium"
-                color="textSecondary"
-                maxFontSizeMultiplier={1.3}
-              >
+              <Text variant="small" weight="medium" color="textSecondary">
                 adventurers
               </Text>
             </Column>
