@@ -1,4 +1,5 @@
 const { mapSequentially } = require('./mapSequentially');
+const { seedRoster } = require('./roster');
 const {
   completePastSessions,
   createBooking,
@@ -7,6 +8,7 @@ const {
   createSession,
   fillSession,
 } = require('./sessions');
+const { seedWaitlists } = require('./waitlist');
 
 const OCCUPANCY_RATES = [0.6, 0.4, 0.8, 0.5, 0.7];
 const MAXIMUM_PARTICIPANT_COUNT = 8;
@@ -65,12 +67,15 @@ async function seedUpcomingTrips(context) {
     createSession(hike, dayOffset, { time: '06:30' }),
   );
   await fillSession(nearlyFull, nearlyFull.capacity - 2, community, 0);
-  await fillSession(full, full.capacity - 2, community, 5);
+  const fullSessionBookings = await fillSession(full, full.capacity - 2, community, 5);
   const upcoming = await createBooking(adventurer, full, 2);
+  await seedWaitlists(context, full);
 
   const paddle = await createSession(getActivity('Sunset Lake Paddle'), 6, { time: '14:00' });
   await createBooking(adventurer, paddle, 3);
   await createBooking(adventurer, await createSession(getActivity('Red Deer at Dusk'), 12), 1);
+
+  await seedRoster(organizer, fullSessionBookings);
 
   const cancelledBooking = await createBooking(adventurer, cancelled, 1);
   const reason = 'Gale warning for the summit. We are sorry, and hope to see you another day.';

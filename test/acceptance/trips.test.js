@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { addHours } from 'date-fns';
 
 import { createBookedTrip, registerAdventurer } from '../support/builders';
-import { press } from '../support/interactions';
+import { fillFields, press } from '../support/interactions';
 import { goOffline } from '../support/network';
 import { renderApp, restartApp, waitUntilStored } from '../support/renderApp';
 
@@ -29,6 +30,33 @@ test('changing the party size updates the trip and the session', async () => {
 
   expect(await screen.findByText('Pay €90 to Ridge Trails Co directly')).toBeOnTheScreen();
   expect(await fetchSession(trip)).toMatchObject({ booked: 2 });
+});
+
+test('a phone number can be added to a trip after booking', async () => {
+  const trip = await createBookedTrip();
+  await openTrip(trip);
+
+  await press(/^Phone and note/);
+  await fillFields({ 'Phone (optional)': '912 34 567' });
+  await press('Save');
+
+  expect(await screen.findByText('912 34 567')).toBeOnTheScreen();
+  expect(await fetchSession(trip)).toMatchObject({ roster: [{ phone: '912 34 567' }] });
+});
+
+test("a trip is offered to the phone's calendar with its times and meeting point", async () => {
+  const trip = await createBookedTrip();
+  const { platform } = await openTrip(trip);
+
+  await press('Add to calendar');
+
+  expect(platform.addCalendarEvent).toHaveBeenCalledWith({
+    title: 'Dawn Ridge Hike',
+    start: new Date(trip.session.start),
+    end: addHours(trip.session.start, 4),
+    timeZone: 'Europe/Oslo',
+    location: 'Fløyen, Bergen',
+  });
 });
 
 test('cancelling a trip asks first and frees its places', async () => {

@@ -96,6 +96,9 @@ scene('trip', async ({ app, capture, seed }) => {
   await app.press('Change party size');
   await capture('party size');
   await app.press('Close');
+  await app.press(/^Phone and note/);
+  await capture('phone and note');
+  await app.press('Close');
   await app.press('Cancel booking');
   await capture('cancel');
   await app.press('Keep booking');

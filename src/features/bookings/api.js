@@ -3,11 +3,13 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { api, fetchJson } from '../../api/client';
 import { findCachedItem } from '../../api/findCachedItem';
 import { queryKeys } from '../../api/queryKeys';
+import { useAllPages } from '../../api/useAllPages';
 import { useInvalidate } from '../../api/useInvalidate';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 /** @typedef {Schemas['Trip']} Trip A booking with its session, activity, company and review. */
+/** @typedef {Schemas['WaitlistEntry']} WaitlistEntry */
 
 const LISTS_KEY = [...queryKeys.bookings, 'list'];
 
@@ -34,6 +36,12 @@ export function useBookingQuery(bookingId) {
     staleTime: 0,
     ...findCachedItem(queryClient, LISTS_KEY, bookingId),
   });
+}
+
+/** The user's waitlist entries. Each item is a {@link WaitlistEntry}. */
+export function useWaitlistQuery({ enabled = true } = {}) {
+  const queryKey = [...queryKeys.bookings, 'waitlist'];
+  return useAllPages(usePagedQuery({ queryKey, path: '/waitlist', enabled }));
 }
 
 /** Passed as `onSettled`: a refusal means that the cache is stale, and a timeout may hide a write. */
@@ -67,9 +75,32 @@ export function useUpdateBookingMutation(bookingId) {
   });
 }
 
+export function useUpdateContactMutation(bookingId) {
+  return useMutation({
+    /** @param {Schemas['UpdateContactRequest']} request */
+    mutationFn: async (request) => (await api.put(`/bookings/${bookingId}/contact`, request)).data,
+    onSettled: useInvalidate(queryKeys.bookings),
+  });
+}
+
 export function useCancelBookingMutation(bookingId) {
   return useMutation({
     mutationFn: async () => (await api.post(`/bookings/${bookingId}/cancel`)).data,
+    onSettled: useInvalidateBookings(),
+  });
+}
+
+export function useJoinWaitlistMutation() {
+  return useMutation({
+    /** @param {Schemas['JoinWaitlistRequest']} request */
+    mutationFn: async (request) => (await api.post('/waitlist', request)).data,
+    onSettled: useInvalidateBookings(),
+  });
+}
+
+export function useLeaveWaitlistMutation() {
+  return useMutation({
+    mutationFn: (entryId) => api.delete(`/waitlist/${entryId}`),
     onSettled: useInvalidateBookings(),
   });
 }

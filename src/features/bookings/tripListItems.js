@@ -2,21 +2,25 @@ function buildLabel(title) {
   return { key: title, kind: 'label', title };
 }
 
-function buildRows(kind, trips) {
-  return trips.map((trip, index) => ({
-    key: `${kind}-${trip.id}`,
+function buildRows(kind, records) {
+  return records.map((record, index) => ({
+    key: `${kind}-${record.id}`,
     kind,
-    trip,
+    record,
     isFirst: index === 0,
-    isLast: index === trips.length - 1,
+    isLast: index === records.length - 1,
   }));
 }
 
 function buildUpcomingItems([nextTrip, ...laterTrips]) {
   if (!nextTrip) return [{ key: 'noUpcoming', kind: 'noUpcoming' }];
-  const nextItem = { key: `next-${nextTrip.id}`, kind: 'next', trip: nextTrip };
+  const nextItem = { key: `next-${nextTrip.id}`, kind: 'next', record: nextTrip };
   if (laterTrips.length === 0) return [nextItem];
   return [nextItem, buildLabel('Later'), ...buildRows('upcoming', laterTrips)];
+}
+
+function buildWaitlistItems(entries) {
+  return entries.length > 0 ? [buildLabel('Waitlist'), ...buildRows('waitlist', entries)] : [];
 }
 
 function buildPastItems(trips) {
@@ -26,12 +30,13 @@ function buildPastItems(trips) {
   return [buildLabel(hasCancelled ? 'Past and cancelled' : 'Past'), ...buildRows('past', trips)];
 }
 
-/** Flattens both periods into the rows of one list. `pastTrips` is undefined until it has loaded. */
-export function buildTripListItems(upcomingTrips, pastTrips) {
-  if (upcomingTrips.length === 0 && pastTrips?.length === 0) return [];
+/** Flattens the sections into the rows of one list. `pastTrips` is undefined until it has loaded. */
+export function buildTripListItems(upcomingTrips, pastTrips, waitlistEntries = []) {
+  if ([upcomingTrips, pastTrips, waitlistEntries].every((list) => list?.length === 0)) return [];
   return [
     buildLabel('Upcoming'),
     ...buildUpcomingItems(upcomingTrips),
+    ...buildWaitlistItems(waitlistEntries),
     ...buildPastItems(pastTrips),
   ];
 }

@@ -2,8 +2,8 @@ import { buildTripListItems } from './tripListItems';
 
 const CONFIRMED = { id: 'a', status: 'confirmed' };
 
-function describeItems(upcomingTrips, pastTrips) {
-  return buildTripListItems(upcomingTrips, pastTrips).map((item) => item.title ?? item.kind);
+function describeItems(...sections) {
+  return buildTripListItems(...sections).map((item) => item.title ?? item.kind);
 }
 
 test('only the first upcoming trip gets the large card', () => {
@@ -26,6 +26,15 @@ test('upcoming trips are listed while the past ones are unavailable', () => {
 
 test('the past section says so when it holds a cancelled trip', () => {
   expect(describeItems([], [{ id: 'b', status: 'cancelled' }])).toContain('Past and cancelled');
+});
+
+test('waitlist entries are listed also without any trip', () => {
+  expect(describeItems([], [], [{ id: 'c' }])).toEqual([
+    'Upcoming',
+    'noUpcoming',
+    'Waitlist',
+    'waitlist',
+  ]);
 });
 
 test('the list is empty without any trip', () => {

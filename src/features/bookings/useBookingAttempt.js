@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useState } from 'react';
 
+import { setServerErrors } from '../../api/formErrors';
 import { useNotificationPrompt } from '../notifications/useNotificationPrompt';
 import { useCreateBookingMutation } from './api';
 
@@ -10,11 +11,14 @@ import { useCreateBookingMutation } from './api';
  * attempt has the same idempotency key, so a retry after a timeout cannot book twice.
  *
  * @param {{ pricePerPerson: string }} activity
- * @param {import('../sessions/api').Session} session
+ * @param {import('./useSessionSelection').SessionSelection['session']} session
+ * @param {import('react-hook-form').UseFormReturn} contactForm
  */
-export function useBookingAttempt(activity, session) {
+export function useBookingAttempt(activity, session, contactForm) {
   const [idempotencyKey] = useState(() => randomUUID());
-  const [requestedParticipants, setParticipants] = useState(1);
+  const [requestedParticipants, setParticipants] = useState(
+    session.waitlistEntry?.participants ?? 1,
+  );
   const [remainingCapacity, setRemainingCapacity] = useState(session.remainingCapacity);
   // Held in state, so that only a refusal, which the user sees, can change the price in the sheet.
   const [pricePerPerson, setPricePerPerson] = useState(activity.pricePerPerson);
@@ -28,24 +32,27 @@ export function useBookingAttempt(activity, session) {
     promptForNotifications();
   }
 
-  function handleError({ code, problem }) {
+  function handleError(error) {
+    const { code, problem } = error;
+    if (code === 'validation_failed') setServerErrors(contactForm, error);
     if (code === 'session_full') setRemainingCapacity(problem.remainingCapacity);
     if (code === 'price_changed') setPricePerPerson(problem.pricePerPerson);
   }
 
-  function submit() {
+  const submit = contactForm.handleSubmit((contact) => {
     const request = { sessionId: session.id, participants, expectedPricePerPerson: pricePerPerson };
     mutation.mutate(
-      { ...request, idempotencyKey },
+      { ...request, ...contact, idempotencyKey },
       { onSuccess: handleSuccess, onError: handleError },
     );
-  }
+  });
 
   return {
     participants,
     setParticipants,
     remainingCapacity,
     pricePerPerson,
+    contactForm,
     submit,
     isPending: mutation.isPending,
     error: mutation.error,

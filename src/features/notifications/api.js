@@ -26,7 +26,12 @@ export function useNotificationsQuery() {
 export function useNotificationPolling() {
   const platform = usePlatform();
   const isAdventurer = useAuthStore((state) => state.role === 'adventurer');
-  const refreshAffectedData = useInvalidate(LIST_KEY, queryKeys.bookings, queryKeys.availability);
+  const refreshAffectedData = useInvalidate(
+    LIST_KEY,
+    queryKeys.bookings,
+    queryKeys.availability,
+    queryKeys.sessions,
+  );
 
   const { data } = useQuery({
     queryKey: POLL_KEY,

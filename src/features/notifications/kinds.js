@@ -7,6 +7,9 @@ const KINDS = {
   review_reply: { icon: 'message-circle', route: '/reviews' },
   new_activity: { icon: 'flag', route: '/activities' },
   availability_match: { icon: 'calendar', route: '/activities' },
+  announcement: { icon: 'message-circle', route: '/bookings' },
+  waitlist_opening: { icon: 'users', route: '/activities' },
+  waitlist_cancelled: { icon: 'x', route: '/activities', tone: 'danger' },
   trip_reminder: { route: '/bookings' },
 };
 

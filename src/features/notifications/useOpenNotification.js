@@ -13,7 +13,11 @@ import { getTargetHref } from './kinds';
 export function useOpenNotification() {
   const { notifications } = usePlatform();
   const { mutate: markRead } = useMarkReadMutation();
-  const refreshTargets = useInvalidate(queryKeys.bookings, queryKeys.activities);
+  const refreshTargets = useInvalidate(
+    queryKeys.bookings,
+    queryKeys.activities,
+    queryKeys.sessions,
+  );
 
   return function openNotification({ id, kind, targetId, read }) {
     if (id && !read) {

@@ -92,6 +92,15 @@ export function useCreateSessionMutation() {
   });
 }
 
+export function useSendAnnouncementMutation(sessionId) {
+  return useMutation({
+    /** @param {Schemas['SendAnnouncementRequest']} request */
+    mutationFn: async (request) =>
+      (await api.post(`/sessions/${sessionId}/announcements`, request)).data,
+    onSuccess: useInvalidate(queryKeys.sessions),
+  });
+}
+
 export function useUpdateSessionMutation(sessionId) {
   return useMutation({
     /** @param {Schemas['UpdateSessionRequest']} request */

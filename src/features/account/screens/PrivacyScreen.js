@@ -13,7 +13,7 @@ const SECTIONS = [
       {
         icon: 'bookmark',
         title: 'What you do here',
-        text: "Your trips, reviews, follows and notifications. For an Organizer: the company's storefront, activities, sessions and photos.",
+        text: "Your trips, waitlists, reviews, follows and notifications. For an Organizer: the company's storefront, activities, sessions and photos.",
       },
       {
         icon: 'flag',
@@ -34,6 +34,11 @@ const SECTIONS = [
         icon: 'eye',
         title: 'Your name and photo',
         text: 'On your reviews, and to the Organizer of a trip you book. They never see your email.',
+      },
+      {
+        icon: 'phone',
+        title: 'A phone number or note',
+        text: 'If you add one to a booking, only its Organizer sees it. They can export it with their guest list.',
       },
       {
         icon: 'bar-chart-2',
@@ -63,7 +68,7 @@ const SECTIONS = [
       {
         icon: 'trash-2',
         title: 'Delete your account in Settings',
-        text: 'Your details, free days, follows, blocks and notifications are erased at once, and your photos within an hour. Reviews, reports and past trips stay without your name. A company keeps its name and activities on past trips.',
+        text: 'Your details, phone numbers, notes, waitlists, free days, follows, blocks and notifications are erased at once, and your photos within an hour. Reviews, reports and past trips stay without your name. A company keeps its name and activities on past trips.',
       },
     ],
   },

@@ -5,6 +5,7 @@ import { Heading, HeroScreen, navigateBack, Notice, RowGroup } from '../../../co
 import { ActivitySessionList } from '../../bookings/components/ActivitySessionList';
 import { BookingBar } from '../../bookings/components/BookingBar';
 import { BookingSheet } from '../../bookings/components/BookingSheet';
+import { WaitlistSheet } from '../../bookings/components/WaitlistSheet';
 import { useSessionSelection } from '../../bookings/useSessionSelection';
 import { CompanyRow } from '../../companies/components/CompanyRow';
 import { HiddenNotice } from '../../moderation/components/HiddenNotice';
@@ -93,11 +94,12 @@ export function ActivityDetailScreen() {
           <RowGroup>
             <CompanyRow company={activity.company} />
           </RowGroup>
-          {isOffered && <ActivitySessionList selection={selection} />}
+          {isOffered && <ActivitySessionList activity={activity} selection={selection} />}
           <Heading title="Meeting point" />
           <MeetingPointCard activity={activity} />
           <ReviewPreview activityId={id} />
           {isOffered && <BookingSheet activity={activity} selection={selection} />}
+          {isOffered && <WaitlistSheet selection={selection} />}
         </>
       )}
     </HeroScreen>

@@ -9,6 +9,7 @@ import {
   EmptyCard,
   Heading,
   ListItem,
+  Notice,
   PagingFooter,
   QueryView,
   RowsSkeleton,
@@ -19,15 +20,19 @@ import {
   formatMonth,
   formatTimeRange,
 } from '../../../lib/dates';
-import { joinDetails } from '../../../lib/text';
+import { formatCount, joinDetails } from '../../../lib/text';
 import { spacing } from '../../../theme';
 import { formatPlacesLeft, formatSessionTime } from '../../sessions/sessionText';
+import { openAvailabilityForm } from '../availabilityLink';
+import { hasRoomForWaitingParty } from '../waitlist';
 
 const COLLAPSED_SESSION_COUNT = 4;
 const FEW_PLACES_COUNT = 3;
 
-function getBadge({ bookingId, remainingCapacity }) {
+function getBadge(session) {
+  const { bookingId, remainingCapacity, waitlistEntry } = session;
   if (bookingId) return { label: 'Booked', tone: 'success', icon: 'check' };
+  if (waitlistEntry && !hasRoomForWaitingParty(session)) return { label: 'Waiting', icon: 'clock' };
   const label = formatPlacesLeft(remainingCapacity);
   if (remainingCapacity === 0) return { label };
   return { label, tone: remainingCapacity <= FEW_PLACES_COUNT ? 'warning' : 'accentMuted' };
@@ -51,7 +56,7 @@ function SessionOption({ session, isSelected, onSelect }) {
   );
 }
 
-function SessionOptions({ sessions, selection: { query, session: selected, selectSession } }) {
+function SessionOptions({ selection: { query, sessions, session: selected, selectSession } }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const shownSessions = sessions.filter(
     (session, index) => isExpanded || index < COLLAPSED_SESSION_COUNT || session === selected,
@@ -83,12 +88,36 @@ function SessionOptions({ sessions, selection: { query, session: selected, selec
   );
 }
 
+/** What else the user can do about a selected session that they wait for or cannot book. */
+function SelectionNotice({ activity, selection: { session, openSheet } }) {
+  if (session.waitlistEntry) {
+    return (
+      <Notice
+        icon="clock"
+        message={`You're on the waitlist for ${formatCount(session.waitlistEntry.participants, 'place')} on this date.`}
+        action={{ label: 'Change or leave', onPress: () => openSheet('waitlist') }}
+      />
+    );
+  }
+  if (session.remainingCapacity > 0 || session.bookingId) return null;
+  return (
+    <Notice
+      icon="calendar"
+      message="This date is full. Say when you're free, and we'll tell you when something similar fits."
+      action={{ label: 'Add availability', onPress: () => openAvailabilityForm(activity, session) }}
+    />
+  );
+}
+
 /**
  * The upcoming sessions on Activity Detail, of which one is selected for booking.
  *
- * @param {{ selection: import('../useSessionSelection').SessionSelection }} props
+ * @param {{
+ *   activity: import('../../activities/api').Activity,
+ *   selection: import('../useSessionSelection').SessionSelection,
+ * }} props
  */
-export function ActivitySessionList({ selection }) {
+export function ActivitySessionList({ activity, selection }) {
   const message = selection.canBook
     ? "Add your availability, and we'll tell you when a date fits."
     : undefined;
@@ -98,7 +127,10 @@ export function ActivitySessionList({ selection }) {
       <QueryView query={selection.query} subject="the dates" skeleton={<RowsSkeleton count={2} />}>
         {({ items }) =>
           items.length > 0 ? (
-            <SessionOptions sessions={items} selection={selection} />
+            <>
+              <SessionOptions selection={selection} />
+              {selection.canBook && <SelectionNotice activity={activity} selection={selection} />}
+            </>
           ) : (
             <EmptyCard icon="calendar" title="No dates scheduled yet" message={message} />
           )

@@ -6,6 +6,7 @@ import { formatLocalDateTime } from '../../../lib/dates';
 import { formatPrice } from '../../../lib/money';
 import { spacing } from '../../../theme';
 import { openAvailabilityForm } from '../availabilityLink';
+import { FIRST_TO_BOOK_RULE, hasRoomForWaitingParty } from '../waitlist';
 
 function Price({ activity: { pricePerPerson, currency } }) {
   return (
@@ -21,11 +22,22 @@ function BookingAction({ activity, selection: { query, session, openSheet } }) {
     const openTrip = () => router.push(`/bookings/${session.bookingId}`);
     return <Button label="View trip" variant="dark" onPress={openTrip} style={styles.action} />;
   }
-  if (query.data && !session?.remainingCapacity) {
-    const openForm = () => openAvailabilityForm(activity, session);
+  if (session?.remainingCapacity === 0) {
+    const label = session.waitlistEntry ? 'Manage' : 'Join waitlist';
+    return <WriteButton label={label} variant="dark" onPress={() => openSheet('waitlist')} />;
+  }
+  if (query.data && !session) {
+    const openForm = () => openAvailabilityForm(activity);
     return <WriteButton label="Add availability" variant="dark" onPress={openForm} />;
   }
-  return <WriteButton label="Book" disabled={!session} onPress={openSheet} style={styles.action} />;
+  return (
+    <WriteButton
+      label="Book"
+      disabled={!session}
+      onPress={() => openSheet('booking')}
+      style={styles.action}
+    />
+  );
 }
 
 /**
@@ -42,9 +54,20 @@ export function BookingBar({ activity, selection }) {
   return (
     <>
       {canBook && <OfflineHint />}
+      {session && hasRoomForWaitingParty(session) && (
+        <Text variant="caption" color="accentText" align="center">
+          {`There's room for your party. ${FIRST_TO_BOOK_RULE}`}
+        </Text>
+      )}
       <Row gap="md">
         <Column fill style={styles.summary}>
-          {isFull ? <Text variant="section">Fully booked</Text> : <Price activity={activity} />}
+          {isFull ? (
+            <Text variant="section">
+              {session.waitlistEntry ? 'On the waitlist' : 'Fully booked'}
+            </Text>
+          ) : (
+            <Price activity={activity} />
+          )}
           {session && (
             <Text variant="caption" maxFontSizeMultiplier={1.4}>
               {formatLocalDateTime(session.localStart)}

@@ -4,14 +4,16 @@ import { ListItem, RidgeScene, RowGroup } from '../../../components/ui';
 import { formatCount } from '../../../lib/text';
 import { radii } from '../../../theme';
 import { describePayment } from '../tripText';
+import { AddToCalendarRow } from './AddToCalendarRow';
 
 /**
  * @param {{
  *   activity: import('../../activities/api').Activity,
+ *   session: import('../../sessions/api').Session,
  *   booking: import('../api').Schemas['Booking'],
  * }} props
  */
-export function BookingConfirmation({ activity, booking }) {
+export function BookingConfirmation({ activity, session, booking }) {
   return (
     <>
       <View aria-hidden style={styles.scene}>
@@ -24,6 +26,7 @@ export function BookingConfirmation({ activity, booking }) {
           subtitle={describePayment(booking, activity.company.name)}
         />
         <ListItem icon="map-pin" title={activity.placeName} subtitle="Meeting point" />
+        <AddToCalendarRow activity={activity} session={session} />
       </RowGroup>
     </>
   );

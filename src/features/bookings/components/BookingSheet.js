@@ -1,72 +1,22 @@
 import { router } from 'expo-router';
 
-import { Button, EmptyCard, ModalSheet, Notice, Row, SubmitButton } from '../../../components/ui';
-import { formatPrice } from '../../../lib/money';
-import { formatCount } from '../../../lib/text';
+import { Button, EmptyCard, ModalSheet, Row } from '../../../components/ui';
 import { SessionSummary } from '../../sessions/components/SessionSummary';
-import { formatPlacesLeft } from '../../sessions/sessionText';
-import { openAvailabilityForm } from '../availabilityLink';
 import { useBookingAttempt } from '../useBookingAttempt';
+import { useContactForm } from '../useContactForm';
 import { BookingConfirmation } from './BookingConfirmation';
-import { ParticipantsPicker } from './ParticipantsPicker';
-import { PriceSummary } from './PriceSummary';
+import { BookingForm } from './BookingForm';
 
-function describeError({ error, remainingCapacity, pricePerPerson }, currency) {
-  if (error.code === 'session_full') {
-    const message = `Only ${formatPlacesLeft(remainingCapacity)}. We've adjusted your party to fit.`;
-    return { tone: 'warning', title: error.message, message };
-  }
-  if (error.code === 'price_changed') {
-    const message = `New price per person: ${formatPrice(pricePerPerson, currency)}. Book again to accept it.`;
-    return { tone: 'warning', title: 'The price has changed', message };
-  }
-  if (error.status === null) {
-    return { tone: 'danger', message: `${error.message} You won't be booked twice.` };
-  }
-  return { tone: 'danger', message: error.message };
-}
-
-function BookingForm({ activity, attempt }) {
-  const { participants, remainingCapacity, error } = attempt;
-  return (
-    <>
-      <ParticipantsPicker
-        value={participants}
-        max={remainingCapacity}
-        hint={formatPlacesLeft(remainingCapacity)}
-        onChange={attempt.setParticipants}
-      />
-      <PriceSummary
-        participants={participants}
-        pricePerPerson={attempt.pricePerPerson}
-        currency={activity.currency}
-        companyName={activity.company.name}
-      />
-      {error && <Notice {...describeError(attempt, activity.currency)} />}
-      <SubmitButton
-        label={error?.status === null ? 'Try again' : `Book ${formatCount(participants, 'place')}`}
-        loading={attempt.isPending}
-        onPress={attempt.submit}
-      />
-    </>
-  );
-}
-
-function BookingOutcome({ activity, session, attempt, onClose }) {
+function BookingOutcome({ activity, session, attempt, onJoinWaitlist, onClose }) {
   function openTrip() {
     onClose();
     router.push(`/bookings/${attempt.booking?.id ?? session.bookingId}`);
   }
 
-  function addAvailability() {
-    onClose();
-    openAvailabilityForm(activity, session);
-  }
-
   if (attempt.booking) {
     return (
       <>
-        <BookingConfirmation activity={activity} booking={attempt.booking} />
+        <BookingConfirmation activity={activity} session={session} booking={attempt.booking} />
         <Row>
           <Button fill label="Done" variant="muted" onPress={onClose} />
           <Button fill label="View trip" onPress={openTrip} />
@@ -90,19 +40,30 @@ function BookingOutcome({ activity, session, attempt, onClose }) {
         icon="users"
         iconTone="warning"
         title="This session just filled up"
-        message="Say when you're free, and we'll tell you when something similar fits."
+        message="Join the waitlist, and we'll tell you if places free up."
         actions={[
-          { label: 'Add availability', onPress: addAvailability },
+          { label: 'Join waitlist', onPress: onJoinWaitlist },
           { label: 'Other dates', onPress: onClose },
         ]}
       />
     );
   }
-  return <BookingForm activity={activity} attempt={attempt} />;
+  return (
+    <BookingForm
+      activity={activity}
+      session={session}
+      attempt={attempt}
+      onJoinWaitlist={onJoinWaitlist}
+    />
+  );
 }
 
-function OpenBookingSheet({ activity, selection: { sheetSession, closeSheet } }) {
-  const attempt = useBookingAttempt(activity, sheetSession);
+function OpenBookingSheet({
+  activity,
+  contactForm,
+  selection: { sheetSession, openSheet, closeSheet },
+}) {
+  const attempt = useBookingAttempt(activity, sheetSession, contactForm);
   return (
     <ModalSheet
       isOpen
@@ -114,6 +75,7 @@ function OpenBookingSheet({ activity, selection: { sheetSession, closeSheet } })
         activity={activity}
         session={sheetSession}
         attempt={attempt}
+        onJoinWaitlist={() => openSheet('waitlist')}
         onClose={closeSheet}
       />
     </ModalSheet>
@@ -129,5 +91,7 @@ function OpenBookingSheet({ activity, selection: { sheetSession, closeSheet } })
  * }} props
  */
 export function BookingSheet({ activity, selection }) {
-  return selection.sheetSession && <OpenBookingSheet activity={activity} selection={selection} />;
+  const contactForm = useContactForm();
+  if (selection.sheetName !== 'booking') return null;
+  return <OpenBookingSheet activity={activity} contactForm={contactForm} selection={selection} />;
 }

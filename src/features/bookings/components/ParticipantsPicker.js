@@ -1,9 +1,16 @@
 import { Card, Column, Row, Stepper, Text } from '../../../components/ui';
 
 /**
- * @param {{ value: number, max: number, hint: string, onChange: (value: number) => void }} props
+ * @param {{
+ *   value: number,
+ *   min?: number,
+ *   max: number,
+ *   hint: string,
+ *   onChange: (value: number) => void,
+ *   children?: import('react').ReactNode,
+ * }} props
  */
-export function ParticipantsPicker({ value, max, hint, onChange }) {
+export function ParticipantsPicker({ value, min, max, hint, onChange, children }) {
   return (
     <Card>
       <Row wrap justify="space-between">
@@ -11,8 +18,9 @@ export function ParticipantsPicker({ value, max, hint, onChange }) {
           <Text variant="rowTitle">Participants</Text>
           <Text variant="caption">{hint}</Text>
         </Column>
-        <Stepper label="participants" value={value} max={max} onChange={onChange} />
+        <Stepper label="participants" value={value} min={min} max={max} onChange={onChange} />
       </Row>
+      {children}
     </Card>
   );
 }

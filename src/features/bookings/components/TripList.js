@@ -12,10 +12,11 @@ import {
   Skeleton,
 } from '../../../components/ui';
 import { spacing } from '../../../theme';
-import { useBookingsQuery } from '../api';
+import { useBookingsQuery, useWaitlistQuery } from '../api';
 import { buildTripListItems } from '../tripListItems';
 import { BookingRow } from './BookingRow';
 import { NextTripCard } from './NextTripCard';
+import { WaitlistRow } from './WaitlistRow';
 
 const SKELETON = (
   <>
@@ -42,7 +43,7 @@ function TripListItem({ item, index, pastQuery }) {
         <GroupLabel title={item.title} style={[styles.label, index > 0 && styles.laterLabel]} />
       );
     case 'next':
-      return <NextTripCard trip={item.trip} />;
+      return <NextTripCard trip={item.record} />;
     case 'noUpcoming':
       return <NoTripsCard title="Nothing planned yet" />;
     case 'pastPending':
@@ -54,7 +55,11 @@ function TripListItem({ item, index, pastQuery }) {
     default:
       return (
         <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-          <BookingRow booking={item.trip} />
+          {item.kind === 'waitlist' ? (
+            <WaitlistRow entry={item.record} />
+          ) : (
+            <BookingRow booking={item.record} />
+          )}
         </RowGroupItem>
       );
   }
@@ -68,13 +73,18 @@ function TripListItem({ item, index, pastQuery }) {
 export function TripList({ header }) {
   const upcomingQuery = useBookingsQuery({ period: 'upcoming' });
   const pastQuery = useBookingsQuery({ period: 'past' });
+  const waitlistQuery = useWaitlistQuery();
   // The list pages through the upcoming trips first, and then through the past ones.
   const isPagingPast =
     hasQueryContent(upcomingQuery) && !upcomingQuery.hasNextPage && hasQueryContent(pastQuery);
   const pastTrips = upcomingQuery.hasNextPage ? [] : pastQuery.data?.items;
 
   async function refresh() {
-    const [result] = await Promise.all([upcomingQuery.refetch(), pastQuery.refetch()]);
+    const [result] = await Promise.all([
+      upcomingQuery.refetch(),
+      pastQuery.refetch(),
+      waitlistQuery.refetch(),
+    ]);
     return result;
   }
 
@@ -86,7 +96,11 @@ export function TripList({ header }) {
       subject="your trips"
       query={isPagingPast ? pastQuery : upcomingQuery}
       onRefresh={refresh}
-      items={buildTripListItems(upcomingQuery.data?.items ?? [], pastTrips)}
+      items={buildTripListItems(
+        upcomingQuery.data?.items ?? [],
+        pastTrips,
+        waitlistQuery.data?.items,
+      )}
       getItemType={(item) => item.kind}
       renderItem={({ item, index }) => (
         <TripListItem item={item} index={index} pastQuery={pastQuery} />

@@ -18,7 +18,9 @@ import { formatSessionTime } from '../../sessions/sessionText';
 import { openAvailabilityForm } from '../availabilityLink';
 import { isChangeable } from '../tripState';
 import { describePayment, formatTotal } from '../tripText';
+import { AddToCalendarRow } from './AddToCalendarRow';
 import { PartySizeSheet } from './PartySizeSheet';
+import { TripContactRow } from './TripContactRow';
 
 /** Who cancelled, and why. */
 export function CancellationNotice({ session }) {
@@ -85,6 +87,8 @@ export function TripFacts({ trip }) {
           subtitle={payment[trip.status]}
           action={changeButton}
         />
+        {isChangeable(trip) && <TripContactRow trip={trip} />}
+        {isChangeable(trip) && <AddToCalendarRow activity={trip.activity} session={trip.session} />}
         {trip.review && (
           <ListItem
             icon="star"

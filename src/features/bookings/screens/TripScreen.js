@@ -5,6 +5,7 @@ import {
   Badge,
   Button,
   Column,
+  GroupLabel,
   Heading,
   HeroScreen,
   navigateBack,
@@ -14,6 +15,7 @@ import {
 import { spacing } from '../../../theme';
 import { ActivityPhoto } from '../../activities/components/ActivityPhoto';
 import { MeetingPointCard } from '../../activities/components/MeetingPointCard';
+import { AnnouncementList } from '../../sessions/components/AnnouncementList';
 import { useBookingQuery } from '../api';
 import { CancelBookingButton } from '../components/CancelBookingButton';
 import { NextSessions } from '../components/NextSessions';
@@ -46,6 +48,12 @@ function TripDetails({ trip }) {
         </Text>
       </Column>
       {isBookingCancelled && <CancellationNotice session={trip.session} />}
+      {trip.announcements.length > 0 && (
+        <>
+          <GroupLabel title={`From ${trip.company.name}`} />
+          <AnnouncementList announcements={trip.announcements} />
+        </>
+      )}
       <TripFacts trip={trip} />
       {isBookingCancelled ? (
         <>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Column, ProgressBar, Row, Text } from '../../../components/ui';
+import { formatCount } from '../../../lib/text';
 import { colors } from '../../../theme';
 import { hasEnded, hasStarted } from '../sessionState';
 import { formatPlacesLeft } from '../sessionText';
@@ -11,7 +12,12 @@ function describeState(session) {
   return formatPlacesLeft(session.remainingCapacity);
 }
 
-/** @param {{ session: import('../api').Session }} props */
+function describeWaitlist({ partyCount, placeCount }) {
+  const parties = formatCount(partyCount, 'party', 'parties');
+  return `${parties} on the waitlist, for ${formatCount(placeCount, 'place')}`;
+}
+
+/** @param {{ session: import('../api').SessionWithRoster }} props */
 export function OccupancyTile({ session }) {
   return (
     <Card tone="dark">
@@ -35,6 +41,11 @@ export function OccupancyTile({ session }) {
         color="accent"
         style={styles.track}
       />
+      {session.waitlist.partyCount > 0 && !hasStarted(session) && (
+        <Text variant="caption" color="textInverseSecondary">
+          {describeWaitlist(session.waitlist)}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -2,11 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import {
-  Avatar,
   EmptyCard,
   GroupLabel,
   hasQueryContent,
-  ListItem,
   ListScreen,
   Notice,
   Row,
@@ -15,12 +13,14 @@ import {
   Skeleton,
   WriteButton,
 } from '../../../components/ui';
-import { formatPrice, multiplyPrice } from '../../../lib/money';
 import { formatCount } from '../../../lib/text';
 import { useSessionQuery } from '../api';
+import { AnnouncementsRow } from '../components/AnnouncementsRow';
 import { CancelSessionSheet } from '../components/CancelSessionSheet';
 import { OccupancyTile } from '../components/OccupancyTile';
+import { RosterRow } from '../components/RosterRow';
 import { SessionSummary } from '../components/SessionSummary';
+import { ShareRosterButton } from '../components/ShareRosterButton';
 import { WalkInRow } from '../components/WalkInRow';
 import { hasStarted, isActive, isCancelled } from '../sessionState';
 
@@ -31,18 +31,6 @@ const SKELETON = (
     <RowsSkeleton />
   </>
 );
-
-function RosterRow({ entry }) {
-  const total = multiplyPrice(entry.pricePerPerson, entry.participants);
-  return (
-    <ListItem
-      leading={<Avatar name={entry.displayName} url={entry.avatarUrl} />}
-      title={entry.displayName}
-      subtitle={formatCount(entry.participants, 'place')}
-      meta={formatPrice(total, entry.currency)}
-    />
-  );
-}
 
 function RosterHeader({ session }) {
   const { roster, cancellationReason } = session;
@@ -60,6 +48,7 @@ function RosterHeader({ session }) {
         <OccupancyTile session={session} />
       )}
       <WalkInRow session={session} />
+      <AnnouncementsRow session={session} />
       {roster.length > 0 && (
         <GroupLabel title="Guests" meta={formatCount(roster.length, 'booking')} />
       )}
@@ -119,6 +108,7 @@ export function RosterScreen() {
     <ListScreen
       isGrouped
       title="Roster"
+      actions={session?.booked > 0 && <ShareRosterButton session={session} />}
       subject="this roster"
       query={query}
       skeleton={SKELETON}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+
+import { Button, ListItem, Notice, RowGroup, SubmitButton } from '../../../components/ui';
+import { formatPrice } from '../../../lib/money';
+import { formatCount } from '../../../lib/text';
+import { formatPlacesLeft } from '../../sessions/sessionText';
+import { ContactFields } from './ContactFields';
+import { ParticipantsPicker } from './ParticipantsPicker';
+import { PriceSummary } from './PriceSummary';
+
+function describeError({ error, remainingCapacity, pricePerPerson }, currency) {
+  if (error.code === 'session_full') {
+    const message = `Only ${formatPlacesLeft(remainingCapacity)}. We've adjusted your party to fit.`;
+    return { tone: 'warning', title: error.message, message };
+  }
+  if (error.code === 'price_changed') {
+    const message = `New price per person: ${formatPrice(pricePerPerson, currency)}. Book again to accept it.`;
+    return { tone: 'warning', title: 'The price has changed', message };
+  }
+  if (error.status === null) {
+    return { tone: 'danger', message: `${error.message} You won't be booked twice.` };
+  }
+  return { tone: 'danger', message: error.message };
+}
+
+function OptionalContactFields({ form }) {
+  const [isExpanded, setIsExpanded] = useState(() => Object.values(form.getValues()).some(Boolean));
+  if (isExpanded) return <ContactFields control={form.control} />;
+  return (
+    <RowGroup>
+      <ListItem title="Add a phone number or note" onPress={() => setIsExpanded(true)} />
+    </RowGroup>
+  );
+}
+
+/**
+ * `onJoinWaitlist` is offered once the party has taken all that is left of a partly booked session.
+ *
+ * @param {{
+ *   activity: import('../../activities/api').Activity,
+ *   session: import('../../sessions/api').Session,
+ *   attempt: ReturnType<typeof import('../useBookingAttempt').useBookingAttempt>,
+ *   onJoinWaitlist: () => void,
+ * }} props
+ */
+export function BookingForm({ activity, session, attempt, onJoinWaitlist }) {
+  const { participants, remainingCapacity, error } = attempt;
+  const canWaitForMore = participants === remainingCapacity && participants < session.capacity;
+  // A validation error stands under its field.
+  const hasNotice = error && error.code !== 'validation_failed';
+  return (
+    <>
+      <ParticipantsPicker
+        value={participants}
+        max={remainingCapacity}
+        hint={formatPlacesLeft(remainingCapacity)}
+        onChange={attempt.setParticipants}
+      >
+        {canWaitForMore && (
+          <Button
+            label="Wait for more places"
+            variant="muted"
+            size="small"
+            onPress={onJoinWaitlist}
+          />
+        )}
+      </ParticipantsPicker>
+      <OptionalContactFields form={attempt.contactForm} />
+      <PriceSummary
+        participants={participants}
+        pricePerPerson={attempt.pricePerPerson}
+        currency={activity.currency}
+        companyName={activity.company.name}
+      />
+      {hasNotice && <Notice {...describeError(attempt, activity.currency)} />}
+      <SubmitButton
+        label={error?.status === null ? 'Try again' : `Book ${formatCount(participants, 'place')}`}
+        loading={attempt.isPending}
+        onPress={attempt.submit}
+      />
+    </>
+  );
+}

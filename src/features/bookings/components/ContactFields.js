@@ -1,0 +1,28 @@
+import { TextField } from '../../../components/ui';
+import { CONTACT_LIMITS } from '../useContactForm';
+
+/** @param {{ control: import('react-hook-form').Control }} props `control` is of `useContactForm`. */
+export function ContactFields({ control }) {
+  return (
+    <>
+      <TextField
+        control={control}
+        name="phone"
+        label="Phone (optional)"
+        placeholder="With country code"
+        inputMode="tel"
+        autoComplete="tel"
+        returnKeyType="next"
+      />
+      <TextField
+        multiline
+        control={control}
+        name="note"
+        label="Note (optional)"
+        placeholder="For example, allergies or children's ages"
+        hint="Only the organizer sees these."
+        maxLength={CONTACT_LIMITS.note.maxLength}
+      />
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { createBookedTrip, registerAdventurer } from '../support/builders';
+import { fillFields, press } from '../support/interactions';
+import { goOffline } from '../support/network';
+import { renderApp, restartApp, waitUntilStored } from '../support/renderApp';
+
+function openRoster({ organizer, session }) {
+  return renderApp({ account: organizer, path: `/sessions/${session.id}` });
+}
+
+async function openContactFields({ activity }) {
+  const account = await registerAdventurer({ displayName: 'Åse Øvrebø' });
+  await renderApp({ account, path: `/activities/${activity.id}?book=1` });
+  await press('Add a phone number or note');
+}
+
+test('a note and a phone number from the booking sheet reach the roster, which can call', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const trip = await createBookedTrip();
+  await openContactFields(trip);
+  await fillFields({ 'Phone (optional)': '+47 912 34 567', 'Note (optional)': 'Nut allergy' });
+  await press('Book 1 place');
+  await screen.findByText('1 place confirmed');
+
+  await openRoster(trip);
+  await press('Call Åse Øvrebø');
+
+  expect(screen.getByText('“Nut allergy”')).toBeOnTheScreen();
+  expect(openUrl).toHaveBeenCalledWith('tel:+4791234567');
+});
+
+test('an invalid phone number is refused under its field and the note is kept', async () => {
+  await openContactFields(await createBookedTrip());
+  await fillFields({ 'Phone (optional)': '123', 'Note (optional)': 'Nut allergy' });
+
+  await press('Book 1 place');
+
+  expect(await screen.findByText(/^Enter a phone number/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Nut allergy')).toBeOnTheScreen();
+});
+
+test('the roster is shared as CSV, also offline', async () => {
+  const trip = await createBookedTrip();
+  const contact = { phone: '+47 912 34 567', note: '=1+1' };
+  await trip.adventurer.api.put(`/bookings/${trip.booking.id}/contact`, contact);
+  const { platform } = await openRoster(trip);
+  await screen.findByText('Maya Keller');
+  await goOffline();
+
+  await press('Share roster as a spreadsheet');
+
+  const [{ content }] = platform.shareFile.mock.lastCall;
+  expect(content).toContain(`"Maya Keller",1,"'+47 912 34 567","'=1+1",45,"EUR"`);
+});
+
+test('an announcement from the roster is readable on the trip after an offline cold start', async () => {
+  const text = 'Meet at the upper car park';
+  const trip = await createBookedTrip();
+  await openRoster(trip);
+  await press(/^Announcements/);
+  await fillFields({ Message: text });
+  await press('Send to 1 booking');
+  await screen.findByText(text);
+
+  const app = await renderApp({ account: trip.adventurer, path: '/profile' });
+  await waitUntilStored('"announcements"');
+  await goOffline();
+  await restartApp(app, { path: `/bookings/${trip.booking.id}` });
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test('a refused announcement shows the reason and keeps its text', async () => {
+  const { organizer, session } = await createBookedTrip();
+  for (const text of ['One', 'Two', 'Three', 'Four', 'Five']) {
+    await organizer.api.post(`/sessions/${session.id}/announcements`, { text });
+  }
+  await renderApp({ account: organizer, path: `/sessions/${session.id}/announcements` });
+
+  await fillFields({ Message: 'Six' });
+  await press('Send to 1 booking');
+
+  expect(await screen.findByText(/Try again in \d+ minutes/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Six')).toBeOnTheScreen();
+});
