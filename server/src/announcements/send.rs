@@ -12,7 +12,7 @@ use crate::error::ApiError;
 use crate::extract::ValidJson;
 use crate::notifications::NotificationKind;
 use crate::rate_limit::{AttemptCounter, RateLimit};
-use crate::sessions::{Session, SessionStatus, lock_session, notify_participants};
+use crate::sessions::{lock_session, notify_participants};
 use crate::state::AppState;
 
 /// Bounds the list that every trip and roster embeds.
@@ -55,7 +55,8 @@ pub async fn send_announcement(
     if let Some(latest) = previous.first().filter(|latest| latest.text == text) {
         return Ok(HttpResponse::Created().json(latest));
     }
-    check_sendable(&session, previous.len())?;
+    session.check_active()?;
+    check_announcement_count(previous.len())?;
     AttemptCounter::new(&state.config, SESSION_RATE_LIMIT, &session.id.to_string())
         .record_attempt(&mut *transaction)
         .await?;
@@ -74,13 +75,7 @@ pub async fn send_announcement(
     Ok(HttpResponse::Created().json(announcement))
 }
 
-fn check_sendable(session: &Session, announcement_count: usize) -> Result<(), ApiError> {
-    if session.status == SessionStatus::Cancelled || session.has_ended() {
-        return Err(ApiError::conflict(
-            "session_closed",
-            "This session has ended or been cancelled.",
-        ));
-    }
+fn check_announcement_count(announcement_count: usize) -> Result<(), ApiError> {
     if announcement_count >= MAX_ANNOUNCEMENT_COUNT {
         return Err(ApiError::conflict(
             "too_many_announcements",

@@ -156,5 +156,5 @@ async fn cancelled_session_returns_409() {
 
     let response = request_announcement(&fixture.organizer, &fixture.session, TEXT).await;
 
-    assert_eq!(response.expect_status(409)["code"], "session_closed");
+    assert_eq!(response.expect_status(409)["code"], "session_cancelled");
 }
