@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, ListItem, Notice, RowGroup, SubmitButton } from '../../../components/ui';
+import { Button, Notice, SubmitButton } from '../../../components/ui';
 import { formatPrice } from '../../../lib/money';
 import { formatCount } from '../../../lib/text';
 import { formatPlacesLeft } from '../../sessions/sessionText';
@@ -23,16 +23,6 @@ function describeError({ error, remainingCapacity, pricePerPerson }, currency) {
   return { tone: 'danger', message: error.message };
 }
 
-function OptionalContactFields({ form }) {
-  const [isExpanded, setIsExpanded] = useState(() => Object.values(form.getValues()).some(Boolean));
-  if (isExpanded) return <ContactFields control={form.control} />;
-  return (
-    <RowGroup>
-      <ListItem title="Add a phone number or note" onPress={() => setIsExpanded(true)} />
-    </RowGroup>
-  );
-}
-
 /**
  * `onJoinWaitlist` is offered once the party has taken all that is left of a partly booked session.
  *
@@ -44,7 +34,10 @@ function OptionalContactFields({ form }) {
  * }} props
  */
 export function BookingForm({ activity, session, attempt, onJoinWaitlist }) {
-  const { participants, remainingCapacity, error } = attempt;
+  const { participants, remainingCapacity, contactForm, error } = attempt;
+  const [hasContactFields, setHasContactFields] = useState(() =>
+    Object.values(contactForm.getValues()).some(Boolean),
+  );
   const canWaitForMore = participants === remainingCapacity && participants < session.capacity;
   // A validation error stands under its field.
   const hasNotice = error && error.code !== 'validation_failed';
@@ -65,7 +58,7 @@ export function BookingForm({ activity, session, attempt, onJoinWaitlist }) {
           />
         )}
       </ParticipantsPicker>
-      <OptionalContactFields form={attempt.contactForm} />
+      {hasContactFields && <ContactFields control={contactForm.control} />}
       <PriceSummary
         participants={participants}
         pricePerPerson={attempt.pricePerPerson}
@@ -78,6 +71,15 @@ export function BookingForm({ activity, session, attempt, onJoinWaitlist }) {
         loading={attempt.isPending}
         onPress={attempt.submit}
       />
+      {!hasContactFields && (
+        <Button
+          label="Add a phone number or note"
+          icon="plus"
+          variant="text"
+          size="small"
+          onPress={() => setHasContactFields(true)}
+        />
+      )}
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { ModalSheet, Notice, showToast, SubmitButton, WriteButton } from '../../../components/ui';
+import { formatCount } from '../../../lib/text';
 import { useNotificationPrompt } from '../../notifications/useNotificationPrompt';
 import { SessionSummary } from '../../sessions/components/SessionSummary';
-import { formatPlacesLeft } from '../../sessions/sessionText';
 import { useJoinWaitlistMutation, useLeaveWaitlistMutation } from '../api';
 import { FIRST_TO_BOOK_RULE } from '../waitlist';
 import { ParticipantsPicker } from './ParticipantsPicker';
@@ -37,7 +37,7 @@ function WaitlistForm({ session, onDone }) {
         value={participants}
         min={minParticipants}
         max={session.capacity}
-        hint={formatPlacesLeft(session.remainingCapacity)}
+        hint={`${formatCount(session.remainingCapacity, 'place')} left`}
         onChange={setParticipants}
       />
       <Notice
