@@ -19,6 +19,7 @@ mod moderation;
 mod notifications;
 mod protocol;
 mod reviews;
+mod season;
 mod sessions;
 mod support;
 mod uploads;
