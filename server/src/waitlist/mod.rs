@@ -6,7 +6,9 @@ mod notices;
 mod queries;
 
 pub use notices::{close_waitlists, notify_opening};
-pub use queries::{WaitlistSize, delete_user_waitlist_entries, fetch_waitlist_sizes};
+pub use queries::{
+    WaitlistSize, delete_user_waitlist_entries, fetch_waitlist_sizes, leave_company_waitlists,
+};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure(config: &mut ServiceConfig) {

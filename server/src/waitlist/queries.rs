@@ -112,3 +112,23 @@ pub async fn delete_user_waitlist_entries(
         .await?;
     Ok(())
 }
+
+/// Deletes the user's entries for the sessions of one company, and locks those sessions first.
+pub async fn leave_company_waitlists(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    company_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM waitlist_entries WHERE user_id = $1 AND session_id = ANY(ARRAY(
+             SELECT id FROM sessions
+             WHERE company_id = $2
+               AND id IN (SELECT session_id FROM waitlist_entries WHERE user_id = $1)
+             ORDER BY id FOR NO KEY UPDATE))",
+        user_id,
+        company_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}

@@ -23,11 +23,13 @@ function useBlockMutation(mutationFn) {
     queryKeys.activities,
     queryKeys.availability,
     queryKeys.blocks,
+    queryKeys.bookings,
     queryKeys.companies,
     queryKeys.dashboard,
     queryKeys.follows,
     queryKeys.notifications,
     queryKeys.reviews,
+    queryKeys.sessions,
     queryKeys.statistics,
   );
   return useMutation({ mutationFn, onSettled });

@@ -17,6 +17,7 @@ use crate::extract::{ValidJson, ValidQuery};
 use crate::follows::remove_follower;
 use crate::pagination::{Page, PageQuery, decode_cursor};
 use crate::state::AppState;
+use crate::waitlist::leave_company_waitlists;
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "lowercase")]
@@ -108,6 +109,7 @@ async fn block_company(
     let company = fetch_company(&mut *connection, company_id, user_id).await?;
     require_other_user(user_id, company.owner_id)?;
     remove_follower(connection, &[company_id], user_id).await?;
+    leave_company_waitlists(connection, user_id, company_id).await?;
     queries::delete_company_notifications(connection, user_id, company_id).await?;
     Ok(queries::insert_block(connection, user_id, Some(company_id), None).await?)
 }

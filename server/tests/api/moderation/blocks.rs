@@ -6,6 +6,7 @@ use crate::builders::bookings::{create_booking, fetch_booking};
 use crate::builders::companies::{fetch_company, follow_company};
 use crate::builders::moderation::{block_author, block_company, get_block_path};
 use crate::builders::sessions::publish_session;
+use crate::builders::waitlist::{join_waitlist, publish_full_session};
 use crate::reviews::fixture::{Fixture, get_rating};
 
 #[tokio::test]
@@ -110,6 +111,21 @@ async fn blocking_ends_the_follow() {
     let company = fetch_company(adventurer, organizer).await;
     assert_eq!(company["isFollowed"], false);
     assert_eq!(company["followerCount"], 0);
+}
+
+#[tokio::test]
+async fn blocking_ends_the_waitlist_entries_with_the_company() {
+    let Fixture {
+        app,
+        adventurer,
+        organizer,
+        ..
+    } = &Fixture::create().await;
+    join_waitlist(adventurer, &publish_full_session(app, organizer).await, 1).await;
+
+    block_company(adventurer, organizer).await;
+
+    assert!(adventurer.get("/waitlist").await.expect_items().is_empty());
 }
 
 #[tokio::test]

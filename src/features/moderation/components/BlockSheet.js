@@ -5,7 +5,7 @@ const TEXTS = {
   company: {
     title: 'Block organizer?',
     describe: (name) =>
-      `You'll stop following ${name}, and their activities will leave your map, matches and notifications. Trips you've booked stay.`,
+      `Activities by ${name} will leave your map, matches, waitlists and notifications, and you'll stop following them. Trips you've booked stay.`,
   },
   review: {
     title: 'Block author?',
