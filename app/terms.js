@@ -1,1 +1,1 @@
-export { TermsScreen as default } from '../src/features/account/screens/TermsScreen';
+export { TermsOfUseScreen as default } from '../src/features/account/screens/TermsOfUseScreen';

@@ -54,7 +54,7 @@ const SECTIONS = [
   },
 ];
 
-export function TermsScreen() {
+export function TermsOfUseScreen() {
   return (
     <PolicyScreen
       title="Terms of use"
