@@ -16,7 +16,7 @@ scene('repeat', async ({ app, capture, seed }) => {
   await capture();
   await app.press(/^Until/);
   await app.confirmPicker(getDate(4000));
-  await app.press('Save session');
+  await app.scrollTo(/^You can add up to/);
   await capture('too many');
 });
 

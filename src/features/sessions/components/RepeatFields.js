@@ -1,29 +1,51 @@
+import { useEffect } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import {
-  Chip,
-  ChipRow,
   DatePickerField,
   Field,
   ListItem,
   Notice,
+  Row,
   RowGroup,
   Switch,
+  Text,
+  Touchable,
 } from '../../../components/ui';
 import { getToday, getWeekRange, shiftDate } from '../../../lib/calendarDates';
 import { formatLocalTime, formatShortDate, formatWeekday } from '../../../lib/dates';
 import { formatCount } from '../../../lib/text';
+import { colors, radii, sizes } from '../../../theme';
 import { getDefaultRepeatRule, WEEKDAYS } from '../repeat';
 
 const SWITCH_LABEL = 'Repeat weekly';
 
+function WeekdayCheckbox({ date, isSelected, onToggle }) {
+  return (
+    <Touchable
+      repeatable
+      role="checkbox"
+      aria-label={formatWeekday(date, 'long')}
+      aria-checked={isSelected}
+      onPress={onToggle}
+      style={[styles.weekday, isSelected && styles.selectedWeekday]}
+    >
+      <Text
+        variant="caption"
+        weight="bold"
+        color={isSelected ? 'textInverse' : 'textPrimary'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {formatWeekday(date)}
+      </Text>
+    </Touchable>
+  );
+}
+
 function WeekdaysField({ control }) {
-  // `deps` validates the end date again, since its errors depend on the weekdays.
-  const { field, fieldState } = useController({
-    control,
-    name: 'repeat.weekdays',
-    rules: { deps: 'repeat.endDate' },
-  });
+  const { field, fieldState } = useController({ control, name: 'repeat.weekdays' });
   const monday = getWeekRange(getToday()).from;
 
   function toggleWeekday(weekday) {
@@ -33,18 +55,16 @@ function WeekdaysField({ control }) {
 
   return (
     <Field label="Days" error={fieldState.error?.message}>
-      <ChipRow wrap>
+      <Row gap="xs">
         {WEEKDAYS.map((weekday, index) => (
-          <Chip
+          <WeekdayCheckbox
             key={weekday}
-            role="checkbox"
-            label={formatWeekday(shiftDate(monday, index))}
-            aria-label={formatWeekday(shiftDate(monday, index), 'long')}
-            selected={field.value.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
+            date={shiftDate(monday, index)}
+            isSelected={field.value.includes(weekday)}
+            onToggle={() => toggleWeekday(weekday)}
           />
         ))}
-      </ChipRow>
+      </Row>
     </Field>
   );
 }
@@ -66,13 +86,19 @@ function SeriesPreview({ dates, time }) {
  * @param {{ form: import('react-hook-form').UseFormReturn, dates: string[] }} props
  */
 export function RepeatFields({ form, dates }) {
-  const { control } = form;
+  const { control, trigger } = form;
   const { field } = useController({ control, name: 'isRepeating' });
   const [date, time] = useWatch({ control, name: ['date', 'time'] });
+  const [weekdays, endDate] = useWatch({ control, name: ['repeat.weekdays', 'repeat.endDate'] });
+  const weekdayCount = weekdays.length;
+
+  // An invalid rule has no preview, so its error is shown at once instead of on saving.
+  useEffect(() => {
+    if (field.value) trigger('repeat');
+  }, [field.value, date, weekdayCount, endDate, trigger]);
 
   function setRepeating(isRepeating) {
     form.setValue('repeat', getDefaultRepeatRule(date));
-    form.clearErrors('repeat');
     field.onChange(isRepeating);
   }
 
@@ -100,3 +126,15 @@ export function RepeatFields({ form, dates }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  weekday: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+  },
+  selectedWeekday: { backgroundColor: colors.surfaceInverse },
+});

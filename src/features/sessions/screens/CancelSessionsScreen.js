@@ -24,9 +24,10 @@ import { formatFilledPlaces, formatSessionTime } from '../sessionText';
 
 const EMPTY = (
   <EmptyCard
+    hasScene
     icon="calendar"
     title="Nothing to cancel"
-    message="No session is still to run on this day."
+    message="This day has no sessions left to run."
     actions={[{ label: 'Go back', onPress: navigateBack }]}
   />
 );
@@ -131,7 +132,7 @@ export function CancelSessionsScreen() {
         </RowGroupItem>
       )}
       empty={EMPTY}
-      footer={<CancelSelectionButton selection={selection} />}
+      footer={sessions.length > 0 && <CancelSelectionButton selection={selection} />}
     />
   );
 }
