@@ -8,11 +8,13 @@ mod queries;
 use std::time::Duration;
 
 use actix_web::web::Data;
+use anyhow::Context;
 use tokio::task::JoinSet;
+use tokio::time::timeout;
 
 use self::channel::{Channel, get_retry_delay};
 use self::delivery::deliver_entry;
-use self::queries::{Entry, claim_entries, delete_entries, postpone_entry};
+use self::queries::{Entry, LEASE, claim_entries, delete_entries, postpone_entry};
 use crate::state::AppState;
 
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
@@ -41,15 +43,24 @@ async fn run_worker(state: Data<AppState>, channel: Channel) {
     }
 }
 
-async fn drain_channel(state: &Data<AppState>, channel: Channel) -> sqlx::Result<()> {
-    loop {
-        let entries = claim_entries(&state.pool, channel).await?;
-        if entries.is_empty() {
-            return Ok(());
-        }
-        let finished_ids = deliver_batch(state, channel, entries).await?;
-        delete_entries(&state.pool, &finished_ids).await?;
+async fn drain_channel(state: &Data<AppState>, channel: Channel) -> anyhow::Result<()> {
+    // Without the timeout, a stalled database connection would stop the worker for good.
+    while timeout(LEASE, process_batch(state, channel))
+        .await
+        .context("batch exceeded LEASE")??
+    {}
+    Ok(())
+}
+
+/// Returns whether any entry was due.
+async fn process_batch(state: &Data<AppState>, channel: Channel) -> sqlx::Result<bool> {
+    let entries = claim_entries(&state.pool, channel).await?;
+    if entries.is_empty() {
+        return Ok(false);
     }
+    let finished_ids = deliver_batch(state, channel, entries).await?;
+    delete_entries(&state.pool, &finished_ids).await?;
+    Ok(true)
 }
 
 /// Sends the entries concurrently, and returns the ids of those that need no further attempt.

@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::channel::Channel;
 
 /// Longer than `delivery::SEND_TIMEOUT`, so that a row is never claimed during its send.
-const LEASE: Duration = Duration::from_secs(60);
+pub const LEASE: Duration = Duration::from_secs(60);
 
 /// An outbox row with the user's and the notification's current values. The notification's are
 /// `None` for a reset code, and when the account has been deleted.
