@@ -4,7 +4,9 @@ use reqwest::Method;
 use reqwest::multipart::Form;
 use serde_json::json;
 
-use crate::builders::uploads::{build_jpeg, encode_image, send_upload, upload_photo};
+use crate::builders::uploads::{
+    build_jpeg, build_upload_form, encode_image, send_upload, upload_photo,
+};
 use crate::support::{TestApp, TestResponse};
 
 const MAX_FILE_BYTES: usize = 10 * 1024 * 1024;
@@ -113,6 +115,18 @@ async fn json_body_returns_422() {
         .expect_status(422);
 
     assert_eq!(problem["code"], "malformed_request");
+}
+
+#[tokio::test]
+async fn field_without_a_name_is_ignored() {
+    let app = TestApp::start().await;
+    let adventurer = app.register_adventurer().await;
+    let form = build_upload_form(build_jpeg(16, 12)).text("", "value");
+
+    let request = adventurer.build_request(Method::POST, "/uploads");
+    let response = TestResponse::receive(request.multipart(form)).await;
+
+    response.expect_status(201);
 }
 
 #[tokio::test]
