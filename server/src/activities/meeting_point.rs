@@ -11,6 +11,7 @@ pub struct MeetingPoint<'a> {
     point: Point,
     place_name: &'a str,
     instructions: Option<&'a str>,
+    time_zone: &'a str,
 }
 
 impl<'a> From<&'a Activity> for MeetingPoint<'a> {
@@ -22,16 +23,21 @@ impl<'a> From<&'a Activity> for MeetingPoint<'a> {
             },
             place_name: &activity.place_name,
             instructions: activity.meeting_instructions.as_deref(),
+            time_zone: &activity.time_zone,
         }
     }
 }
 
 /// Returns sentences that give the old and the new value, or `None` if nothing changed.
 pub fn describe_change(old: MeetingPoint, new: MeetingPoint) -> Option<String> {
-    let sentences: Vec<String> = [describe_move(old, new), describe_instructions(old, new)]
-        .into_iter()
-        .flatten()
-        .collect();
+    let sentences: Vec<String> = [
+        describe_move(old, new),
+        describe_time_zone(old, new),
+        describe_instructions(old, new),
+    ]
+    .into_iter()
+    .flatten()
+    .collect();
     (!sentences.is_empty()).then(|| sentences.join(" "))
 }
 
@@ -50,6 +56,11 @@ fn describe_move(old: MeetingPoint, new: MeetingPoint) -> Option<String> {
             format_distance(moved_km),
         )
     })
+}
+
+fn describe_time_zone(old: MeetingPoint, new: MeetingPoint) -> Option<String> {
+    let zone_name = new.time_zone.replace('_', " ");
+    (old.time_zone != new.time_zone).then(|| format!("Times are now local to {zone_name}."))
 }
 
 fn describe_instructions(old: MeetingPoint, new: MeetingPoint) -> Option<String> {
@@ -82,6 +93,7 @@ mod tests {
         },
         place_name: "the harbour",
         instructions: Some("North gate"),
+        time_zone: "Europe/Oslo",
     };
 
     fn describe_move_to_lat(lat: f64) -> Option<String> {

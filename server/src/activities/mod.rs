@@ -6,6 +6,7 @@ mod detail;
 mod meeting_point;
 mod model;
 mod queries;
+mod relocation;
 mod search;
 mod status;
 mod summary;

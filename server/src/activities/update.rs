@@ -8,7 +8,7 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::detail::{Activity, fetch_activity};
-use super::meeting_point::{MeetingPoint, describe_change};
+use super::relocation::relocate_sessions;
 use super::status::change_status;
 use super::{ActivityStatus, ActivityType, Difficulty, lock_activity};
 use crate::accounts::lock_user;
@@ -19,7 +19,6 @@ use crate::geo::Point;
 use crate::geocode::find_time_zone;
 use crate::matching::{ListingEvent, announce_sessions};
 use crate::money::normalize_price;
-use crate::sessions::notify_meeting_point_changed;
 use crate::state::AppState;
 use crate::uploads::resolve_owned_uploads;
 
@@ -79,14 +78,10 @@ pub async fn update_activity(
     let locked = lock_activity(&mut transaction, organizer.company_id, *id).await?;
     let previous = fetch_activity(&mut *transaction, &state.upload_urls, *id).await?;
     update_fields(&mut transaction, organizer, &previous, &request).await?;
+    let updated = fetch_activity(&mut *transaction, &state.upload_urls, *id).await?;
+    relocate_sessions(&mut transaction, &previous, &updated).await?;
     if let Some(status) = request.status {
         change_status(&mut transaction, &locked, status).await?;
-    }
-    let updated = fetch_activity(&mut *transaction, &state.upload_urls, *id).await?;
-    if let Some(change) =
-        describe_change(MeetingPoint::from(&previous), MeetingPoint::from(&updated))
-    {
-        notify_meeting_point_changed(&mut transaction, *id, &change).await?;
     }
     let has_new_audience =
         (updated.r#type, updated.lat, updated.lng) != (previous.r#type, previous.lat, previous.lng);
@@ -94,9 +89,10 @@ pub async fn update_activity(
     if has_new_audience && previous.status == ActivityStatus::Published {
         announce_sessions(&mut transaction, *id, ListingEvent::Changed).await?;
     }
+    let activity = fetch_activity(&mut *transaction, &state.upload_urls, *id).await?;
     transaction.commit().await?;
 
-    Ok(Json(updated))
+    Ok(Json(activity))
 }
 
 async fn update_fields(

@@ -1,5 +1,6 @@
 mod change_password;
 mod deletion;
+mod deletion_locks;
 mod deletion_of_adventurer;
 mod deletion_of_organizer;
 mod forgot_password;

@@ -1,5 +1,6 @@
 mod company_list;
 mod create;
+mod relocation;
 mod search;
 mod search_geometry;
 mod status;
