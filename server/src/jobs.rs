@@ -9,7 +9,7 @@ use tokio::sync::Mutex;
 use tokio_cron_scheduler::JobScheduler;
 
 use crate::state::AppState;
-use crate::{accounts, demand, rate_limit, sessions, uploads};
+use crate::{accounts, availability, demand, rate_limit, sessions, uploads};
 
 const EVERY_MINUTE: &str = "0 * * * * *";
 const EVERY_HOUR: &str = "0 30 * * * *";
@@ -27,7 +27,7 @@ pub enum Job {
     CompleteSessions = 2,
     /// Delete the uploads that nothing refers to.
     DeleteUnusedUploads = 3,
-    /// Delete the reset codes and rate-limit counters that have expired.
+    /// Delete the reset codes, availability windows and rate-limit counters that have expired.
     CleanUpAccounts = 4,
 }
 
@@ -45,6 +45,7 @@ pub async fn run_job(state: &AppState, job: Job) -> anyhow::Result<()> {
         Job::CompleteSessions => sessions::complete_ended_sessions(&mut transaction).await?,
         Job::CleanUpAccounts => {
             accounts::delete_expired_reset_codes(&mut *transaction).await?;
+            availability::delete_ended_availability(&mut transaction).await?;
             rate_limit::delete_expired_counters(&mut *transaction).await?
         }
         Job::DeleteUnusedUploads => {

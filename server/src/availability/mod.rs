@@ -6,7 +6,7 @@ mod model;
 mod queries;
 mod rules;
 
-pub use queries::delete_user_availability;
+pub use queries::{delete_ended_availability, delete_user_availability};
 pub use rules::MAX_RADIUS_KM;
 use utoipa_actix_web::service_config::ServiceConfig;
 

@@ -117,3 +117,15 @@ pub async fn delete_user_availability(
     .await?;
     Ok(())
 }
+
+/// Skips locked rows, so that it cannot deadlock with matching. The next run deletes them.
+pub async fn delete_ended_availability(connection: &mut PgConnection) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM availability WHERE id IN (
+             SELECT id FROM availability WHERE end_date < today_in(time_zone)
+             FOR UPDATE SKIP LOCKED)"
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}

@@ -49,8 +49,9 @@ pub async fn fetch_overview(
                      AND starts_at >= now() AND starts_at < now() + interval '7 days'
                   ) AS "upcoming_booking_count!",
                   currency IS NOT NULL AS "is_set_up!",
-                  EXISTS (SELECT FROM activities WHERE company_id = $1 AND status <> 'draft')
-                      AS "has_published_activity!",
+                  EXISTS (SELECT FROM activities
+                          WHERE company_id = $1 AND first_published_at IS NOT NULL
+                  ) AS "has_published_activity!",
                   EXISTS (SELECT FROM sessions WHERE company_id = $1) AS "has_session!",
                   EXISTS (SELECT FROM bookings WHERE company_id = $1) AS "has_booking!"
            FROM companies WHERE id = $1"#,

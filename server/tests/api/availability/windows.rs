@@ -1,6 +1,7 @@
 use chrono::NaiveDate;
 use futures::future::join_all;
 use serde_json::json;
+use wildweek_server::jobs::Job;
 
 use crate::builders::availability::{
     backdate_windows, build_window, create_window, get_test_date, get_window_path,
@@ -104,6 +105,24 @@ async fn today_is_the_date_in_the_time_zone_of_the_area() {
 
     in_pago_pago.expect_status(201);
     in_kiritimati.expect_field_error("endDate");
+}
+
+#[tokio::test]
+async fn cleanup_job_deletes_only_windows_that_have_ended() {
+    let app = TestApp::start().await;
+    for (note, end_offset) in [("Ended yesterday", -1), ("Ends today", 0)] {
+        let adventurer = app.register_adventurer().await;
+        create_window(&adventurer, json!({ "note": note })).await;
+        backdate_windows(&app, &adventurer, -3, end_offset).await;
+    }
+
+    app.run_job(Job::CleanUpAccounts).await;
+
+    let notes: Vec<String> = sqlx::query_scalar("SELECT note FROM availability")
+        .fetch_all(&app.pool)
+        .await
+        .unwrap();
+    assert_eq!(notes, ["Ends today"]);
 }
 
 #[tokio::test]

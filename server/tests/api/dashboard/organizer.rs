@@ -1,7 +1,7 @@
 use serde_json::json;
 
 use super::fetch_dashboard;
-use crate::builders::activities::publish_activity;
+use crate::builders::activities::{create_draft, publish_activity, update_activity};
 use crate::builders::availability::{create_demand, publish_matching_activity};
 use crate::builders::bookings::{complete_booking, create_booking, request_cancellation};
 use crate::builders::reviews::create_review;
@@ -31,6 +31,18 @@ async fn published_activity_without_a_session_leaves_two_first_steps() {
         "isSetUp": true, "hasPublishedActivity": true, "hasSession": false, "hasBooking": false,
     });
     assert_eq!(fetch_dashboard(&organizer).await["firstSteps"], expected);
+}
+
+#[tokio::test]
+async fn archived_draft_does_not_count_as_published() {
+    let app = TestApp::start().await;
+    let organizer = app.register_organizer().await;
+    let draft = create_draft(&organizer, json!({})).await;
+
+    update_activity(&organizer, &draft, json!({ "status": "archived" })).await;
+
+    let dashboard = fetch_dashboard(&organizer).await;
+    assert_eq!(dashboard["firstSteps"]["hasPublishedActivity"], false);
 }
 
 #[tokio::test]

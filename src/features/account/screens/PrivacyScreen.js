@@ -23,7 +23,7 @@ const SECTIONS = [
       {
         icon: 'calendar',
         title: 'Your free days',
-        text: 'Dates, activity types, a private note, and an area whose centre is rounded to about a kilometre.',
+        text: 'Dates, activity types, a private note, and an area whose centre is rounded to about a kilometre. They are deleted once they have passed.',
       },
     ],
   },
