@@ -614,8 +614,7 @@ export interface paths {
         put?: never;
         /** Register a device. A token belongs to the account that registered it last. */
         post: operations["register_push_token"];
-        /** Remove one of the caller's devices. Any other token is left alone, with the same answer. */
-        delete: operations["unregister_push_token"];
+        delete?: never;
         options?: never;
         head?: never;
         patch?: never;
@@ -718,6 +717,27 @@ export interface paths {
         put?: never;
         post?: never;
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/push-tokens": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /**
+         * Remove a device. An unknown token gets the same answer.
+         * @description The push token itself is the credential, so that a phone that logged out offline can still
+         *     remove it.
+         */
+        delete: operations["unregister_push_token"];
         options?: never;
         head?: never;
         patch?: never;
@@ -3464,28 +3484,6 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
-    unregister_push_token: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["PushTokenRequest"];
-            };
-        };
-        responses: {
-            204: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content?: never;
-            };
-            default: components["responses"]["Problem"];
-        };
-    };
     list_own_reviews: {
         parameters: {
             query?: {
@@ -3609,6 +3607,28 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["Page_Proposal"];
                 };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    unregister_push_token: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PushTokenRequest"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             default: components["responses"]["Problem"];
         };

@@ -105,5 +105,5 @@ test('the next account on the phone sees nothing of the last one', async () => {
   const traces = new RegExp(`Maya Keller|${activity.title}|${adventurer.user.email}`);
   expect(screen.queryByText(traces, { includeHiddenElements: true })).toBeNull();
   expect(await readStorage()).not.toMatch(traces);
-  expect(getRequests('DELETE /me/push-token')).toHaveLength(1);
+  expect(getRequests('DELETE /push-tokens')).toHaveLength(1);
 });

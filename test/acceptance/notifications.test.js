@@ -5,7 +5,7 @@ import { checkNotificationsInBackground } from '../../src/features/notifications
 import { backend } from '../support/backend';
 import { createBookedTrip, PASSWORD, registerAdventurer } from '../support/builders';
 import { openTab, press, submitLogin } from '../support/interactions';
-import { goOffline } from '../support/network';
+import { goOffline, goOnline } from '../support/network';
 import { createFakeNotifications } from '../support/platform';
 import { readStorage, renderApp, restartApp, waitUntilStored } from '../support/renderApp';
 import { reopenApp } from '../support/systemEvents';
@@ -153,6 +153,18 @@ describe('log-out', () => {
     await waitFor(async () => expect(await readStorage()).not.toMatch(traces));
     expect(notifications.scheduled.size).toBe(0);
     expect(await listPushTokens(adventurer)).toEqual([]);
+  });
+
+  test('while offline removes the push token once the phone reconnects', async () => {
+    const app = await renderWithTrip();
+    await waitFor(async () => expect(await listPushTokens(app.adventurer)).toHaveLength(1));
+    await goOffline();
+    await act(logOut);
+    await restartApp(app);
+
+    await goOnline();
+
+    await waitFor(async () => expect(await listPushTokens(app.adventurer)).toEqual([]));
   });
 
   test("leaves the next account none of the last one's events", async () => {

@@ -42,25 +42,24 @@ pub async fn register_push_token(
     Ok(HttpResponse::NoContent().finish())
 }
 
-/// Remove one of the caller's devices. Any other token is left alone, with the same answer.
+/// Remove a device. An unknown token gets the same answer.
+///
+/// The push token itself is the credential, so that a phone that logged out offline can still
+/// remove it.
 #[utoipa::path(
     tag = "notifications",
+    security(()),
     request_body = PushTokenRequest,
     responses((status = NO_CONTENT))
 )]
-#[delete("/me/push-token")]
+#[delete("/push-tokens")]
 pub async fn unregister_push_token(
-    caller: AuthenticatedUser,
     state: Data<AppState>,
     ValidJson(request): ValidJson<PushTokenRequest>,
 ) -> Result<HttpResponse, ApiError> {
-    sqlx::query!(
-        "DELETE FROM push_tokens WHERE token = $1 AND user_id = $2",
-        request.token,
-        caller.user_id,
-    )
-    .execute(&state.pool)
-    .await?;
+    sqlx::query!("DELETE FROM push_tokens WHERE token = $1", request.token)
+        .execute(&state.pool)
+        .await?;
     Ok(HttpResponse::NoContent().finish())
 }
 

@@ -7,6 +7,7 @@ import { api } from '../../api/client';
 import { useIsOnline } from '../../api/useIsOnline';
 
 const STORAGE_KEY = 'installation-id';
+const IS_REGISTERED_KEY = 'push-token-registered';
 const UNREGISTER_TIMEOUT_MS = 3000;
 
 /** A random id of this installation. A push provider's device token would replace it. */
@@ -20,13 +21,18 @@ async function getPushToken() {
 
 /** A failure is ignored, because the next start or reconnection registers again. */
 async function registerPushToken() {
+  await AsyncStorage.setItem(IS_REGISTERED_KEY, 'true');
   await api.post('/me/push-token', { token: await getPushToken() }).catch(() => {});
 }
 
-/** A failure must not block log-out. The next account on this phone takes the token over. */
+/** A failure must not block log-out. The next start or reconnection tries again. */
 export async function unregisterPushToken() {
+  if (!(await AsyncStorage.getItem(IS_REGISTERED_KEY))) return;
   const data = { token: await getPushToken() };
-  await api.delete('/me/push-token', { data, timeout: UNREGISTER_TIMEOUT_MS }).catch(() => {});
+  await api
+    .delete('/push-tokens', { data, timeout: UNREGISTER_TIMEOUT_MS })
+    .then(() => AsyncStorage.removeItem(IS_REGISTERED_KEY))
+    .catch(() => {});
 }
 
 /** Registers after every token change, since revoking a user's tokens drops their devices too. */
@@ -37,4 +43,13 @@ export function usePushTokenRegistration() {
   useEffect(() => {
     if (token && isOnline) registerPushToken();
   }, [token, isOnline]);
+}
+
+/** For a guest: removes a push token that an offline log-out or an expired login left behind. */
+export function usePushTokenRemoval() {
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isOnline) unregisterPushToken();
+  }, [isOnline]);
 }

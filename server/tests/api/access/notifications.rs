@@ -12,6 +12,6 @@ pub async fn build_cases(callers: &Callers<'_>) -> Vec<AccessCase> {
             .with_path(get_read_path(&callers.adventurer).await),
         AccessCase::new("POST /notifications/read-all", [401, 204, 204, 204, 204]),
         AccessCase::new("POST /me/push-token", [401, 204, 204, 204, 204]).with_body(device.clone()),
-        AccessCase::new("DELETE /me/push-token", [401, 204, 204, 204, 204]).with_body(device),
+        AccessCase::new("DELETE /push-tokens", [204; 5]).with_body(device),
     ]
 }
