@@ -81,3 +81,12 @@ test('the Company tab lists activities by status', async () => {
   expect(await screen.findByText('Winter Idea')).toBeOnTheScreen();
   expect(screen.queryByText('Dawn Ridge Hike')).toBeNull();
 });
+
+test("a link to edit another company's activity opens its public page", async () => {
+  const activity = await publishActivity(await registerOrganizer());
+
+  await renderApp({ account: await registerOrganizer(), path: `/listings/${activity.id}/edit` });
+
+  expect(await screen.findByRole('heading', { name: 'Dawn Ridge Hike' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save changes' })).toBeNull();
+});

@@ -1,6 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useFormState, useWatch } from 'react-hook-form';
 
+import { useAuthStore } from '../../../api/authStore';
 import { hasQueryContent, navigateBack, Notice } from '../../../components/ui';
 import { useActivityQuery } from '../../activities/api';
 import { useDemandCellQuery } from '../../demand/api';
@@ -54,7 +55,13 @@ function EditActivityForm({ activity }) {
 }
 
 export function EditActivityScreen() {
-  const query = useActivityQuery(useLocalSearchParams().id);
-  if (hasQueryContent(query)) return <EditActivityForm activity={query.data} />;
-  return <FormLoadingScreen title={TITLE} subject="this activity" query={query} />;
+  const { id } = useLocalSearchParams();
+  const query = useActivityQuery(id);
+  const companyId = useAuthStore((state) => state.companyId);
+
+  if (!hasQueryContent(query)) {
+    return <FormLoadingScreen title={TITLE} subject="this activity" query={query} />;
+  }
+  if (query.data.companyId !== companyId) return <Redirect href={`/activities/${id}`} />;
+  return <EditActivityForm activity={query.data} />;
 }
