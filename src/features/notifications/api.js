@@ -31,6 +31,7 @@ export function useNotificationPolling() {
     queryKeys.bookings,
     queryKeys.availability,
     queryKeys.sessions,
+    queryKeys.statistics,
   );
 
   const { data } = useQuery({

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { useAuthStore } from '../../../api/authStore';
+import { TripPrefetcher } from '../../availability/components/TripPrefetcher';
 import { DeviceNotifications } from '../../notifications/components/DeviceNotifications';
 import { usePushTokenRegistration } from '../../notifications/pushToken';
 import { useOpenPendingHref } from '../pendingHref';
@@ -23,6 +24,7 @@ export function AuthenticatedLayout() {
         </Stack.Protected>
       </Stack>
       {role === 'adventurer' && <DeviceNotifications />}
+      {role === 'adventurer' && <TripPrefetcher />}
     </>
   );
 }

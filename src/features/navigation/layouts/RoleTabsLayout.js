@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { Tabs } from 'expo-router/js-tabs';
 
 import { useAuthStore } from '../../../api/authStore';
@@ -11,9 +12,19 @@ const TAB_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: colors.
 export function RoleTabsLayout() {
   const role = useAuthStore((state) => state.role);
   const badgeCounts = { notifications: useNotificationPolling() };
+  const queryClient = useQueryClient();
+
+  // Tabs stay mounted, so returning to one would not refetch its queries.
+  function refetchStaleQueries() {
+    queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+  }
 
   return (
-    <Tabs screenOptions={TAB_OPTIONS} tabBar={(props) => <PillTabBar {...props} />}>
+    <Tabs
+      screenOptions={TAB_OPTIONS}
+      screenListeners={{ tabPress: refetchStaleQueries }}
+      tabBar={(props) => <PillTabBar {...props} />}
+    >
       {Object.entries(TABS_BY_ROLE).map(([tabRole, tabs]) => (
         <Tabs.Protected key={tabRole} guard={tabRole === role}>
           {tabs.map(({ name, title, icon }) => (
