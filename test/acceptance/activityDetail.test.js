@@ -1,8 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { createBookedTrip, registerAdventurer } from '../support/builders';
+import {
+  createBookedTrip,
+  publishActivity,
+  registerAdventurer,
+  registerOrganizer,
+} from '../support/builders';
 import { press } from '../support/interactions';
+import { createFakePlatform } from '../support/platform';
 import { renderApp } from '../support/renderApp';
 
 const openActivity = (account, activity) =>
@@ -10,6 +16,14 @@ const openActivity = (account, activity) =>
 
 function archiveActivity(organizer, activity) {
   return organizer.api.patch(`/activities/${activity.id}`, { status: 'archived' });
+}
+
+async function uploadPhoto(account) {
+  const { photos } = createFakePlatform();
+  const [photo] = await photos.pickPhotos();
+  const body = new FormData();
+  body.append('file', await photos.createUploadPart(photo));
+  return (await account.api.post('/uploads', body)).url;
 }
 
 test('Activity Detail shows the facts, the company and the places left', async () => {
@@ -20,6 +34,18 @@ test('Activity Detail shows the facts, the company and the places left', async (
   for (const text of ['Moderate', activity.description, 'Ridge Trails Co', '3 places left']) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
+});
+
+test('the photo that was swiped to opens full screen', async () => {
+  const organizer = await registerOrganizer();
+  const photoUrls = [await uploadPhoto(organizer), await uploadPhoto(organizer)];
+  await openActivity(organizer, await publishActivity(organizer, { photoUrls }));
+
+  await fireEventAsync(await screen.findByTestId('pager'), 'pageChange', 1);
+  await press('Photo 2 of 2');
+
+  const viewer = within(await screen.findByLabelText('Photos'));
+  expect(viewer.getByLabelText('Photo 2 of 2')).toBeOnTheScreen();
 });
 
 test('Directions opens the maps app at the meeting point', async () => {

@@ -75,6 +75,19 @@ test('a blocked permission leads to the settings', async () => {
   expect(platform.location.openSettings).toHaveBeenCalled();
 });
 
+test.each([
+  ['servicesOff', 'Location services are off'],
+  ['timeout', "We couldn't find your location"],
+])('after the location status %s, Try again finds the activities', async (status, title) => {
+  const { platform } = await openExplore({ status });
+  await screen.findByText(title);
+  platform.location.getCurrentLocation = createFakeLocation().getCurrentLocation;
+
+  await press('Try again');
+
+  await expectPins(['Dawn Ridge Hike', 'Fjord Paddle']);
+});
+
 test('the list is ordered by distance', async () => {
   await openExplore();
   const titles = await screen.findAllByText(/^(Dawn Ridge Hike|Fjord Paddle)$/);
@@ -138,6 +151,16 @@ test('an empty search offers the next radius', async () => {
   await screen.findByText('No activities here yet — widen the radius');
   await press('Search 50 km');
   await expectPins(['Dawn Ridge Hike', 'Fjord Paddle']);
+});
+
+test('an empty search offers a window that is prefilled with its type and area', async () => {
+  await openExplore({ coordinates: OPEN_SEA });
+  await press('Kayaking', 'radio');
+
+  await press('Add availability');
+
+  expect(await screen.findByRole('checkbox', { name: 'Kayaking' })).toBeChecked();
+  expect(screen.getByLabelText(/^Map of 25 km around/).props.circle.center).toEqual(OPEN_SEA);
 });
 
 test('Retry recovers from a failed search', async () => {

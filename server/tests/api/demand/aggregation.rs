@@ -56,6 +56,22 @@ async fn window_counts_in_every_type_and_week_that_it_overlaps() {
     assert_eq!(keys, expected_keys);
 }
 
+/// The dates are set by SQL, because the API accepts only the next 180 days.
+#[tokio::test]
+async fn window_from_sunday_2_january_counts_in_a_week_of_each_year() {
+    let app = TestApp::start().await;
+    create_demand(&app, 3, json!({})).await;
+    sqlx::query("UPDATE availability SET start_date = '2056-01-02', end_date = '2056-01-03'")
+        .execute(&app.pool)
+        .await
+        .unwrap();
+
+    let cells = compute_cells(&app).await;
+
+    let week_starts: Vec<&Value> = cells.iter().map(|cell| &cell["weekStart"]).collect();
+    assert_eq!(week_starts, ["2055-12-27", "2056-01-03"]);
+}
+
 #[tokio::test]
 async fn halves_round_away_from_zero() {
     let app = TestApp::start().await;
