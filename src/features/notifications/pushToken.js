@@ -8,7 +8,6 @@ import { useIsOnline } from '../../api/useIsOnline';
 
 const STORAGE_KEY = 'installation-id';
 const IS_REGISTERED_KEY = 'push-token-registered';
-const UNREGISTER_TIMEOUT_MS = 3000;
 
 /** A random id of this installation. A push provider's device token would replace it. */
 async function getPushToken() {
@@ -25,12 +24,16 @@ async function registerPushToken() {
   await api.post('/me/push-token', { token: await getPushToken() }).catch(() => {});
 }
 
-/** A failure must not block log-out. The next start or reconnection tries again. */
-export async function unregisterPushToken() {
+/**
+ * A failure is ignored, because the next start or reconnection tries again.
+ *
+ * @param {import('axios').AxiosRequestConfig} [requestOptions]
+ */
+export async function unregisterPushToken(requestOptions) {
   if (!(await AsyncStorage.getItem(IS_REGISTERED_KEY))) return;
   const data = { token: await getPushToken() };
   await api
-    .delete('/push-tokens', { data, timeout: UNREGISTER_TIMEOUT_MS })
+    .delete('/push-tokens', { data, ...requestOptions })
     .then(() => AsyncStorage.removeItem(IS_REGISTERED_KEY))
     .catch(() => {});
 }
