@@ -28,7 +28,7 @@ function describeError({ error, remainingCapacity, pricePerPerson }, currency) {
  *
  * @param {{
  *   activity: import('../../activities/api').Activity,
- *   session: import('../../sessions/api').Session,
+ *   session: import('../useSessionSelection').SessionSelection['session'],
  *   attempt: ReturnType<typeof import('../useBookingAttempt').useBookingAttempt>,
  *   onJoinWaitlist: () => void,
  * }} props
@@ -38,7 +38,8 @@ export function BookingForm({ activity, session, attempt, onJoinWaitlist }) {
   const [hasContactFields, setHasContactFields] = useState(() =>
     Object.values(contactForm.getValues()).some(Boolean),
   );
-  const canWaitForMore = participants === remainingCapacity && participants < session.capacity;
+  const canWaitForMore =
+    participants === remainingCapacity && participants < session.capacity && !session.waitlistEntry;
   // A validation error stands under its field.
   const hasNotice = error && error.code !== 'validation_failed';
   return (
