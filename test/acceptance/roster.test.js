@@ -65,7 +65,7 @@ test('an announcement from the roster is readable on the trip after an offline c
   await screen.findByText(text);
 
   const app = await renderApp({ account: trip.adventurer, path: '/profile' });
-  await waitUntilStored('"announcements"');
+  await waitUntilStored(text);
   await goOffline();
   await restartApp(app, { path: `/bookings/${trip.booking.id}` });
 
