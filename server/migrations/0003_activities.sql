@@ -1,9 +1,15 @@
+-- Like radians(), but adding and subtracting 360 first turns a value such as 1e-200 into zero.
+-- PostgreSQL would fail with an underflow when squaring it.
+CREATE FUNCTION to_radians(degrees float8)
+RETURNS float8 LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN radians(degrees + 360 - 360);
+
 -- Great-circle (haversine) distance. The planner inlines it.
 CREATE FUNCTION distance_km(lat_a float8, lng_a float8, lat_b float8, lng_b float8)
 RETURNS float8 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN 2 * 6371 * asin(sqrt(least(1,
-    sin(radians(lat_b - lat_a) / 2) ^ 2
-    + cos(radians(lat_a)) * cos(radians(lat_b)) * sin(radians(lng_b - lng_a) / 2) ^ 2)));
+    sin(to_radians(lat_b - lat_a) / 2) ^ 2
+    + cos(to_radians(lat_a)) * cos(to_radians(lat_b)) * sin(to_radians(lng_b - lng_a) / 2) ^ 2)));
 
 CREATE TYPE activity_type AS ENUM (
     'hiking', 'climbing', 'kayaking', 'cycling', 'camping', 'skiing', 'wildlife', 'other'

@@ -35,6 +35,14 @@ async fn search_reaches_west_across_the_antimeridian() {
 }
 
 #[tokio::test]
+async fn tiny_coordinate_difference_does_not_underflow() {
+    assert_eq!(
+        search_distances_km((1e-200, 1e-200), (0.0, 0.0)).await,
+        ["0.0"]
+    );
+}
+
+#[tokio::test]
 async fn activity_on_the_antimeridian_is_listed_once() {
     assert_eq!(
         search_distances_km((-16.8, -180.0), (-16.8, 180.0)).await,
