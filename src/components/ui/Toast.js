@@ -2,8 +2,11 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { shadows, spacing } from '../../theme';
+import { shadows, sizes, spacing } from '../../theme';
 import { Notice } from './Notice';
+
+// A toast stays below the header, so that it never covers the back button.
+const HEADER_CLEARANCE = sizes.touchTarget + spacing.lg;
 
 const TOAST_CONFIG = {
   success: ({ text1 }) => <ToastBody tone="dark" icon="check-circle" message={text1} />,
@@ -32,7 +35,7 @@ export function showErrorToast(error) {
 /** Draws the toasts. Render it once, as the last child of the root layout. */
 export function ToastOutlet() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />;
 }
 
 const styles = StyleSheet.create({

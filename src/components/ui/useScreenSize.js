@@ -9,7 +9,7 @@ export function useIsShortScreen() {
   return useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
 }
 
-/** On a narrow screen, a button that shares its line drops part of its label. */
+/** On a narrow screen, a title or a button that shares its line gets smaller. */
 export function useIsNarrowScreen() {
   return useWindowDimensions().width < NARROW_SCREEN_WIDTH;
 }

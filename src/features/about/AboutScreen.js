@@ -58,7 +58,7 @@ export function AboutScreen() {
   return (
     <StackScreen title="About">
       <Card padding="sm" gap="none">
-        <RidgeScene style={styles.scene} />
+        <RidgeScene isBanner style={styles.scene} />
         <Column gap="sm" align="flex-start" style={styles.introduction}>
           <Logo />
           <Text>

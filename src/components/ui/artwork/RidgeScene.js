@@ -7,18 +7,18 @@ import { Pine } from './shapes';
 
 /**
  * The landscape drawn in place of a missing photo, with an optional icon at its centre.
- * `style` gives it its size.
+ * `style` gives it its size. `isBanner` suits a wide, low frame: it crops the ground, not the sun.
  *
- * @param {{ icon?: string, iconSize?: number, style?: import('react-native').ViewStyle }} props
+ * @param {{ icon?: string, iconSize?: number, isBanner?: boolean, style?: import('react-native').ViewStyle }} props
  */
-export function RidgeScene({ icon, iconSize = 40, style }) {
+export function RidgeScene({ icon, iconSize = 40, isBanner, style }) {
   return (
     <View aria-hidden style={[styles.sky, style]}>
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 0 390 280"
-        preserveAspectRatio="xMidYMid slice"
+        viewBox={isBanner ? '0 34 390 246' : '0 0 390 280'}
+        preserveAspectRatio={isBanner ? 'xMidYMin slice' : 'xMidYMid slice'}
         style={StyleSheet.absoluteFill}
       >
         <Circle cx={272} cy={92} r={44} fill={colors.accent} />

@@ -8,6 +8,7 @@ import { colors, spacing } from '../../../theme';
 import { Column, Row } from '../Flex';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useIsNarrowScreen } from '../useScreenSize';
 import { SheetBackground, SheetHandle } from './SheetParts';
 
 const FULL_HEIGHT_SNAP_POINTS = ['99%'];
@@ -51,6 +52,7 @@ function OpenSheet({
   const { height: windowHeight } = useWindowDimensions();
   // The library reads `topInset` once, when the sheet mounts.
   const [topInset] = useState(insets.top);
+  const isNarrow = useIsNarrowScreen();
   const sheetRef = useRef(null);
   useBackButton(onClose);
 
@@ -92,7 +94,7 @@ function OpenSheet({
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <Row>
-            <Text variant="title" role="heading" style={styles.title}>
+            <Text variant={isNarrow ? 'section' : 'title'} role="heading" style={styles.title}>
               {title}
             </Text>
             <IconButton icon="x" label="Close" onPress={onClose} />

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { radii, spacing } from '../../../theme';
 import { RidgeScene } from '../artwork/RidgeScene';
@@ -26,49 +26,40 @@ import { useIsShortScreen } from '../useScreenSize';
 export function EmptyCard({ icon, iconTone, hasScene, title, message, actions = [], children }) {
   const showsScene = !useIsShortScreen() && hasScene;
   return (
-    <Card style={styles.card}>
-      {showsScene ? (
-        <View style={styles.sceneFrame}>
-          <RidgeScene icon={icon} iconSize={60} style={styles.scene} />
-        </View>
-      ) : (
-        <IconCircle icon={icon} tone={iconTone} size={60} />
-      )}
-      <Column gap="xs" style={styles.text}>
-        <Text variant={showsScene ? 'section' : 'rowTitle'} align="center">
-          {title}
-        </Text>
-        {message ? (
-          <Text variant="caption" align="center">
-            {message}
+    <Card padding="sm" gap="xs">
+      {showsScene && <RidgeScene isBanner icon={icon} iconSize={60} style={styles.scene} />}
+      <Column gap="md" align="center" style={styles.content}>
+        {!showsScene && <IconCircle icon={icon} tone={iconTone} size={60} />}
+        <Column gap="xs" style={styles.text}>
+          <Text variant={showsScene ? 'section' : 'rowTitle'} align="center">
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {actions.length > 0 && (
-        <Row wrap justify="center">
-          {actions.map((action, index) => (
-            <Button
-              key={action.label}
-              size="small"
-              variant={index === 0 ? 'accent' : 'muted'}
-              {...action}
-            />
-          ))}
-        </Row>
-      )}
-      {children}
+          {message ? (
+            <Text variant="caption" align="center">
+              {message}
+            </Text>
+          ) : null}
+        </Column>
+        {actions.length > 0 && (
+          <Row wrap justify="center">
+            {actions.map((action, index) => (
+              <Button
+                key={action.label}
+                size="small"
+                variant={index === 0 ? 'accent' : 'muted'}
+                {...action}
+              />
+            ))}
+          </Row>
+        )}
+        {children}
+      </Column>{' '}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingVertical: spacing.xl },
-  sceneFrame: {
-    alignSelf: 'stretch',
-    marginTop: -spacing.lg,
-    marginHorizontal: -spacing.sm,
-    marginBottom: spacing.sm,
-  },
+  content: { paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
   scene: { height: 190, borderRadius: radii.photo },
   text: { maxWidth: 290 },
 });

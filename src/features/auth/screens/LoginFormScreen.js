@@ -46,7 +46,7 @@ export function LoginFormScreen() {
       showBack={navigation.canGoBack()}
       footer={<SubmitButton label="Log in" loading={login.isPending} onPress={submit} />}
     >
-      {isTall && <RidgeScene style={styles.scene} />}
+      {isTall && <RidgeScene isBanner style={styles.scene} />}
       <Column gap="lg" align="flex-start" style={styles.intro}>
         {!isTall && <Logo />}
         <Headline title="Welcome back." subtitle="The trail is waiting." />

@@ -17,7 +17,7 @@ export function BookingConfirmation({ activity, session, booking }) {
   return (
     <>
       <View aria-hidden style={styles.scene}>
-        <RidgeScene icon="check" iconSize={56} style={StyleSheet.absoluteFill} />
+        <RidgeScene isBanner icon="check" iconSize={56} style={StyleSheet.absoluteFill} />
       </View>
       <RowGroup>
         <ListItem

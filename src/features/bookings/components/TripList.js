@@ -28,6 +28,7 @@ const SKELETON = (
 function NoTripsCard({ title }) {
   return (
     <EmptyCard
+      hasScene
       icon="compass"
       title={title}
       message="Find a hike, a paddle or a climb near you."

@@ -10,7 +10,7 @@ import { CompanyIntro } from './CompanyIntro';
 export function StorefrontCard({ company }) {
   return (
     <Card padding="sm" gap="sm">
-      <CompanyCover company={company} style={styles.cover} />
+      <CompanyCover isBanner company={company} style={styles.cover} />
       <Column gap="md" style={styles.body}>
         <CompanyIntro company={company} background="surface" />
         <Row>

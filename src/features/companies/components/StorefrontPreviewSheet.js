@@ -20,7 +20,7 @@ function UnsavedStorefront({ company, storefront }) {
   };
   return (
     <>
-      <CompanyCover company={preview} style={styles.cover} />
+      <CompanyCover isBanner company={preview} style={styles.cover} />
       <CompanyIntro company={preview} />
       <CompanyAbout company={preview} />
     </>

@@ -29,6 +29,7 @@ export function BlockListScreen() {
       )}
       empty={
         <EmptyCard
+          hasScene
           icon="slash"
           title="You haven't blocked anyone"
           message="To block someone, tap the three dots on their review or page."

@@ -48,6 +48,7 @@ export function OwnReviewList({ header, onShowTrips }) {
       skeleton={<ReviewSkeleton />}
       empty={
         <EmptyCard
+          hasScene
           icon="star"
           title="No reviews yet"
           message="After a trip, tell others how it was."

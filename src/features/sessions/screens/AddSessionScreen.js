@@ -129,6 +129,7 @@ function AddSessionForm({ activities, cell, params }) {
 function NoActivitiesCard() {
   return (
     <EmptyCard
+      hasScene
       icon="flag"
       title="Post an activity first"
       message="A session is one date of an activity, with its own capacity."
