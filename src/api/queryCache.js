@@ -7,7 +7,7 @@ import Constants from 'expo-constants';
 import { useAuthStore } from './authStore';
 
 const STORAGE_KEY_PREFIX = 'query-cache:';
-const STALE_TIME_MS = 30_000;
+export const STALE_TIME_MS = 30_000;
 // Android cannot read back a stored value of more than 2 MB.
 const MAX_STORED_LENGTH = 1_000_000;
 const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;

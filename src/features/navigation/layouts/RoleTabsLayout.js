@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { Tabs } from 'expo-router/js-tabs';
 
 import { useAuthStore } from '../../../api/authStore';
+import { STALE_TIME_MS } from '../../../api/queryCache';
 import { colors } from '../../../theme';
 import { useNotificationPolling } from '../../notifications/api';
 import { PillTabBar } from '../components/PillTabBar';
@@ -16,7 +17,8 @@ export function RoleTabsLayout() {
 
   // Tabs stay mounted, so returning to one would not refetch its queries.
   function refetchStaleQueries() {
-    queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+    const predicate = (query) => query.isStaleByTime(STALE_TIME_MS);
+    queryClient.refetchQueries({ type: 'active', predicate }, { cancelRefetch: false });
   }
 
   return (
