@@ -11,6 +11,7 @@ import {
 } from '../support/builders';
 import { fillFields, press } from '../support/interactions';
 import { failRequests, goOffline } from '../support/network';
+import { createFakeLocation } from '../support/platform';
 import { renderApp } from '../support/renderApp';
 
 const PREFILLED_PATH = `/availability/new?types=skiing&startDate=${getDateInDays(9)}&lat=60.63&lng=6.42&placeName=Voss&radiusKm=50`;
@@ -34,8 +35,19 @@ test('a prefilled form is saved in one tap', async () => {
   expect(items).toMatchObject([{ types: ['skiing'], startDate: date, endDate: date }]);
 });
 
+test('a new form starts in the area that Explore searches', async () => {
+  await renderApp({ account: await registerAdventurer(), path: '/explore' });
+  await screen.findByText('Bergen');
+  await press('Calendar', 'tab');
+
+  await press('Add availability');
+
+  expect(await screen.findByRole('button', { name: 'Where, Bergen' })).toBeOnTheScreen();
+});
+
 test('an empty form names what is missing, and repeats the first error by the button', async () => {
-  await renderApp({ account: await registerAdventurer(), path: '/availability/new' });
+  const platform = { location: createFakeLocation({ status: 'denied' }) };
+  await renderApp({ account: await registerAdventurer(), path: '/availability/new', platform });
 
   await press('Save availability');
 

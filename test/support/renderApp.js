@@ -3,6 +3,7 @@ import { renderAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { setCredentials, useAuthStore } from '../../src/api/authStore';
 import { createApp } from '../../src/createApp';
+import { resetSearch } from '../../src/features/explore/searchStore';
 import { backend } from './backend';
 import { createFakePlatform } from './platform';
 import { prepareLaunch } from './systemEvents';
@@ -46,6 +47,7 @@ async function launchApp(platform, path) {
  */
 export async function renderApp({ account, path, platform } = {}) {
   await quitApp();
+  resetSearch();
   await AsyncStorage.clear();
   if (account) setCredentials(account);
   return launchApp(createFakePlatform({ apiUrl: backend.apiUrl, ...platform }), path);

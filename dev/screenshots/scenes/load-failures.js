@@ -26,6 +26,7 @@ const ROUTES = [
   ['edit activity', 'organizer', '/activities/*', (seed) => `${getListingPath(seed)}/edit`],
   ['roster', 'organizer', '/sessions/*', getSessionPath],
   ['edit session', 'organizer', '/sessions/*', (seed) => `${getSessionPath(seed)}/edit`],
+  ['announcements', 'organizer', '/sessions/*', (seed) => `${getSessionPath(seed)}/announcements`],
   ['proposals', 'organizer', '/proposals', () => '/proposals'],
 ];
 

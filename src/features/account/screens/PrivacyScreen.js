@@ -33,7 +33,7 @@ const SECTIONS = [
       {
         icon: 'eye',
         title: 'Your name and photo',
-        text: 'On your reviews, and to the Organizer of a trip you book. They never see your email.',
+        text: 'On your reviews, and to the organizer of a trip you book. They never see your email.',
       },
       {
         icon: 'phone',

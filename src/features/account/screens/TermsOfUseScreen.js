@@ -8,7 +8,7 @@ const SECTIONS = [
       {
         icon: 'flag',
         title: 'Organizers run them',
-        text: 'A booking is an agreement between you and the Organizer, who is responsible for safety, permits and insurance. Wildweek takes no payments.',
+        text: 'A booking is an agreement between you and the organizer, who is responsible for safety, permits and insurance. Wildweek takes no payments.',
       },
       {
         icon: 'alert-triangle',
@@ -33,7 +33,7 @@ const SECTIONS = [
       {
         icon: 'star',
         title: 'Reviews stand',
-        text: 'Only guests who went on a trip can review it. The Organizer can reply once, and can never remove a review.',
+        text: 'Only guests who went on a trip can review it. The organizer can reply once, and can never remove a review.',
       },
     ],
   },
@@ -43,7 +43,7 @@ const SECTIONS = [
       {
         icon: 'more-horizontal',
         title: 'Report or block',
-        text: "Tap the three dots on an activity, an Organizer or a review. We don't tell them who reported or blocked them.",
+        text: "Tap the three dots on an activity, an organizer or a review. We don't tell them who reported or blocked them.",
       },
       {
         icon: 'eye-off',
