@@ -39,6 +39,8 @@ scene('post for demand', async ({ app, capture, seed, page }) => {
 scene('post before set-up', async ({ app, capture, backend }) => {
   await app.open('/listings/new', { account: await backend.register({ role: 'organizer' }) });
   await capture();
+  await app.press('Set up company');
+  await capture('company form');
 });
 
 scene('post loading', async ({ app, capture, seed }) => {

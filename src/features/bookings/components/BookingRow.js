@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Badge, Button, ListItem, Stars } from '../../../components/ui';
+import { Badge, Button, ListItem, Stars, useIsNarrowScreen } from '../../../components/ui';
 import { formatDayMonth } from '../../../lib/dates';
 import { spacing } from '../../../theme';
 import { ActivityPhoto } from '../../activities/components/ActivityPhoto';
@@ -9,13 +9,12 @@ import { isAwaitingReview } from '../tripState';
 import { describeTrip, getTripBadge } from '../tripText';
 
 const THUMBNAIL_SIZE = 56;
-const MIN_WIDTH_FOR_FULL_LABEL = 360;
 
 function ReviewButton({ bookingId }) {
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Button
-      label={width < MIN_WIDTH_FOR_FULL_LABEL ? 'Review' : 'Write review'}
+      label={isNarrow ? 'Review' : 'Write review'}
       aria-label="Write review"
       size="small"
       onPress={() => router.push(`/bookings/${bookingId}/review`)}
