@@ -38,6 +38,19 @@ test('an edit shows on the page after saving', async () => {
   expect(screen.getByText('Free · No photos yet')).toBeOnTheScreen();
 });
 
+test('an edit keeps a price that was changed on another device', async () => {
+  const organizer = await registerOrganizer();
+  const activity = await publishActivity(organizer);
+  await openListing(organizer, activity);
+  await press('Edit activity');
+  await fillFields({ Title: 'Dusk Ridge Hike' });
+
+  await organizer.api.patch(`/activities/${activity.id}`, { pricePerPerson: '0' });
+  await press('Save changes');
+
+  expect(await screen.findByText('Free · No photos yet')).toBeOnTheScreen();
+});
+
 test('editing the meeting point says that booked adventurers are told', async () => {
   const { organizer, activity } = await createBookedTrip();
   await renderApp({ account: organizer, path: `/listings/${activity.id}/edit` });

@@ -53,6 +53,19 @@ test('the roster shows a new capacity after saving', async () => {
   expect(await screen.findByText('3 of 6 filled')).toBeOnTheScreen();
 });
 
+test('an edit keeps a duration that was changed on another device', async () => {
+  const { organizer, path } = await createBookedSession(3, { capacity: 4 });
+  await renderApp({ account: organizer, path });
+  await press('Edit');
+  await fillFields({ Capacity: '6' });
+
+  await organizer.api.patch(path, { durationMin: 45 });
+  await press('Save changes');
+
+  await screen.findByText('3 of 6 filled');
+  expect(await organizer.api.get(path)).toMatchObject({ durationMin: 45 });
+});
+
 test('a session is added at the entered local time', async () => {
   const organizer = await openAddSession();
 

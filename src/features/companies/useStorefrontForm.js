@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { setServerErrors } from '../../api/formErrors';
+import { pickChangedFields } from '../../api/pickChangedFields';
 import { usePhotoUploads } from '../uploads/usePhotoUploads';
 import { useUpdateCompanyMutation } from './api';
 import { getStorefrontDefaults, storefrontSchema } from './storefrontSchema';
@@ -14,6 +16,7 @@ function useSinglePhoto(url) {
 
 /** The state of the set-up and edit forms. `onSaved` runs after the server has stored them. */
 export function useStorefrontForm(company, onSaved) {
+  const [originalCompany] = useState(company);
   const update = useUpdateCompanyMutation(company.id);
   const logo = useSinglePhoto(company.logoUrl);
   const cover = useSinglePhoto(company.coverUrl);
@@ -28,12 +31,13 @@ export function useStorefrontForm(company, onSaved) {
       form.setError('root', { message: FAILED_PHOTO_MESSAGE });
       return;
     }
+    const request = {
+      ...values,
+      logoUrl: logo.photoUrls[0] ?? null,
+      coverUrl: cover.photoUrls[0] ?? null,
+    };
     try {
-      await update.mutateAsync({
-        ...values,
-        logoUrl: logo.photoUrls[0] ?? null,
-        coverUrl: cover.photoUrls[0] ?? null,
-      });
+      await update.mutateAsync(pickChangedFields(request, originalCompany));
       onSaved();
     } catch (error) {
       setServerErrors(form, error);

@@ -1,4 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { useAuthStore } from '../../../api/authStore';
@@ -7,7 +8,7 @@ import { useActivityQuery } from '../../activities/api';
 import { useDemandCellQuery } from '../../demand/api';
 import { CoverageNotice } from '../../demand/components/CoverageNotice';
 import { DemandBanner } from '../../demand/components/DemandBanner';
-import { toActivityValues } from '../activitySchema';
+import { toActivityRequest, toActivityValues } from '../activitySchema';
 import { useUpdateActivityMutation } from '../api';
 import { ActivityForm } from '../components/ActivityForm';
 import { FormLoadingScreen } from '../components/FormLoadingScreen';
@@ -29,10 +30,15 @@ function DraftCoverageNotice({ control, cell }) {
 function EditActivityForm({ activity }) {
   const isDraft = activity.status === 'draft';
   const { data: cell } = useDemandCellQuery(isDraft ? activity.demandKey : null);
+  const [originalRequest] = useState(() => ({
+    ...toActivityRequest(toActivityValues(activity)),
+    photoUrls: activity.photoUrls,
+  }));
   const editor = useActivityForm({
     currency: activity.currency,
     defaultValues: toActivityValues(activity),
     initialPhotos: activity.photos,
+    originalRequest,
     mutation: useUpdateActivityMutation(activity.id),
     onSaved: navigateBack,
   });

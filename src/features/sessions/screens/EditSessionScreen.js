@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
 import { setServerErrors } from '../../../api/formErrors';
+import { pickChangedFields } from '../../../api/pickChangedFields';
 import {
   FormScreen,
   hasQueryContent,
@@ -35,8 +36,9 @@ function EditSessionForm({ session }) {
   const { date, time, durationMin } = form.formState.dirtyFields;
   const willNotifyGuests = session.roster.length > 0 && (date || time || durationMin);
 
+  const originalRequest = toSessionRequest(form.formState.defaultValues);
   const submit = form.handleSubmit((values) =>
-    mutation.mutate(toSessionRequest(values), {
+    mutation.mutate(pickChangedFields(toSessionRequest(values), originalRequest), {
       onSuccess: () => {
         showToast('Session saved');
         navigateBack();
