@@ -2,6 +2,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { backend } from '../support/backend';
 import { publishActivity, registerAdventurer, registerOrganizer } from '../support/builders';
+import { failRequests } from '../support/network';
 import { renderApp } from '../support/renderApp';
 
 const ACTIVITY_COUNT = 500;
@@ -44,6 +45,14 @@ test('the map shows all 500 matches', async () => {
   await renderApp({ account });
 
   await waitFor(() => expect(screen.getAllByTestId('map-pin')).toHaveLength(ACTIVITY_COUNT));
+});
+
+test('a failed request for the pins is reported above the list', async () => {
+  failRequests('GET /activities/pins');
+
+  await renderApp({ account });
+
+  expect(await screen.findByText("We couldn't load every pin")).toBeOnTheScreen();
 });
 
 test('scrolling past the first 50 results shows the next page', async () => {

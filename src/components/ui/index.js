@@ -46,7 +46,7 @@ export { Rating, Stars, StarsInput } from './Stars';
 export { EmptyCard } from './states/EmptyCard';
 export { OfflineBanner } from './states/OfflineBanner';
 export { PagingFooter } from './states/PagingFooter';
-export { hasQueryContent, QueryView } from './states/QueryView';
+export { ErrorCard, hasQueryContent, QueryView } from './states/QueryView';
 export { CardSkeleton, RowsSkeleton, Skeleton } from './states/Skeleton';
 export { Stepper } from './Stepper';
 export { Switch } from './Switch';

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import {
   EmptyCard,
+  ErrorCard,
   GroupLabel,
   hasQueryContent,
   ListScreen,
@@ -80,6 +81,8 @@ export function TripList({ header }) {
     hasQueryContent(upcomingQuery) && !upcomingQuery.hasNextPage && hasQueryContent(pastQuery);
   const pastTrips = upcomingQuery.hasNextPage ? [] : pastQuery.data?.items;
 
+  const hasWaitlistError = waitlistQuery.isLoadingError && hasQueryContent(upcomingQuery);
+
   async function refresh() {
     const [result] = await Promise.all([
       upcomingQuery.refetch(),
@@ -94,6 +97,15 @@ export function TripList({ header }) {
       isTab
       isGrouped
       header={header}
+      listHeader={
+        hasWaitlistError && (
+          <ErrorCard
+            subject="your waitlists"
+            error={waitlistQuery.error}
+            onRetry={waitlistQuery.refetch}
+          />
+        )
+      }
       subject="your trips"
       query={isPagingPast ? pastQuery : upcomingQuery}
       onRefresh={refresh}

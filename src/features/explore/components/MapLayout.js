@@ -8,6 +8,7 @@ import { Button, useTabBarInsets } from '../../../components/ui';
 import { getDistanceKm } from '../../../lib/geo';
 import { shadows } from '../../../theme';
 import { LocateButton } from './LocateButton';
+import { MissingPinsNotice } from './MissingPinsNotice';
 import { ResultHeading } from './ResultHeading';
 import { ResultList } from './ResultList';
 import { ResultMap } from './ResultMap';
@@ -127,6 +128,7 @@ export function MapLayout({
           search={search}
           queries={queries}
           prompt={prompt}
+          header={<MissingPinsNotice {...queries} />}
           hiddenHeight={heights[SHEET_INDEX.expanded] - heights[sheetIndex]}
           onTopIndexChange={setTopIndex}
         />
