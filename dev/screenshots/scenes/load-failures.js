@@ -27,6 +27,8 @@ const ROUTES = [
   ['roster', 'organizer', '/sessions/*', getSessionPath],
   ['edit session', 'organizer', '/sessions/*', (seed) => `${getSessionPath(seed)}/edit`],
   ['announcements', 'organizer', '/sessions/*', (seed) => `${getSessionPath(seed)}/announcements`],
+  ['reply', 'organizer', '/reviews/*', (seed) => `/reviews/${seed.answeredReviewId}/reply`],
+  ['own review', 'adventurer', '/reviews/*', (seed) => `/reviews/${seed.answeredReviewId}`],
   ['proposals', 'organizer', '/proposals', () => '/proposals'],
 ];
 
