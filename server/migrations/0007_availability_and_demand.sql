@@ -22,7 +22,9 @@ CREATE TABLE availability (
     CHECK (end_date >= start_date)
 );
 CREATE INDEX ON availability (user_id, end_date);
-CREATE INDEX ON availability (area_lat, area_lng);
+-- Holds every column that the demand job reads, so that it does not visit the table for each window.
+CREATE INDEX ON availability (area_lat, area_lng)
+    INCLUDE (user_id, start_date, end_date, types, time_zone);
 CREATE INDEX ON availability USING gist (point(lng, lat));
 
 CREATE FUNCTION today_in(time_zone text) RETURNS date LANGUAGE sql STABLE PARALLEL SAFE

@@ -2,7 +2,6 @@
 
 use std::collections::HashMap;
 
-use chrono::NaiveDate;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -24,37 +23,45 @@ pub async fn find_coverage(
     let lats: Vec<f64> = keys.iter().map(|key| key.area.center().lat).collect();
     let lngs: Vec<f64> = keys.iter().map(|key| key.area.center().lng).collect();
     let types: Vec<ActivityType> = keys.iter().map(|key| key.activity_type).collect();
-    let week_starts: Vec<NaiveDate> = keys.iter().map(|key| key.week_start).collect();
+    let first_date = keys.iter().map(|key| key.week_start).min();
+    let last_date = keys.iter().map(|key| key.week_end()).max();
 
-    // Grouping by area gives one spatial lookup for all of an area's types and weeks.
+    // Areas overlap, so each activity's sessions are read once and then counted for all its areas.
     let rows = sqlx::query!(
-        r#"SELECT areas.lat AS "lat!", areas.lng AS "lng!",
-                  activities.type AS "activity_type: ActivityType",
-                  date_trunc('week', starts_at AT TIME ZONE time_zone)::date AS "week_start!",
-                  bool_or(activities.company_id = $1) AS "is_own_company!"
-           FROM (
-               SELECT lat, lng, array_agg(DISTINCT type) AS types,
-                      min(week_start) AS first_date, max(week_start) + 6 AS last_date
-               FROM unnest($2::float8[], $3::float8[], $4::activity_type[], $5::date[])
-                   AS cells (lat, lng, type, week_start)
+        r#"WITH areas AS (
+               SELECT lat, lng, array_agg(DISTINCT type) AS types
+               FROM unnest($2::float8[], $3::float8[], $4::activity_type[]) AS cells (lat, lng, type)
                GROUP BY lat, lng
-           ) AS areas
-           CROSS JOIN LATERAL bounding_boxes(areas.lat, areas.lng, $6) AS bounds
-           JOIN activities ON point(activities.lng, activities.lat) <@ bounds
-           JOIN sessions ON sessions.activity_id = activities.id
-           WHERE activities.status = 'published'
-             AND activities.type = ANY(areas.types)
-             AND distance_km(areas.lat, areas.lng, activities.lat, activities.lng) <= $6
-             AND sessions.status = 'scheduled'
-             AND starts_at > now()
-             AND starts_at >= first_date::timestamp AT TIME ZONE time_zone
-             AND starts_at < (last_date + 1)::timestamp AT TIME ZONE time_zone
-           GROUP BY 1, 2, 3, 4"#,
+           ), candidates AS (
+               SELECT id, type, time_zone, company_id,
+                      array_agg(areas.lat) AS area_lats, array_agg(areas.lng) AS area_lngs
+               FROM areas
+               CROSS JOIN LATERAL bounding_boxes(areas.lat, areas.lng, $7) AS bounds
+               JOIN activities ON point(activities.lng, activities.lat) <@ bounds
+               WHERE status = 'published' AND type = ANY(areas.types)
+                 AND distance_km(areas.lat, areas.lng, activities.lat, activities.lng) <= $7
+               GROUP BY id
+           ), covered_cells AS (
+               SELECT unnest(area_lats) AS lat, unnest(area_lngs) AS lng, type, week_start, company_id
+               FROM candidates
+               CROSS JOIN LATERAL (
+                   SELECT DISTINCT date_trunc('week', starts_at AT TIME ZONE time_zone)::date
+                   FROM sessions
+                   WHERE activity_id = candidates.id AND status = 'scheduled' AND starts_at > now()
+                     AND starts_at >= $5::date::timestamp AT TIME ZONE time_zone
+                     AND starts_at < ($6::date + 1)::timestamp AT TIME ZONE time_zone
+               ) AS weeks (week_start)
+           )
+           SELECT lat AS "lat!", lng AS "lng!", type AS "activity_type!: ActivityType",
+                  week_start AS "week_start!", bool_or(company_id = $1) AS "is_own_company!"
+           FROM covered_cells
+           GROUP BY lat, lng, type, week_start"#,
         company_id,
         &lats,
         &lngs,
         &types as &[ActivityType],
-        &week_starts,
+        first_date,
+        last_date,
         COVERAGE_RADIUS_KM,
     )
     .fetch_all(connection)
