@@ -8,7 +8,7 @@ import {
   registerOrganizer,
 } from '../support/builders';
 import { fillFields, press } from '../support/interactions';
-import { failRequests, goOffline } from '../support/network';
+import { failRequests, goOffline, holdRequests } from '../support/network';
 import { createFakeLocation } from '../support/platform';
 import { renderApp, restartApp, waitUntilStored } from '../support/renderApp';
 
@@ -57,6 +57,16 @@ test('check 11: with location denied, searching a town centres the map there', a
     lat: expect.closeTo(69.65, 1),
     lng: expect.closeTo(18.96, 1),
   });
+});
+
+test('the results do not wait for the name of the place', async () => {
+  const releaseName = holdRequests('GET /geocode/reverse');
+  await openExplore();
+
+  await expectPins(['Dawn Ridge Hike', 'Fjord Paddle']);
+  releaseName();
+
+  await screen.findByRole('button', { name: 'Change place, Bergen' });
 });
 
 test('the permission is requested only when the user asks for their location', async () => {

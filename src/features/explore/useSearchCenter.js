@@ -13,6 +13,13 @@ const MIN_MOVE_KM = 0.5;
 
 const getCenter = () => useSearchStore.getState().center;
 
+/** Runs beside the search, so that the results never wait for the name of their centre. */
+async function nameCenterAfterTown() {
+  const center = getCenter();
+  const { name } = await fetchNamedPoint({ lat: center.lat, lng: center.lng }, center.name);
+  if (center === getCenter()) setSearchCenter({ ...center, name });
+}
+
 /**
  * Restores the last search and moves its centre: to the device, to a town or to a point on the
  * map. A centre that came from the device follows it at each start and return to the app, without
@@ -29,7 +36,10 @@ export function useSearchCenter() {
     const requestId = ++latestRequestId.current;
     const center = await findCenter();
     const isLatest = requestId === latestRequestId.current;
-    if (center && isLatest && center !== getCenter()) setSearchCenter(center);
+    if (center && isLatest && center !== getCenter()) {
+      setSearchCenter(center);
+      if (center.hasPlaceholderName) nameCenterAfterTown();
+    }
     return Boolean(center);
   }
 
@@ -42,7 +52,12 @@ export function useSearchCenter() {
       current?.isDeviceLocation &&
       (!onlineManager.isOnline() || getDistanceKm(current, coordinates) < MIN_MOVE_KM);
     if (keepsCenter) return current;
-    return { ...(await fetchNamedPoint(coordinates, 'Current location')), isDeviceLocation: true };
+    return {
+      ...coordinates,
+      name: 'Current location',
+      hasPlaceholderName: true,
+      isDeviceLocation: true,
+    };
   }
 
   const followDevice = useEffectEvent(() => {
@@ -70,7 +85,8 @@ export function useSearchCenter() {
     isRestored,
     deviceLocation,
     centerOnDevice: () => moveCenter(() => findDeviceCenter({ canPrompt: true })),
-    centerOnPoint: (point) => moveCenter(() => fetchNamedPoint(point, 'Map area')),
+    centerOnPoint: (point) =>
+      moveCenter(() => ({ ...point, name: 'Map area', hasPlaceholderName: true })),
     centerOnTown: (town) => moveCenter(() => town),
   };
 }
