@@ -54,7 +54,7 @@ module.exports = defineConfig([
     rules: { 'import/no-default-export': 'error' },
   },
   {
-    files: ['*.config.js', 'dev/**', 'plugins/**', 'scripts/**', ...TEST_FILES],
+    files: ['*.config.js', 'benchmark/**', 'dev/**', 'plugins/**', 'scripts/**', ...TEST_FILES],
     languageOptions: { globals: globals.node },
   },
   {
