@@ -23,6 +23,16 @@ pub fn convert_km_to_latitude_degrees(distance_km: f64) -> f64 {
     (distance_km / EARTH_RADIUS_KM).to_degrees()
 }
 
+/// The greatest difference in longitude between `center` and a point within `radius_km` of it.
+pub fn compute_max_longitude_delta(center: Point, radius_km: f64) -> f64 {
+    let contains_pole = center.lat.abs() + convert_km_to_latitude_degrees(radius_km) >= 90.0;
+    if contains_pole {
+        return 180.0;
+    }
+    let sine = (radius_km / EARTH_RADIUS_KM).sin() / center.lat.to_radians().cos();
+    sine.min(1.0).asin().to_degrees()
+}
+
 /// A query string can spell `NaN`, which passes every `range` rule.
 pub fn validate_not_nan(value: f64) -> Result<(), ValidationError> {
     if value.is_nan() {

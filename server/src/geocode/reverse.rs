@@ -1,10 +1,12 @@
 //! Town lookup by coordinates.
 
 use super::gazetteer::{TOWNS, Town};
-use crate::geo::{Point, compute_distance_km, convert_km_to_latitude_degrees};
+use crate::geo::{
+    Point, compute_distance_km, compute_max_longitude_delta, convert_km_to_latitude_degrees,
+};
 
 /// The last radius exceeds half the Earth's circumference, so it contains every town.
-const SEARCH_RADII_KM: [f64; 3] = [25.0, 500.0, 20_100.0];
+const SEARCH_RADII_KM: [f64; 6] = [25.0, 100.0, 300.0, 1000.0, 3000.0, 20_100.0];
 
 pub fn find_nearest_town(center: Point) -> &'static Town {
     SEARCH_RADII_KM
@@ -32,10 +34,15 @@ pub fn find_recognizable_town(
 /// Yields each town with its distance in km.
 fn find_towns_within(center: Point, radius_km: f64) -> impl Iterator<Item = (&'static Town, f64)> {
     let lat_delta = convert_km_to_latitude_degrees(radius_km);
+    let lng_delta = compute_max_longitude_delta(center, radius_km);
     let start_index = TOWNS.partition_point(|town| town.point.lat < center.lat - lat_delta);
     let end_index = TOWNS.partition_point(|town| town.point.lat <= center.lat + lat_delta);
     TOWNS[start_index..end_index]
         .iter()
+        .filter(move |town| {
+            let lng_difference = (town.point.lng - center.lng).abs();
+            lng_difference.min(360.0 - lng_difference) <= lng_delta
+        })
         .map(move |town| (town, compute_distance_km(center, town.point)))
         .filter(move |(_, distance_km)| *distance_km <= radius_km)
 }
@@ -52,6 +59,21 @@ mod tests {
         });
 
         assert_eq!(town.region.country_name, "Fiji");
+    }
+
+    #[test]
+    fn nearest_town_is_the_nearest_of_the_whole_gazetteer() {
+        for (lat, lng) in [(46.6, 8.0), (55.0, -20.0), (78.0, 100.0), (-48.9, -123.4)] {
+            let center = Point { lat, lng };
+
+            let expected_km = TOWNS
+                .iter()
+                .map(|town| compute_distance_km(center, town.point))
+                .fold(f64::INFINITY, f64::min);
+
+            let nearest_point = find_nearest_town(center).point;
+            assert_eq!(compute_distance_km(center, nearest_point), expected_km);
+        }
     }
 
     #[test]
