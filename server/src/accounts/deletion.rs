@@ -20,7 +20,7 @@ use crate::{
     notifications, reviews, sessions, uploads, waitlist,
 };
 
-const DELETED_USER_NAME: &str = "Former member";
+pub const DELETED_USER_NAME: &str = "Former member";
 
 #[derive(Deserialize, Validate, ToSchema)]
 struct DeleteAccountRequest {

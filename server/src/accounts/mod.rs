@@ -12,6 +12,7 @@ mod register;
 mod reset_code;
 mod reset_password;
 
+pub use deletion::DELETED_USER_NAME;
 pub use queries::lock_user;
 pub use reset_code::{delete_expired_reset_codes, send_reset_code};
 use utoipa_actix_web::service_config::ServiceConfig;

@@ -6,8 +6,7 @@ use uuid::Uuid;
 use super::detail::Activity;
 use super::meeting_point::{MeetingPoint, describe_change};
 use crate::error::ApiError;
-use crate::notifications::format_local_time;
-use crate::sessions::notify_meeting_point_changed;
+use crate::sessions::{LocalDateTime, notify_meeting_point_changed};
 
 /// Keeps the local start of each upcoming session, and notifies its Adventurers. Does nothing if
 /// the meeting point is unchanged. It locks sessions, so call it before matching locks windows.
@@ -68,7 +67,7 @@ async fn convert_starts(
     .fetch_one(connection)
     .await?;
 
-    match invalid_local_start.map(format_local_time) {
+    match invalid_local_start.map(|start| LocalDateTime(start).format_short()) {
         None => Ok(()),
         Some(local_start) => Err(ApiError::conflict(
             "session_start_invalid",

@@ -5,7 +5,7 @@ use uuid::Uuid;
 
 use super::{ActivityStatus, LockedActivity};
 use crate::error::ApiError;
-use crate::matching::{ListingEvent, announce_sessions};
+use crate::matching::{ListingEvent, run_matching};
 
 /// Any change is allowed except a return to draft. Setting the current status does nothing.
 pub async fn change_status(
@@ -46,7 +46,7 @@ async fn publish_activity(
     } else {
         ListingEvent::Changed
     };
-    Ok(announce_sessions(connection, activity.id, event).await?)
+    Ok(run_matching(connection, activity.id, event).await?)
 }
 
 async fn require_not_hidden(

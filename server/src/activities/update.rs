@@ -17,7 +17,7 @@ use crate::error::ApiError;
 use crate::extract::{ValidJson, deserialize_nullable};
 use crate::geo::Point;
 use crate::geocode::find_time_zone;
-use crate::matching::{ListingEvent, announce_sessions};
+use crate::matching::{ListingEvent, run_matching};
 use crate::money::normalize_price;
 use crate::state::AppState;
 use crate::uploads::resolve_owned_uploads;
@@ -85,9 +85,9 @@ pub async fn update_activity(
     }
     let has_new_audience =
         (updated.r#type, updated.lat, updated.lng) != (previous.r#type, previous.lat, previous.lng);
-    // Publishing in this request has already announced the new values.
+    // Publishing in this request has already run matching on the new values.
     if has_new_audience && previous.status == ActivityStatus::Published {
-        announce_sessions(&mut transaction, *id, ListingEvent::Changed).await?;
+        run_matching(&mut transaction, *id, ListingEvent::Changed).await?;
     }
     let activity = fetch_activity(&mut *transaction, &state.upload_urls, *id).await?;
     transaction.commit().await?;

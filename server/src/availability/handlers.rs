@@ -23,7 +23,7 @@ pub async fn list_availability(
     adventurer: Adventurer,
     state: Data<AppState>,
 ) -> Result<Json<Page<Availability>>, ApiError> {
-    let windows = queries::list_windows(&state.pool, adventurer.user_id, None).await?;
+    let windows = queries::fetch_windows(&state.pool, adventurer.user_id, None).await?;
     Ok(Json(Page::from_all(windows)))
 }
 
@@ -112,7 +112,7 @@ async fn save_window(
     id: Uuid,
     values: AvailabilityValues,
 ) -> Result<Availability, ApiError> {
-    let today = queries::get_today(connection, values.time_zone).await?;
+    let today = queries::fetch_today(connection, values.time_zone).await?;
     validate_dates(values.start_date, values.end_date, today)?;
     queries::upsert_window(connection, user_id, id, &values).await?;
     queries::fetch_window(connection, user_id, id).await

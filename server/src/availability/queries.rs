@@ -7,7 +7,7 @@ use crate::activities::ActivityType;
 use crate::error::ApiError;
 
 /// Lists the user's windows that have not ended, or only the one with `id`.
-pub async fn list_windows(
+pub async fn fetch_windows(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
     id: Option<Uuid>,
@@ -33,7 +33,7 @@ pub async fn fetch_window(
     user_id: Uuid,
     id: Uuid,
 ) -> Result<Availability, ApiError> {
-    let mut windows = list_windows(executor, user_id, Some(id)).await?;
+    let mut windows = fetch_windows(executor, user_id, Some(id)).await?;
     windows.pop().ok_or(ApiError::NotFound)
 }
 
@@ -47,7 +47,10 @@ pub async fn count_windows(connection: &mut PgConnection, user_id: Uuid) -> sqlx
     .await
 }
 
-pub async fn get_today(connection: &mut PgConnection, time_zone: &str) -> sqlx::Result<NaiveDate> {
+pub async fn fetch_today(
+    connection: &mut PgConnection,
+    time_zone: &str,
+) -> sqlx::Result<NaiveDate> {
     sqlx::query_scalar!(r#"SELECT today_in($1) AS "today!""#, time_zone)
         .fetch_one(connection)
         .await

@@ -30,7 +30,7 @@ pub async fn cancel_booking(
     let offer = fetch_offer(&mut transaction, user_id, booking.session_id, None).await?;
     offer.session.check_upcoming()?;
 
-    release_places(&mut transaction, user_id, &[booking.session_id]).await?;
+    cancel_confirmed_bookings(&mut transaction, user_id, &[booking.session_id]).await?;
     booking.status = BookingStatus::Cancelled;
     let kind = NotificationKind::BookingCancelled;
     let notification = booking.build_notification(kind, "Booking cancelled", &offer.session);
@@ -56,11 +56,11 @@ pub async fn cancel_user_bookings(
     )
     .fetch_all(&mut *connection)
     .await?;
-    release_places(connection, user_id, &session_ids).await
+    cancel_confirmed_bookings(connection, user_id, &session_ids).await
 }
 
 /// Cancels the user's confirmed booking, of which there is at most one, on each locked session.
-async fn release_places(
+async fn cancel_confirmed_bookings(
     connection: &mut PgConnection,
     user_id: Uuid,
     session_ids: &[Uuid],

@@ -4,10 +4,10 @@
 mod cancel;
 mod contact;
 mod create;
+mod details;
 mod model;
 mod offer;
 mod queries;
-mod trips;
 mod update;
 
 pub use cancel::cancel_user_bookings;
@@ -19,8 +19,8 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub fn configure(config: &mut ServiceConfig) {
     config
         .service(create::create_booking)
-        .service(trips::list_trips)
-        .service(trips::get_trip)
+        .service(details::list_bookings)
+        .service(details::get_booking)
         .service(update::update_booking)
         .service(contact::update_booking_contact)
         .service(cancel::cancel_booking);

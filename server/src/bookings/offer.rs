@@ -45,9 +45,9 @@ impl Offer {
         Ok(())
     }
 
-    pub fn check_additional_places(&self, place_count: i32) -> Result<(), ApiError> {
+    pub fn check_additional_participants(&self, participant_count: i32) -> Result<(), ApiError> {
         self.check_published()?;
-        self.check_capacity(place_count)
+        self.check_capacity(participant_count)
     }
 
     fn check_published(&self) -> Result<(), ApiError> {
@@ -60,9 +60,9 @@ impl Offer {
         Ok(())
     }
 
-    fn check_capacity(&self, place_count: i32) -> Result<(), ApiError> {
+    fn check_capacity(&self, participant_count: i32) -> Result<(), ApiError> {
         let remaining_capacity = self.session.remaining_capacity;
-        if place_count > remaining_capacity {
+        if participant_count > remaining_capacity {
             return Err(ApiError::SessionFull { remaining_capacity });
         }
         Ok(())

@@ -48,16 +48,16 @@ pub async fn update_booking(
             "This booking has been cancelled.",
         ));
     }
-    let added_place_count = request.participants - booking.participants;
-    if added_place_count == 0 {
+    let participant_delta = request.participants - booking.participants;
+    if participant_delta == 0 {
         return Ok(Json(booking));
     }
-    if added_place_count > 0 {
-        offer.check_additional_places(added_place_count)?;
+    if participant_delta > 0 {
+        offer.check_additional_participants(participant_delta)?;
     }
 
-    add_places(&mut transaction, booking.id, added_place_count).await?;
-    notify_opening(&mut transaction, booking.session_id, -added_place_count).await?;
+    adjust_participants(&mut transaction, booking.id, participant_delta).await?;
+    notify_opening(&mut transaction, booking.session_id, -participant_delta).await?;
     booking.participants = request.participants;
     let kind = NotificationKind::BookingConfirmed;
     let notification = booking.build_notification(kind, "Booking updated", &offer.session);
@@ -67,11 +67,11 @@ pub async fn update_booking(
     Ok(Json(booking))
 }
 
-/// A negative `place_count` frees places.
-async fn add_places(
+/// Adds `participant_delta`, which can be negative, to the booking and to its session.
+async fn adjust_participants(
     connection: &mut PgConnection,
     booking_id: Uuid,
-    place_count: i32,
+    participant_delta: i32,
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "WITH booking AS (
@@ -79,7 +79,7 @@ async fn add_places(
          )
          UPDATE sessions SET booked = booked + $2 FROM booking WHERE id = session_id",
         booking_id,
-        place_count,
+        participant_delta,
     )
     .execute(connection)
     .await?;

@@ -12,6 +12,7 @@ use crate::auth::Organizer;
 use crate::demand::count_uncovered_nearby_cells;
 use crate::error::ApiError;
 use crate::reviews::{Review, fetch_newest_company_reviews};
+use crate::sessions::LocalDateTime;
 use crate::state::AppState;
 use crate::uploads::UploadUrls;
 
@@ -63,7 +64,7 @@ struct NewestBooking {
     avatar_url: Option<String>,
     participants: i32,
     activity_title: String,
-    local_start: String,
+    local_start: LocalDateTime,
     created_at: DateTime<Utc>,
 }
 

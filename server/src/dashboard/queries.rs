@@ -4,6 +4,8 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::sessions::LocalDateTime;
+
 pub struct OverviewRow {
     pub company_name: String,
     pub today: NaiveDate,
@@ -28,7 +30,7 @@ pub struct NewestBookingRow {
     pub avatar_upload_id: Option<Uuid>,
     pub participants: i32,
     pub activity_title: String,
-    pub local_start: String,
+    pub local_start: LocalDateTime,
     pub created_at: DateTime<Utc>,
 }
 
@@ -99,7 +101,7 @@ pub async fn fetch_newest_bookings(
         NewestBookingRow,
         r#"SELECT bookings.id, session_id, display_name, avatar_upload_id, participants,
                   title AS activity_title, bookings.created_at,
-                  to_char(starts_at AT TIME ZONE time_zone, 'YYYY-MM-DD"T"HH24:MI') AS "local_start!"
+                  starts_at AT TIME ZONE time_zone AS "local_start!: LocalDateTime"
            FROM bookings
            JOIN users ON users.id = user_id
            JOIN sessions ON sessions.id = session_id

@@ -7,7 +7,7 @@ use super::key::DemandKey;
 use super::model::{DemandCell, DemandPage, DemandQuery, DemandWeek};
 use super::queries;
 use super::ranking::list_ranked_cells;
-use super::viewpoint::Viewpoint;
+use super::scope::DemandScope;
 use crate::auth::Organizer;
 use crate::error::ApiError;
 use crate::extract::ValidQuery;
@@ -30,15 +30,14 @@ pub async fn list_demand(
     let origin = query.get_origin()?;
     let after = decode_cursor(page_query.cursor.as_deref())?;
     let mut connection = state.pool.acquire().await?;
-    let viewpoint = Viewpoint::load(&mut connection, organizer.company_id, origin).await?;
-    let page = list_ranked_cells(&mut connection, &viewpoint, query.get_filter(), after)
+    let scope = DemandScope::load(&mut connection, organizer.company_id, origin).await?;
+    let page = list_ranked_cells(&mut connection, &scope, query.get_filter(), after)
         .await?
-        .map(|cell| DemandCell::new(cell, &viewpoint));
+        .map(|cell| DemandCell::new(cell, &scope));
     Ok(Json(DemandPage {
-        items: page.items,
-        next_cursor: page.next_cursor,
-        computed_at: queries::get_computed_at(&mut connection).await?,
-        has_origin: viewpoint.has_origin(),
+        page,
+        computed_at: queries::fetch_computed_at(&mut connection).await?,
+        has_origin: scope.has_origin(),
     }))
 }
 
@@ -56,8 +55,8 @@ pub async fn list_demand_weeks(
 ) -> Result<Json<Page<DemandWeek>>, ApiError> {
     let origin = query.get_origin()?;
     let mut connection = state.pool.acquire().await?;
-    let viewpoint = Viewpoint::load(&mut connection, organizer.company_id, origin).await?;
-    let cells = viewpoint
+    let scope = DemandScope::load(&mut connection, organizer.company_id, origin).await?;
+    let cells = scope
         .list_nearby_cells(&mut connection, query.get_filter())
         .await?;
 
@@ -85,8 +84,8 @@ pub async fn get_demand_cell(
     let key = DemandKey::parse(&key).ok_or(ApiError::NotFound)?;
     let mut connection = state.pool.acquire().await?;
     let rows = Vec::from_iter(queries::find_cell(&mut connection, key).await?);
-    let viewpoint = Viewpoint::load(&mut connection, organizer.company_id, None).await?;
-    let mut cells = viewpoint.evaluate_cells(&mut connection, rows).await?;
+    let scope = DemandScope::load(&mut connection, organizer.company_id, None).await?;
+    let mut cells = scope.evaluate_cells(&mut connection, rows).await?;
     let cell = cells.pop().ok_or(ApiError::NotFound)?;
-    Ok(Json(DemandCell::new(cell, &viewpoint)))
+    Ok(Json(DemandCell::new(cell, &scope)))
 }

@@ -9,13 +9,13 @@ mod model;
 mod proposals;
 mod queries;
 mod ranking;
-mod viewpoint;
+mod scope;
 
 pub use aggregation::recompute_demand;
 pub use key::DemandKey;
 pub use proposals::insert_proposal;
+pub use scope::count_uncovered_nearby_cells;
 use utoipa_actix_web::service_config::ServiceConfig;
-pub use viewpoint::count_uncovered_nearby_cells;
 
 pub fn configure(config: &mut ServiceConfig) {
     config

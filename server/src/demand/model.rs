@@ -6,10 +6,11 @@ use validator::Validate;
 use super::coverage::Coverage;
 use super::key::DemandKey;
 use super::queries::CellFilter;
-use super::viewpoint::{EvaluatedCell, Viewpoint};
+use super::scope::{DemandScope, EvaluatedCell};
 use crate::activities::ActivityType;
 use crate::error::ApiError;
 use crate::geo::Point;
+use crate::pagination::Page;
 
 #[derive(Deserialize, Validate, IntoParams)]
 #[into_params(parameter_in = Query)]
@@ -54,9 +55,8 @@ impl DemandQuery {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct DemandPage {
-    pub items: Vec<DemandCell>,
-    #[schema(required)]
-    pub next_cursor: Option<String>,
+    #[serde(flatten)]
+    pub page: Page<DemandCell>,
     /// When the counts were computed; null before the first run. Coverage is always current.
     #[schema(required)]
     pub computed_at: Option<DateTime<Utc>>,
@@ -98,7 +98,7 @@ struct DemandTown {
 }
 
 impl DemandCell {
-    pub fn new(cell: EvaluatedCell, viewpoint: &Viewpoint) -> Self {
+    pub fn new(cell: EvaluatedCell, scope: &DemandScope) -> Self {
         let key = cell.row.key();
         let town = key.area.find_town();
         Self {
@@ -118,7 +118,7 @@ impl DemandCell {
             best_day: cell.row.best_day,
             covered: cell.coverage.is_some(),
             covered_by_own_company: cell.coverage == Some(Coverage::OwnCompany),
-            distance_km: viewpoint.compute_distance_km(key.area),
+            distance_km: scope.compute_distance_km(key.area),
             is_nearby: cell.is_nearby,
         }
     }

@@ -51,7 +51,7 @@ pub async fn find_cell(
     .await
 }
 
-pub async fn list_cells_inside(
+pub async fn fetch_cells_inside(
     connection: &mut PgConnection,
     areas: &BTreeSet<Area>,
     filter: CellFilter,
@@ -76,7 +76,7 @@ pub async fn list_cells_inside(
 }
 
 /// Lists the largest cells outside `areas`, continuing after the `(adventurer_count, key)` in `after`.
-pub async fn list_cells_outside(
+pub async fn fetch_cells_outside(
     connection: &mut PgConnection,
     areas: &BTreeSet<Area>,
     filter: CellFilter,
@@ -113,7 +113,7 @@ pub async fn list_cells_outside(
     .await
 }
 
-pub async fn list_meeting_points(
+pub async fn fetch_meeting_points(
     connection: &mut PgConnection,
     company_id: Uuid,
 ) -> sqlx::Result<Vec<Point>> {
@@ -126,7 +126,9 @@ pub async fn list_meeting_points(
     .await
 }
 
-pub async fn get_computed_at(connection: &mut PgConnection) -> sqlx::Result<Option<DateTime<Utc>>> {
+pub async fn fetch_computed_at(
+    connection: &mut PgConnection,
+) -> sqlx::Result<Option<DateTime<Utc>>> {
     sqlx::query_scalar!("SELECT computed_at FROM demand_computation")
         .fetch_one(connection)
         .await

@@ -7,8 +7,8 @@ use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 
 use super::key::DemandKey;
-use super::queries::{CellFilter, list_cells_outside};
-use super::viewpoint::{EvaluatedCell, Viewpoint};
+use super::queries::{CellFilter, fetch_cells_outside};
+use super::scope::{DemandScope, EvaluatedCell};
 use crate::pagination::{FETCH_LIMIT, PAGE_SIZE, Page};
 
 /// The sort key and the cursor. The derived order compares variants, then fields, top to bottom.
@@ -27,7 +27,7 @@ pub enum Rank {
 
 pub async fn list_ranked_cells(
     connection: &mut PgConnection,
-    viewpoint: &Viewpoint,
+    scope: &DemandScope,
     filter: CellFilter,
     after: Option<Rank>,
 ) -> sqlx::Result<Page<EvaluatedCell>> {
@@ -40,16 +40,16 @@ pub async fn list_ranked_cells(
     {
         after_distant = Some((adventurer_count.0, key));
     } else {
-        cells = viewpoint.list_nearby_cells(connection, filter).await?;
+        cells = scope.list_nearby_cells(connection, filter).await?;
         cells.retain(|cell| after.is_none_or(|after| compute_rank(cell) > after));
         cells.sort_by_cached_key(compute_rank);
     }
 
     if cells.len() <= PAGE_SIZE {
         let limit = FETCH_LIMIT - cells.len() as i64;
-        let areas = &viewpoint.nearby_areas;
-        let rows = list_cells_outside(connection, areas, filter, after_distant, limit).await?;
-        cells.extend(viewpoint.evaluate_cells(connection, rows).await?);
+        let areas = &scope.nearby_areas;
+        let rows = fetch_cells_outside(connection, areas, filter, after_distant, limit).await?;
+        cells.extend(scope.evaluate_cells(connection, rows).await?);
     }
 
     let mut page = Page::from_rows(cells, compute_rank);

@@ -2,6 +2,7 @@
 
 use std::fmt::Display;
 
+use heck::ToLowerCamelCase;
 use serde_json::Value;
 use serde_path_to_error::Segment;
 use validator::{ValidationError, ValidationErrors, ValidationErrorsKind};
@@ -48,7 +49,7 @@ pub fn join_path(parent: &str, name: &str) -> String {
 
 fn collect_field_errors(parent: &str, errors: &ValidationErrors, output: &mut FieldErrors) {
     for (name, kind) in errors.errors() {
-        let path = join_path(parent, &to_camel_case(name.trim_start_matches("r#")));
+        let path = join_path(parent, &name.trim_start_matches("r#").to_lower_camel_case());
         match kind {
             ValidationErrorsKind::Field(failures) => {
                 output.extend(
@@ -91,14 +92,4 @@ fn describe_bounds(min: Option<f64>, max: Option<f64>) -> Option<String> {
         (None, Some(max)) => Some(format!("at most {max}")),
         (None, None) => None,
     }
-}
-
-fn to_camel_case(snake_case: &str) -> String {
-    let mut words = snake_case.split('_');
-    let mut camel_case = words.next().unwrap_or_default().to_owned();
-    for mut characters in words.map(str::chars) {
-        camel_case.extend(characters.next().map(|first| first.to_ascii_uppercase()));
-        camel_case.extend(characters);
-    }
-    camel_case
 }

@@ -26,7 +26,7 @@ pub enum ListingEvent<'a> {
 
 /// Creates the proposals and notifications for `event`; does nothing for an unpublished activity.
 /// Call it last in the event's transaction, since windows are last in the lock order.
-pub async fn announce_sessions(
+pub async fn run_matching(
     connection: &mut PgConnection,
     activity_id: Uuid,
     event: ListingEvent<'_>,

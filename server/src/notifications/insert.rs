@@ -1,4 +1,3 @@
-use chrono::NaiveDateTime;
 use serde::Serialize;
 use sqlx::PgConnection;
 use utoipa::ToSchema;
@@ -58,9 +57,4 @@ pub async fn insert_notifications(
     .execute(connection)
     .await?;
     Ok(())
-}
-
-/// Formats a time in an activity's zone for notification text: "Sun 21 Mar, 09:00".
-pub fn format_local_time(local_time: NaiveDateTime) -> String {
-    local_time.format("%a %-d %b, %H:%M").to_string()
 }

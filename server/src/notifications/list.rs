@@ -19,7 +19,8 @@ struct Notification {
     id: Uuid,
     user_id: Uuid,
     kind: NotificationKind,
-    /// An activity for `new_activity` and `availability_match`, otherwise a booking.
+    /// A review for `review_reply`. An activity for `new_activity`, `availability_match` and the
+    /// waitlist kinds. Otherwise a booking.
     target_id: Uuid,
     title: String,
     body: String,

@@ -7,7 +7,7 @@ mod push;
 mod push_tokens;
 mod read;
 
-pub use insert::{NewNotification, NotificationKind, format_local_time, insert_notifications};
+pub use insert::{NewNotification, NotificationKind, insert_notifications};
 pub use outbox::{drain_outbox, start_outbox_workers};
 pub use push::{LoggingPushSender, PushSender};
 pub use push_tokens::delete_user_push_tokens;

@@ -20,21 +20,10 @@ use crate::uploads::UploadUrls;
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct ReviewPage {
-    items: Vec<Review>,
-    #[schema(required)]
-    next_cursor: Option<String>,
+    #[serde(flatten)]
+    page: Page<Review>,
     /// Covers every review that is not hidden, including those of authors whom the caller blocks.
     summary: RatingSummary,
-}
-
-impl ReviewPage {
-    fn new(Page { items, next_cursor }: Page<Review>, summary: RatingSummary) -> Self {
-        Self {
-            items,
-            next_cursor,
-            summary,
-        }
-    }
 }
 
 /// Get a review that the caller wrote, or one of the caller's company that is not hidden.
@@ -97,7 +86,7 @@ pub async fn list_activity_reviews(
     )
     .await?;
     let summary = fetch_activity_summary(&mut connection, *id).await?;
-    Ok(Json(ReviewPage::new(page, summary)))
+    Ok(Json(ReviewPage { page, summary }))
 }
 
 /// List a company's reviews across its activities, newest first.
@@ -121,7 +110,7 @@ pub async fn list_company_reviews(
     )
     .await?;
     let summary = fetch_company_summary(&mut connection, company.id).await?;
-    Ok(Json(ReviewPage::new(page, summary)))
+    Ok(Json(ReviewPage { page, summary }))
 }
 
 async fn load_page(

@@ -3,9 +3,9 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::accounts::DELETED_USER_NAME;
 use crate::uploads::UploadUrls;
 
-const DELETED_AUTHOR_NAME: &str = "Former member";
 const HIDDEN_ACTIVITY_TITLE: &str = "Unavailable activity";
 
 /// The sort key of every review list, which runs from newest to oldest.
@@ -66,7 +66,7 @@ impl Review {
             created_at: row.created_at,
             author_name: row
                 .author_name
-                .unwrap_or_else(|| DELETED_AUTHOR_NAME.to_owned()),
+                .unwrap_or_else(|| DELETED_USER_NAME.to_owned()),
             author_avatar_url: row
                 .author_avatar_upload_id
                 .map(|id| urls.build_thumbnail_url(id)),

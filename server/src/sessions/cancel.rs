@@ -7,7 +7,7 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::following::find_ids_with_following;
-use super::notices::notify_sessions_cancelled;
+use super::notify::notify_sessions_cancelled;
 use super::queries::{fetch_session, fetch_sessions, lock_sessions};
 use super::{Session, SessionStatus};
 use crate::accounts::lock_user;

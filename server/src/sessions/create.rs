@@ -16,7 +16,7 @@ use crate::auth::Organizer;
 use crate::error::ApiError;
 use crate::extract::ValidJson;
 use crate::idempotency::{IdempotencyKey, IdempotentRequest};
-use crate::matching::{ListingEvent, announce_sessions};
+use crate::matching::{ListingEvent, run_matching};
 use crate::state::AppState;
 
 #[derive(Serialize, Deserialize, Validate, ToSchema)]
@@ -106,7 +106,7 @@ async fn schedule_sessions(
     )
     .await?;
     let event = ListingEvent::SessionsScheduled(&session_ids);
-    announce_sessions(connection, activity.id, event).await?;
+    run_matching(connection, activity.id, event).await?;
     Ok(session_ids[0])
 }
 

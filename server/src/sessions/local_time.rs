@@ -20,6 +20,13 @@ const FORMAT: &str = "%Y-%m-%dT%H:%M";
 #[sqlx(transparent)]
 pub struct LocalDateTime(pub NaiveDateTime);
 
+impl LocalDateTime {
+    /// The form that notifications use: "Sun 21 Mar, 09:00".
+    pub fn format_short(self) -> String {
+        self.0.format("%a %-d %b, %H:%M").to_string()
+    }
+}
+
 impl TryFrom<String> for LocalDateTime {
     type Error = anyhow::Error;
 

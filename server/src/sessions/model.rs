@@ -6,7 +6,6 @@ use uuid::Uuid;
 use super::LocalDateTime;
 use crate::activities::ActivityType;
 use crate::error::ApiError;
-use crate::notifications::format_local_time;
 
 pub const MIN_DURATION_MIN: i32 = 1;
 pub const MAX_DURATION_MIN: i32 = 14 * 24 * 60;
@@ -53,7 +52,7 @@ pub struct Session {
 impl Session {
     /// Names the session in a notification: "Dawn Ridge Hike, Sun 21 Mar, 09:00".
     pub fn describe(&self) -> String {
-        let start = format_local_time(self.local_start.0);
+        let start = self.local_start.format_short();
         format!("{}, {start}", self.activity_title)
     }
 

@@ -8,14 +8,14 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::model::{MAX_DURATION_MIN, MIN_DURATION_MIN};
-use super::notices::notify_schedule_changed;
+use super::notify::notify_schedule_changed;
 use super::queries::{fetch_session, lock_session};
 use super::{LocalDateTime, Session, resolve_start};
 use crate::accounts::lock_user;
 use crate::auth::Organizer;
 use crate::error::ApiError;
 use crate::extract::ValidJson;
-use crate::matching::{ListingEvent, announce_sessions};
+use crate::matching::{ListingEvent, run_matching};
 use crate::state::AppState;
 use crate::waitlist::notify_opening;
 
@@ -53,7 +53,7 @@ impl UpdateSessionRequest {
         Ok(())
     }
 
-    fn check_places(&self, session: &Session) -> Result<(), ApiError> {
+    fn check_capacity(&self, session: &Session) -> Result<(), ApiError> {
         let capacity = self.capacity.unwrap_or(session.capacity);
         let walk_in_count = self.walk_in_count.unwrap_or(session.walk_in_count);
         let participant_count = session.booked - session.walk_in_count;
@@ -94,17 +94,17 @@ pub async fn update_session(
     lock_user(&mut transaction, organizer.user_id).await?;
     let previous = lock_session(&mut transaction, organizer.company_id, *id).await?;
     request.check_against(&previous)?;
-    request.check_places(&previous)?;
+    request.check_capacity(&previous)?;
 
     let start = resolve_new_start(&mut transaction, &previous, request.local_start).await?;
     save_changes(&mut transaction, *id, start, &request).await?;
     let session = fetch_session(&mut *transaction, organizer.company_id, *id).await?;
     notify_schedule_changed(&mut transaction, &previous, &session).await?;
-    let freed_place_count = session.remaining_capacity - previous.remaining_capacity;
-    notify_opening(&mut transaction, session.id, freed_place_count).await?;
+    let capacity_delta = session.remaining_capacity - previous.remaining_capacity;
+    notify_opening(&mut transaction, session.id, capacity_delta).await?;
     if session.start != previous.start {
         let event = ListingEvent::SessionsScheduled(&[session.id]);
-        announce_sessions(&mut transaction, session.activity_id, event).await?;
+        run_matching(&mut transaction, session.activity_id, event).await?;
     }
     transaction.commit().await?;
 

@@ -2,10 +2,10 @@
 //! fits is notified, and the first to book gets the places.
 
 mod handlers;
-mod notices;
+mod notify;
 mod queries;
 
-pub use notices::{close_waitlists, notify_opening};
+pub use notify::{close_waitlists, notify_opening};
 pub use queries::{
     WaitlistSize, delete_user_waitlist_entries, fetch_waitlist_sizes, leave_company_waitlists,
 };

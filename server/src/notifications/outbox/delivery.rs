@@ -3,7 +3,7 @@ use std::time::Duration;
 use anyhow::Context;
 
 use super::channel::Channel;
-use super::queries::{Entry, TripDetails, find_trip_details};
+use super::queries::{EmailDetails, Entry, find_email_details};
 use crate::accounts::send_reset_code;
 use crate::mail::Email;
 use crate::state::AppState;
@@ -42,26 +42,29 @@ async fn send_email(state: &AppState, entry: &Entry) -> anyhow::Result<()> {
     let Some((title, body, booking_id)) = entry.get_message() else {
         return Ok(());
     };
-    match find_trip_details(&state.pool, booking_id).await? {
-        Some(trip) => state.mailer.send(build_email(title, body, trip)).await,
+    match find_email_details(&state.pool, booking_id).await? {
+        Some(details) => state.mailer.send(build_email(title, body, details)).await,
         None => Ok(()),
     }
 }
 
-fn build_email(title: &str, body: &str, trip: TripDetails) -> Email {
+fn build_email(title: &str, body: &str, details: EmailDetails) -> Email {
     let paragraphs = [
-        &format!("Hi {},", trip.display_name),
-        &format!("There is news about your trip with {}.", trip.company_name),
+        &format!("Hi {},", details.display_name),
+        &format!(
+            "There is news about your trip with {}.",
+            details.company_name
+        ),
         body,
         &format!(
             "Times are local to the meeting point ({}). Open Wildweek to see your trip.",
-            trip.time_zone.replace('_', " ")
+            details.time_zone.replace('_', " ")
         ),
         "We always email news about a trip you booked, even with push notifications off.",
     ];
     Email {
-        to: trip.email_address,
-        subject: format!("{title}: {}", trip.activity_title),
+        to: details.email_address,
+        subject: format!("{title}: {}", details.activity_title),
         body: paragraphs.join("\n\n"),
     }
 }

@@ -33,7 +33,7 @@ impl Entry {
 }
 
 /// What an email says beyond the text of its notification.
-pub struct TripDetails {
+pub struct EmailDetails {
     pub email_address: String,
     pub display_name: String,
     pub activity_title: String,
@@ -90,12 +90,12 @@ pub async fn delete_entries(pool: &PgPool, ids: &[i64]) -> sqlx::Result<()> {
 }
 
 /// Returns `None` if the booking's user has been deleted.
-pub async fn find_trip_details(
+pub async fn find_email_details(
     pool: &PgPool,
     booking_id: Uuid,
-) -> sqlx::Result<Option<TripDetails>> {
+) -> sqlx::Result<Option<EmailDetails>> {
     sqlx::query_as!(
-        TripDetails,
+        EmailDetails,
         r#"SELECT users.email AS "email_address!", display_name, title AS activity_title,
                   time_zone, companies.name AS company_name
            FROM bookings

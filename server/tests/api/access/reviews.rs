@@ -3,7 +3,7 @@ use serde_json::json;
 use super::{AccessCase, Callers};
 use crate::builders::activities::{get_activity_path, publish_activity};
 use crate::builders::companies::get_company_path;
-use crate::builders::reviews::{complete_trip, create_review, get_review_path};
+use crate::builders::reviews::{create_completed_booking, create_review, get_review_path};
 
 pub async fn build_cases(callers: &Callers<'_>) -> Vec<AccessCase> {
     let Callers {
@@ -13,8 +13,8 @@ pub async fn build_cases(callers: &Callers<'_>) -> Vec<AccessCase> {
         ..
     } = callers;
     let activity = publish_activity(organizer, json!({})).await;
-    let unreviewed_booking = complete_trip(app, organizer, &activity, adventurer).await;
-    let reviewed_booking = complete_trip(app, organizer, &activity, adventurer).await;
+    let unreviewed_booking = create_completed_booking(app, organizer, &activity, adventurer).await;
+    let reviewed_booking = create_completed_booking(app, organizer, &activity, adventurer).await;
     let review_path = get_review_path(&create_review(adventurer, &reviewed_booking, 5).await);
     vec![
         AccessCase::new("POST /reviews", [401, 201, 404, 403, 403])

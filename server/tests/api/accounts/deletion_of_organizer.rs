@@ -56,15 +56,15 @@ async fn activity_is_hidden_and_cannot_be_booked() {
 }
 
 #[tokio::test]
-async fn past_trip_stays_readable() {
+async fn past_booking_stays_readable() {
     let (app, adventurer, organizer, session) = start_with_session().await;
     let booking = complete_booking(&app, &adventurer, &session).await;
 
     delete_account(&organizer).await;
 
-    let trip = fetch_booking(&adventurer, &booking).await;
-    assert_eq!(trip["status"], "completed");
-    assert_eq!(trip["company"]["name"], "Ridge Trails Co");
+    let details = fetch_booking(&adventurer, &booking).await;
+    assert_eq!(details["status"], "completed");
+    assert_eq!(details["company"]["name"], "Ridge Trails Co");
 }
 
 #[tokio::test]

@@ -1,7 +1,14 @@
 use serde_json::{Value, json};
 
 use crate::builders::uploads::upload_photo;
-use crate::support::TestApp;
+use crate::support::{TestApp, TestUser};
+
+async fn upload_avatar(user: &TestUser) -> Value {
+    let photo = upload_photo(user).await;
+    let changes = json!({ "avatarUrl": photo["url"] });
+    user.patch("/me", changes).await.expect_status(200);
+    photo
+}
 
 #[tokio::test]
 async fn update_changes_only_the_given_fields() {
@@ -68,22 +75,25 @@ async fn avatar_is_the_thumbnail_of_the_upload() {
 }
 
 #[tokio::test]
-async fn null_removes_the_avatar_and_absence_keeps_it() {
+async fn absent_avatar_url_keeps_the_avatar() {
     let app = TestApp::start().await;
     let user = app.register_adventurer().await;
-    let photo = upload_photo(&user).await;
-    user.patch("/me", json!({ "avatarUrl": photo["url"] }))
-        .await
-        .expect_status(200);
+    let photo = upload_avatar(&user).await;
 
-    let kept = user.patch("/me", json!({})).await.expect_status(200);
-    let removed = user
-        .patch("/me", json!({ "avatarUrl": null }))
-        .await
-        .expect_status(200);
+    let profile = user.patch("/me", json!({})).await.expect_status(200);
 
-    assert_eq!(kept["avatarUrl"], photo["thumbnailUrl"]);
-    assert_eq!(removed["avatarUrl"], Value::Null);
+    assert_eq!(profile["avatarUrl"], photo["thumbnailUrl"]);
+}
+
+#[tokio::test]
+async fn null_avatar_url_removes_the_avatar() {
+    let app = TestApp::start().await;
+    let user = app.register_adventurer().await;
+    upload_avatar(&user).await;
+
+    let response = user.patch("/me", json!({ "avatarUrl": null })).await;
+
+    assert_eq!(response.expect_status(200)["avatarUrl"], Value::Null);
 }
 
 #[tokio::test]

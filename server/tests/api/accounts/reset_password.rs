@@ -57,11 +57,20 @@ async fn reset_revokes_earlier_tokens() {
 }
 
 #[tokio::test]
-async fn email_case_and_spaces_in_the_code_are_ignored() {
+async fn email_case_is_ignored() {
+    let (app, user, code) = start_reset().await;
+
+    reset_password(&app, &user.email.to_uppercase(), &code)
+        .await
+        .expect_status(200);
+}
+
+#[tokio::test]
+async fn spaces_in_the_code_are_ignored() {
     let (app, user, code) = start_reset().await;
     let spaced_code = format!("{} {}", &code[..3], &code[3..]);
 
-    reset_password(&app, &user.email.to_uppercase(), &spaced_code)
+    reset_password(&app, &user.email, &spaced_code)
         .await
         .expect_status(200);
 }

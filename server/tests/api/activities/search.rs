@@ -7,7 +7,8 @@ use super::{
     publish_with_session,
 };
 use crate::builders::activities::publish_activity;
-use crate::support::{TestApp, TestUser, merge_json};
+use crate::builders::sessions::create_session;
+use crate::support::{TestApp, TestUser};
 
 /// Searches Bergen, and asserts that the pins are the same activities as the list.
 async fn search_titles(user: &TestUser, filters: &str) -> Vec<String> {
@@ -23,11 +24,7 @@ async fn search_titles(user: &TestUser, filters: &str) -> Vec<String> {
 
 async fn add_session(organizer: &TestUser, activity: &Value, day_count: u64) -> Value {
     let schedule = build_schedule(get_date_in(day_count), "09:00");
-    let request = merge_json(schedule, json!({ "activityId": activity["id"] }));
-    organizer
-        .post("/sessions", request)
-        .await
-        .expect_status(201)
+    create_session(organizer, activity, schedule).await
 }
 
 #[tokio::test]

@@ -11,8 +11,8 @@ const TEXT: &str = "Meet at the upper car park";
 #[tokio::test]
 async fn each_participant_gets_one_notification() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(2).await;
-    fixture.book_places_as_other_adventurer(1).await;
+    fixture.create_booking(2).await;
+    fixture.create_other_booking(1).await;
 
     send_announcement(&fixture.organizer, &fixture.session, TEXT).await;
 
@@ -27,7 +27,7 @@ async fn each_participant_gets_one_notification() {
 #[tokio::test]
 async fn announcement_is_also_emailed() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(1).await;
+    fixture.create_booking(1).await;
 
     send_announcement(&fixture.organizer, &fixture.session, TEXT).await;
     fixture.app.drain_outbox().await;
@@ -36,31 +36,31 @@ async fn announcement_is_also_emailed() {
 }
 
 #[tokio::test]
-async fn trip_and_roster_list_announcements_newest_first() {
+async fn booking_and_roster_list_announcements_newest_first() {
     let fixture = SessionFixture::with_capacity(4).await;
     let first = send_announcement(&fixture.organizer, &fixture.session, TEXT).await;
-    fixture.book_places(1).await;
+    fixture.create_booking(1).await;
     let second = send_announcement(&fixture.organizer, &fixture.session, "Bring gloves").await;
 
-    let trips = fixture.adventurer.get("/bookings").await.expect_items();
+    let bookings = fixture.adventurer.get("/bookings").await.expect_items();
     let session = fetch_session(&fixture.organizer, &fixture.session).await;
 
-    assert_eq!(trips[0]["announcements"], json!([second, first]));
+    assert_eq!(bookings[0]["announcements"], json!([second, first]));
     assert_eq!(session["announcements"], json!([second, first]));
 }
 
 #[tokio::test]
 async fn cancelled_booking_receives_nothing() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(1).await;
+    let booking = fixture.create_booking(1).await;
     request_cancellation(&fixture.adventurer, &booking)
         .await
         .expect_status(200);
 
     send_announcement(&fixture.organizer, &fixture.session, TEXT).await;
 
-    let trip = fetch_booking(&fixture.adventurer, &booking).await;
-    assert_eq!(trip["announcements"], json!([]));
+    let details = fetch_booking(&fixture.adventurer, &booking).await;
+    assert_eq!(details["announcements"], json!([]));
     assert!(
         fixture
             .fetch_notification_bodies("announcement")
@@ -72,7 +72,7 @@ async fn cancelled_booking_receives_nothing() {
 #[tokio::test]
 async fn repeated_text_is_sent_once() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(1).await;
+    fixture.create_booking(1).await;
 
     let first = send_announcement(&fixture.organizer, &fixture.session, TEXT).await;
     let second = send_announcement(&fixture.organizer, &fixture.session, TEXT).await;

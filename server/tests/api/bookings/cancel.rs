@@ -5,7 +5,7 @@ use crate::builders::sessions::backdate_session;
 #[tokio::test]
 async fn cancelling_frees_the_places() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(3).await;
+    let booking = fixture.create_booking(3).await;
 
     let response = request_cancellation(&fixture.adventurer, &booking).await;
 
@@ -16,7 +16,7 @@ async fn cancelling_frees_the_places() {
 #[tokio::test]
 async fn cancelling_notifies_the_adventurer() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(1).await;
+    let booking = fixture.create_booking(1).await;
 
     request_cancellation(&fixture.adventurer, &booking)
         .await
@@ -32,11 +32,11 @@ async fn cancelling_notifies_the_adventurer() {
 #[tokio::test]
 async fn repeated_cancellation_leaves_a_newer_booking_of_the_session() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(3).await;
+    let booking = fixture.create_booking(3).await;
     request_cancellation(&fixture.adventurer, &booking)
         .await
         .expect_status(200);
-    fixture.book_places(2).await;
+    fixture.create_booking(2).await;
 
     request_cancellation(&fixture.adventurer, &booking)
         .await
@@ -48,7 +48,7 @@ async fn repeated_cancellation_leaves_a_newer_booking_of_the_session() {
 #[tokio::test]
 async fn cancelling_after_the_start_returns_409_without_the_completion_job() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(1).await;
+    let booking = fixture.create_booking(1).await;
     backdate_session(&fixture.app, &fixture.session, 1).await;
 
     let response = request_cancellation(&fixture.adventurer, &booking).await;

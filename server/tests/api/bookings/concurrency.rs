@@ -1,28 +1,9 @@
-use std::time::Duration;
-
 use futures::future::{join, join_all};
 use serde_json::json;
 
 use super::fixture::SessionFixture;
 use crate::builders::bookings::{get_booking_path, request_booking, request_cancellation};
-use crate::support::{TestApp, TestResponse};
-
-async fn wait_until_blocked_on_lock(app: &TestApp) {
-    let sql = "SELECT EXISTS (SELECT FROM pg_stat_activity
-                              WHERE datname = current_database() AND wait_event_type = 'Lock')";
-    let poll = async {
-        while !sqlx::query_scalar::<_, bool>(sql)
-            .fetch_one(&app.pool)
-            .await
-            .unwrap()
-        {
-            tokio::time::sleep(Duration::from_millis(10)).await;
-        }
-    };
-    tokio::time::timeout(Duration::from_secs(30), poll)
-        .await
-        .expect("no request waited for a lock");
-}
+use crate::support::{TestResponse, wait_until_blocked};
 
 /// Commits `update_sql` after the booking has read the session, and before it takes its place.
 async fn book_during_update(fixture: &SessionFixture, update_sql: &'static str) -> TestResponse {
@@ -32,7 +13,7 @@ async fn book_during_update(fixture: &SessionFixture, update_sql: &'static str) 
         .await
         .unwrap();
     let commit = async {
-        wait_until_blocked_on_lock(&fixture.app).await;
+        wait_until_blocked(&fixture.app, 1).await;
         transaction.commit().await.unwrap();
     };
     join(
@@ -104,8 +85,8 @@ async fn booking_that_races_a_new_start_returns_409() {
 #[tokio::test]
 async fn simultaneous_cancellations_free_the_places_once() {
     let fixture = SessionFixture::with_capacity(8).await;
-    fixture.book_places_as_other_adventurer(5).await;
-    let booking = fixture.book_places(2).await;
+    fixture.create_other_booking(5).await;
+    let booking = fixture.create_booking(2).await;
 
     let requests = (0..8).map(|_| request_cancellation(&fixture.adventurer, &booking));
     let responses = join_all(requests).await;
@@ -124,7 +105,7 @@ async fn simultaneous_cancellations_free_the_places_once() {
 #[tokio::test]
 async fn larger_party_and_new_booking_cannot_both_take_the_last_place() {
     let fixture = SessionFixture::with_capacity(2).await;
-    let path = get_booking_path(&fixture.book_places(1).await);
+    let path = get_booking_path(&fixture.create_booking(1).await);
     let other_adventurer = fixture.app.register_adventurer().await;
 
     let (change, booking) = join(

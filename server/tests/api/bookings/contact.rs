@@ -30,7 +30,7 @@ async fn roster_shows_the_note_and_the_phone_number() {
 #[tokio::test]
 async fn phone_number_is_kept_as_it_was_typed() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(1).await;
+    let booking = fixture.create_booking(1).await;
 
     for phone in [
         "91234567",
@@ -79,6 +79,6 @@ async fn blank_values_erase_the_note_and_the_phone_number() {
     )
     .await;
 
-    let trip = fetch_booking(&fixture.adventurer, &booking).await;
-    assert!(trip["note"].is_null() && trip["phone"].is_null());
+    let details = fetch_booking(&fixture.adventurer, &booking).await;
+    assert!(details["note"].is_null() && details["phone"].is_null());
 }

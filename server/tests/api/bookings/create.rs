@@ -19,7 +19,7 @@ async fn book_at_price(fixture: &SessionFixture, expected_price: &str) -> TestRe
 async fn booking_takes_its_places() {
     let fixture = SessionFixture::with_capacity(4).await;
 
-    let booking = fixture.book_places(3).await;
+    let booking = fixture.create_booking(3).await;
 
     assert_eq!(booking["status"], "confirmed");
     assert_eq!(booking["participants"], 3);
@@ -30,7 +30,7 @@ async fn booking_takes_its_places() {
 async fn booking_notifies_the_adventurer_with_the_local_start() {
     let fixture = SessionFixture::with_capacity(4).await;
 
-    fixture.book_places(2).await;
+    fixture.create_booking(2).await;
 
     let day = fixture.format_session_day();
     assert_eq!(
@@ -42,7 +42,7 @@ async fn booking_notifies_the_adventurer_with_the_local_start() {
 #[tokio::test]
 async fn booking_over_capacity_returns_409_with_the_remaining_capacity() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places_as_other_adventurer(3).await;
+    fixture.create_other_booking(3).await;
 
     let response = request_booking(&fixture.adventurer, &fixture.session, 2).await;
 
@@ -66,7 +66,7 @@ async fn booking_for_no_participants_returns_422() {
 #[tokio::test]
 async fn second_booking_of_a_session_returns_409() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(1).await;
+    fixture.create_booking(1).await;
 
     let response = request_booking(&fixture.adventurer, &fixture.session, 1).await;
 
@@ -76,12 +76,12 @@ async fn second_booking_of_a_session_returns_409() {
 #[tokio::test]
 async fn session_can_be_booked_again_after_cancelling() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(4).await;
+    let booking = fixture.create_booking(4).await;
     request_cancellation(&fixture.adventurer, &booking)
         .await
         .expect_status(200);
 
-    fixture.book_places(2).await;
+    fixture.create_booking(2).await;
 
     assert_eq!(fixture.fetch_booked_count().await, 2);
 }
@@ -135,7 +135,7 @@ async fn booking_a_draft_returns_404() {
 #[tokio::test]
 async fn booking_keeps_its_price_when_the_price_of_the_activity_changes() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(1).await;
+    let booking = fixture.create_booking(1).await;
 
     update_activity(
         &fixture.organizer,
@@ -144,9 +144,12 @@ async fn booking_keeps_its_price_when_the_price_of_the_activity_changes() {
     )
     .await;
 
-    let trip = fetch_booking(&fixture.adventurer, &booking).await;
-    assert_eq!(trip["pricePerPerson"], fixture.activity["pricePerPerson"]);
-    assert_eq!(trip["currency"], "NOK");
+    let details = fetch_booking(&fixture.adventurer, &booking).await;
+    assert_eq!(
+        details["pricePerPerson"],
+        fixture.activity["pricePerPerson"]
+    );
+    assert_eq!(details["currency"], "NOK");
 }
 
 #[tokio::test]

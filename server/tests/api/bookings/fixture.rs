@@ -2,8 +2,10 @@ use serde_json::{Value, json};
 
 use crate::builders::activities::publish_activity;
 use crate::builders::bookings::create_booking;
-use crate::builders::sessions::{create_session, fetch_session};
-use crate::support::{TestApp, TestUser};
+use crate::builders::sessions::{
+    create_session, fetch_session, format_local_start, get_session_path,
+};
+use crate::support::{TestApp, TestResponse, TestUser};
 
 /// "Dawn Ridge Hike" at NOK 450 with one session of four hours, and an Adventurer with no booking.
 pub struct SessionFixture {
@@ -30,13 +32,23 @@ impl SessionFixture {
         }
     }
 
-    pub async fn book_places(&self, participants: i32) -> Value {
+    pub async fn create_booking(&self, participants: i32) -> Value {
         create_booking(&self.adventurer, &self.session, participants).await
     }
 
-    pub async fn book_places_as_other_adventurer(&self, participants: i32) -> Value {
+    pub async fn create_other_booking(&self, participants: i32) -> Value {
         let adventurer = self.app.register_adventurer().await;
         create_booking(&adventurer, &self.session, participants).await
+    }
+
+    pub async fn add_session(&self, day_offset: i64, time: &str) -> Value {
+        let overrides = json!({ "localStart": format_local_start(day_offset, time) });
+        create_session(&self.organizer, &self.activity, overrides).await
+    }
+
+    pub async fn update_session(&self, changes: Value) -> TestResponse {
+        let path = get_session_path(&self.session);
+        self.organizer.patch(&path, changes).await
     }
 
     pub async fn fetch_booked_count(&self) -> Value {

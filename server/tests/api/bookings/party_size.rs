@@ -21,7 +21,7 @@ async fn change_party_size(
 #[tokio::test]
 async fn larger_party_takes_only_the_additional_places() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(3).await;
+    let booking = fixture.create_booking(3).await;
 
     let response = change_party_size(&fixture, &booking, 4).await;
 
@@ -32,7 +32,7 @@ async fn larger_party_takes_only_the_additional_places() {
 #[tokio::test]
 async fn smaller_party_frees_places() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(4).await;
+    let booking = fixture.create_booking(4).await;
 
     change_party_size(&fixture, &booking, 1)
         .await
@@ -44,8 +44,8 @@ async fn smaller_party_frees_places() {
 #[tokio::test]
 async fn party_over_capacity_returns_409_and_keeps_the_booking() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places_as_other_adventurer(1).await;
-    let booking = fixture.book_places(2).await;
+    fixture.create_other_booking(1).await;
+    let booking = fixture.create_booking(2).await;
 
     let response = change_party_size(&fixture, &booking, 4).await;
 
@@ -56,29 +56,32 @@ async fn party_over_capacity_returns_409_and_keeps_the_booking() {
     );
 }
 
-#[tokio::test]
-async fn party_of_an_archived_activity_can_shrink_but_not_grow() {
+async fn change_party_size_after_archiving(participants: i32) -> TestResponse {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(2).await;
-    update_activity(
-        &fixture.organizer,
-        &fixture.activity,
-        json!({ "status": "archived" }),
-    )
-    .await;
+    let booking = fixture.create_booking(2).await;
+    let changes = json!({ "status": "archived" });
+    update_activity(&fixture.organizer, &fixture.activity, changes).await;
+    change_party_size(&fixture, &booking, participants).await
+}
 
-    change_party_size(&fixture, &booking, 3)
-        .await
-        .expect_status(409);
-    change_party_size(&fixture, &booking, 1)
-        .await
-        .expect_status(200);
+#[tokio::test]
+async fn party_of_an_archived_activity_cannot_grow() {
+    let response = change_party_size_after_archiving(3).await;
+
+    response.expect_status(409);
+}
+
+#[tokio::test]
+async fn party_of_an_archived_activity_can_shrink() {
+    let response = change_party_size_after_archiving(1).await;
+
+    response.expect_status(200);
 }
 
 #[tokio::test]
 async fn changing_a_cancelled_booking_returns_409() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(1).await;
+    let booking = fixture.create_booking(1).await;
     request_cancellation(&fixture.adventurer, &booking)
         .await
         .expect_status(200);
@@ -91,7 +94,7 @@ async fn changing_a_cancelled_booking_returns_409() {
 #[tokio::test]
 async fn changing_the_party_after_the_start_returns_409() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(2).await;
+    let booking = fixture.create_booking(2).await;
     backdate_session(&fixture.app, &fixture.session, 1).await;
 
     let response = change_party_size(&fixture, &booking, 1).await;

@@ -3,6 +3,7 @@ use serde_json::{Value, json};
 use wildweek_server::jobs::Job;
 
 use super::activities::publish_activity;
+use crate::builders::sessions::create_session;
 use crate::support::{TestApp, TestUser, merge_json};
 
 /// The date `day_offset` days from the Monday two weeks from now: 5 is that week's Saturday.
@@ -83,11 +84,7 @@ pub async fn publish_matching_activity(organizer: &TestUser, overrides: Value) -
 }
 
 pub async fn add_test_session(organizer: &TestUser, activity: &Value, day_offset: i64) -> Value {
-    let body = merge_json(
-        build_test_schedule(day_offset),
-        json!({ "activityId": activity["id"] }),
-    );
-    organizer.post("/sessions", body).await.expect_status(201)
+    create_session(organizer, activity, build_test_schedule(day_offset)).await
 }
 
 /// Moves the Adventurer's last match notification `hour_count` hours into the past.

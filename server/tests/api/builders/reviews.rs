@@ -5,7 +5,7 @@ use super::sessions::create_session;
 use crate::support::{TestApp, TestResponse, TestUser, parse_uuid};
 
 /// Returns a completed booking of `adventurer` on a new session of `activity`.
-pub async fn complete_trip(
+pub async fn create_completed_booking(
     app: &TestApp,
     organizer: &TestUser,
     activity: &Value,

@@ -7,7 +7,7 @@ use crate::builders::sessions::publish_session;
 use crate::support::TestApp;
 
 #[tokio::test]
-async fn statistics_count_trips_reviews_and_follows() {
+async fn statistics_count_bookings_reviews_and_follows() {
     let app = TestApp::start().await;
     let (adventurer, organizer) = (
         app.register_adventurer().await,
@@ -33,7 +33,7 @@ async fn statistics_count_trips_reviews_and_follows() {
 }
 
 #[tokio::test]
-async fn cancelled_booking_is_not_a_trip() {
+async fn cancelled_booking_is_not_counted() {
     let app = TestApp::start().await;
     let (adventurer, organizer) = (
         app.register_adventurer().await,

@@ -147,7 +147,7 @@ async fn following_a_blocked_company_returns_409() {
 }
 
 #[tokio::test]
-async fn blocking_keeps_existing_trips() {
+async fn blocking_keeps_existing_bookings() {
     let Fixture {
         adventurer,
         organizer,
@@ -180,8 +180,8 @@ async fn repeated_block_is_listed_once() {
 #[tokio::test]
 async fn blocked_authors_reviews_vanish_for_the_blocker_only() {
     let fixture = Fixture::create().await;
-    let review = fixture.review_trip(1).await;
-    fixture.review_trip(2).await;
+    let review = fixture.review_new_booking(1).await;
+    fixture.review_new_booking(2).await;
 
     block_author(&fixture.organizer, &review).await;
 
@@ -199,7 +199,7 @@ async fn blocked_authors_reviews_vanish_for_the_blocker_only() {
 async fn blocking_an_author_changes_no_rating() {
     let fixture = Fixture::create().await;
 
-    block_author(&fixture.organizer, &fixture.review_trip(1).await).await;
+    block_author(&fixture.organizer, &fixture.review_new_booking(1).await).await;
 
     let company = fetch_company(&fixture.organizer, &fixture.organizer).await;
     assert_eq!(get_rating(&company), (1.0, 1));
@@ -209,7 +209,7 @@ async fn blocking_an_author_changes_no_rating() {
 async fn block_of_an_author_has_only_their_display_name() {
     let fixture = Fixture::create().await;
 
-    let block = block_author(&fixture.organizer, &fixture.review_trip(1).await).await;
+    let block = block_author(&fixture.organizer, &fixture.review_new_booking(1).await).await;
 
     let expected = json!({
         "id": block["id"],

@@ -44,7 +44,7 @@ async fn hidden_activity_cannot_be_booked() {
 }
 
 #[tokio::test]
-async fn participant_of_a_hidden_activity_keeps_only_the_trip() {
+async fn participant_of_a_hidden_activity_keeps_only_the_booking() {
     let Fixture {
         app,
         adventurer,

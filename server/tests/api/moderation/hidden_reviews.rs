@@ -8,7 +8,7 @@ use crate::reviews::fixture::Fixture;
 #[tokio::test]
 async fn hidden_review_is_listed_for_its_author_only() {
     let fixture = Fixture::create().await;
-    let review = fixture.review_trip(1).await;
+    let review = fixture.review_new_booking(1).await;
 
     hide_content(&fixture.app, Review, &review["id"]).await;
 
@@ -25,8 +25,8 @@ async fn hidden_review_is_listed_for_its_author_only() {
 #[tokio::test]
 async fn hidden_review_leaves_both_ratings() {
     let fixture = Fixture::create().await;
-    fixture.review_trip(5).await;
-    let review = fixture.review_trip(1).await;
+    fixture.review_new_booking(5).await;
+    let review = fixture.review_new_booking(1).await;
 
     hide_content(&fixture.app, Review, &review["id"]).await;
 
@@ -37,7 +37,7 @@ async fn hidden_review_leaves_both_ratings() {
 #[tokio::test]
 async fn restored_review_returns_to_the_ratings() {
     let fixture = Fixture::create().await;
-    let review = fixture.review_trip(2).await;
+    let review = fixture.review_new_booking(2).await;
     hide_content(&fixture.app, Review, &review["id"]).await;
 
     restore_content(&fixture.app, Review, &review["id"]).await;
@@ -48,7 +48,7 @@ async fn restored_review_returns_to_the_ratings() {
 #[tokio::test]
 async fn author_can_neither_edit_nor_delete_a_hidden_review() {
     let fixture = Fixture::create().await;
-    let review = fixture.review_trip(1).await;
+    let review = fixture.review_new_booking(1).await;
     hide_content(&fixture.app, Review, &review["id"]).await;
 
     let (author, path) = (&fixture.adventurer, get_review_path(&review));

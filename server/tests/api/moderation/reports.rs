@@ -21,7 +21,7 @@ async fn report_activity(fixture: &Fixture, details: &str) -> TestResponse {
 #[tokio::test]
 async fn operator_sees_the_reason_and_the_reported_text() {
     let fixture = Fixture::create().await;
-    let review = fixture.review_trip(1).await;
+    let review = fixture.review_new_booking(1).await;
 
     request_report(
         &fixture.organizer,
@@ -115,7 +115,7 @@ async fn hiding_content_resolves_its_reports() {
 #[tokio::test]
 async fn report_outlives_a_deleted_review() {
     let fixture = Fixture::create().await;
-    let review = fixture.review_trip(1).await;
+    let review = fixture.review_new_booking(1).await;
     request_report(&fixture.organizer, "review", &review["id"], "")
         .await
         .expect_status(201);

@@ -4,7 +4,7 @@ use crate::builders::bookings::create_booking;
 use crate::builders::sessions::{cancel_session, format_local_start, publish_session};
 use crate::support::{TestApp, TestUser, parse_uuid};
 
-struct BookedTrip {
+struct BookingFixture {
     app: TestApp,
     organizer: TestUser,
     adventurer: TestUser,
@@ -12,7 +12,7 @@ struct BookedTrip {
     booking: Value,
 }
 
-impl BookedTrip {
+impl BookingFixture {
     /// Books a session at 09:00 and delivers the confirmation.
     async fn create() -> Self {
         let app = TestApp::start().await;
@@ -52,66 +52,70 @@ impl BookedTrip {
 
 #[tokio::test]
 async fn check_10_cancellation_with_push_off_is_listed_but_not_pushed() {
-    let trip = BookedTrip::create().await;
-    trip.turn_push_off().await;
+    let fixture = BookingFixture::create().await;
+    fixture.turn_push_off().await;
 
-    trip.cancel_session().await;
+    fixture.cancel_session().await;
 
     assert_eq!(
-        trip.drain_and_list_push_titles().await,
+        fixture.drain_and_list_push_titles().await,
         ["Booking confirmed"]
     );
-    let items = trip.adventurer.get("/notifications").await.expect_items();
+    let items = fixture
+        .adventurer
+        .get("/notifications")
+        .await
+        .expect_items();
     assert_eq!(items[0]["kind"], "session_cancelled");
 }
 
 #[tokio::test]
 async fn check_10_control_cancellation_with_push_on_is_pushed() {
-    let trip = BookedTrip::create().await;
+    let fixture = BookingFixture::create().await;
 
-    trip.cancel_session().await;
+    fixture.cancel_session().await;
 
     assert_eq!(
-        trip.drain_and_list_push_titles().await,
+        fixture.drain_and_list_push_titles().await,
         ["Booking confirmed", "Session cancelled"]
     );
-    let push = &trip.app.push_sender.get_messages()[1];
-    assert_eq!(push.user_id, trip.adventurer.id);
-    assert_eq!(push.target_id, parse_uuid(&trip.booking["id"]));
+    let push = &fixture.app.push_sender.get_messages()[1];
+    assert_eq!(push.user_id, fixture.adventurer.id);
+    assert_eq!(push.target_id, parse_uuid(&fixture.booking["id"]));
 }
 
 #[tokio::test]
 async fn push_turned_off_between_event_and_delivery_sends_nothing() {
-    let trip = BookedTrip::create().await;
-    trip.cancel_session().await;
+    let fixture = BookingFixture::create().await;
+    fixture.cancel_session().await;
 
-    trip.turn_push_off().await;
+    fixture.turn_push_off().await;
 
     assert_eq!(
-        trip.drain_and_list_push_titles().await,
+        fixture.drain_and_list_push_titles().await,
         ["Booking confirmed"]
     );
 }
 
 #[tokio::test]
 async fn confirmation_is_not_emailed() {
-    let trip = BookedTrip::create().await;
+    let fixture = BookingFixture::create().await;
 
-    assert!(trip.app.mailer.get_messages().is_empty());
+    assert!(fixture.app.mailer.get_messages().is_empty());
 }
 
 #[tokio::test]
 async fn cancellation_is_emailed_with_its_local_time_even_with_push_off() {
-    let trip = BookedTrip::create().await;
-    trip.turn_push_off().await;
+    let fixture = BookingFixture::create().await;
+    fixture.turn_push_off().await;
 
-    trip.cancel_session().await;
-    trip.app.drain_outbox().await;
+    fixture.cancel_session().await;
+    fixture.app.drain_outbox().await;
 
-    let [email] = &trip.app.mailer.get_messages()[..] else {
+    let [email] = &fixture.app.mailer.get_messages()[..] else {
         panic!("expected exactly one email");
     };
-    assert_eq!(email.to, trip.adventurer.email);
+    assert_eq!(email.to, fixture.adventurer.email);
     for expected_text in ["09:00", "Europe/Oslo", "Storm"] {
         assert!(email.body.contains(expected_text), "{}", email.body);
     }
@@ -119,13 +123,13 @@ async fn cancellation_is_emailed_with_its_local_time_even_with_push_off() {
 
 #[tokio::test]
 async fn failing_mail_server_does_not_stop_the_push() {
-    let trip = BookedTrip::create().await;
-    trip.app.mailer.set_failing(true);
+    let fixture = BookingFixture::create().await;
+    fixture.app.mailer.set_failing(true);
 
-    trip.cancel_session().await;
+    fixture.cancel_session().await;
 
     assert_eq!(
-        trip.drain_and_list_push_titles().await,
+        fixture.drain_and_list_push_titles().await,
         ["Booking confirmed", "Session cancelled"]
     );
 }

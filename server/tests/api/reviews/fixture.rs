@@ -2,7 +2,7 @@ use serde_json::{Value, json};
 
 use crate::builders::activities::{get_activity_path, publish_activity};
 use crate::builders::companies::fetch_company;
-use crate::builders::reviews::{complete_trip, create_review};
+use crate::builders::reviews::{create_completed_booking, create_review};
 use crate::support::{TestApp, TestUser};
 
 /// A published activity with no reviews, and an Adventurer to write them.
@@ -25,18 +25,24 @@ impl Fixture {
         }
     }
 
-    pub async fn complete_trip(&self) -> Value {
-        complete_trip(&self.app, &self.organizer, &self.activity, &self.adventurer).await
+    pub async fn create_completed_booking(&self) -> Value {
+        create_completed_booking(&self.app, &self.organizer, &self.activity, &self.adventurer).await
     }
 
-    pub async fn review_trip(&self, stars: i32) -> Value {
-        create_review(&self.adventurer, &self.complete_trip().await, stars).await
+    pub async fn review_new_booking(&self, stars: i32) -> Value {
+        create_review(
+            &self.adventurer,
+            &self.create_completed_booking().await,
+            stars,
+        )
+        .await
     }
 
-    /// Reviews a trip on a second activity of the same company.
+    /// Reviews a booking on a second activity of the same company.
     pub async fn review_other_activity(&self, stars: i32) -> Value {
         let activity = publish_activity(&self.organizer, json!({ "title": "Gorge Walk" })).await;
-        let booking = complete_trip(&self.app, &self.organizer, &activity, &self.adventurer).await;
+        let booking =
+            create_completed_booking(&self.app, &self.organizer, &activity, &self.adventurer).await;
         create_review(&self.adventurer, &booking, stars).await
     }
 

@@ -15,7 +15,7 @@ fn get_company_reviews_path(fixture: &Fixture) -> String {
 #[tokio::test]
 async fn company_list_holds_the_reviews_of_all_its_activities_newest_first() {
     let fixture = Fixture::create().await;
-    let older = fixture.review_trip(5).await;
+    let older = fixture.review_new_booking(5).await;
     let newer = fixture.review_other_activity(3).await;
 
     let response = fixture
@@ -29,7 +29,7 @@ async fn company_list_holds_the_reviews_of_all_its_activities_newest_first() {
 #[tokio::test]
 async fn activity_list_leaves_out_other_activities() {
     let fixture = Fixture::create().await;
-    let review = fixture.review_trip(5).await;
+    let review = fixture.review_new_booking(5).await;
     fixture.review_other_activity(3).await;
 
     let response = fixture
@@ -45,7 +45,7 @@ async fn activity_list_leaves_out_other_activities() {
 #[tokio::test]
 async fn own_list_holds_only_the_reviews_of_the_caller() {
     let fixture = Fixture::create().await;
-    let review = fixture.review_trip(5).await;
+    let review = fixture.review_new_booking(5).await;
     let other_adventurer = fixture.app.register_adventurer().await;
 
     assert_eq!(
@@ -65,7 +65,7 @@ async fn own_list_holds_only_the_reviews_of_the_caller() {
 async fn distribution_counts_every_star_value() {
     let fixture = Fixture::create().await;
     for stars in [5, 5, 2] {
-        fixture.review_trip(stars).await;
+        fixture.review_new_booking(stars).await;
     }
 
     let response = fixture
@@ -90,7 +90,7 @@ async fn distribution_counts_every_star_value() {
 async fn review_shows_the_display_name_and_never_the_email() {
     let fixture = Fixture::create().await;
 
-    let review = fixture.review_trip(5).await;
+    let review = fixture.review_new_booking(5).await;
 
     assert_eq!(review["authorName"], "Ana Berg");
     assert!(!review.to_string().contains(&fixture.adventurer.email));
@@ -112,9 +112,9 @@ async fn reviews_of_another_companys_draft_return_404() {
 #[tokio::test]
 async fn second_page_holds_the_oldest_of_51_reviews() {
     let fixture = Fixture::create().await;
-    let oldest = fixture.review_trip(1).await;
+    let oldest = fixture.review_new_booking(1).await;
     for _ in 0..50 {
-        fixture.review_trip(5).await;
+        fixture.review_new_booking(5).await;
     }
     let path = get_company_reviews_path(&fixture);
     let first_page = fixture.adventurer.get(&path).await.expect_status(200);

@@ -31,7 +31,7 @@ async fn list_reply_targets(fixture: &Fixture) -> Vec<Value> {
 #[tokio::test]
 async fn reply_is_public_and_a_second_one_replaces_it() {
     let fixture = Fixture::create().await;
-    let review = fixture.review_trip(3).await;
+    let review = fixture.review_new_booking(3).await;
 
     save_reply(&fixture, &review, "Thanks.").await;
     save_reply(&fixture, &review, " Tusen takk! ").await;
@@ -46,7 +46,7 @@ async fn reply_is_public_and_a_second_one_replaces_it() {
 #[tokio::test]
 async fn removing_the_reply_keeps_the_review() {
     let fixture = Fixture::create().await;
-    let review = fixture.review_trip(3).await;
+    let review = fixture.review_new_booking(3).await;
     save_reply(&fixture, &review, "Thanks.").await;
 
     delete_reply(&fixture, &review).await;
@@ -60,7 +60,7 @@ async fn removing_the_reply_keeps_the_review() {
 #[tokio::test]
 async fn blank_reply_returns_422() {
     let fixture = Fixture::create().await;
-    let review = fixture.review_trip(3).await;
+    let review = fixture.review_new_booking(3).await;
 
     request_reply(&fixture.organizer, &review, "  ")
         .await
@@ -70,7 +70,7 @@ async fn blank_reply_returns_422() {
 #[tokio::test]
 async fn author_is_notified_once_across_edits_and_removals() {
     let fixture = Fixture::create().await;
-    let review = fixture.review_trip(3).await;
+    let review = fixture.review_new_booking(3).await;
 
     save_reply(&fixture, &review, "First.").await;
     save_reply(&fixture, &review, "Edited.").await;
@@ -83,7 +83,7 @@ async fn author_is_notified_once_across_edits_and_removals() {
 #[tokio::test]
 async fn author_who_blocked_the_company_is_not_notified() {
     let fixture = Fixture::create().await;
-    let review = fixture.review_trip(1).await;
+    let review = fixture.review_new_booking(1).await;
     block_company(&fixture.adventurer, &fixture.organizer).await;
 
     save_reply(&fixture, &review, "Sorry.").await;

@@ -14,7 +14,7 @@ async fn request_review(fixture: &Fixture, booking: &Value, overrides: Value) ->
 #[tokio::test]
 async fn completed_booking_can_be_reviewed_with_stars_alone() {
     let fixture = Fixture::create().await;
-    let booking = fixture.complete_trip().await;
+    let booking = fixture.create_completed_booking().await;
 
     let review = request_review(&fixture, &booking, json!({}))
         .await
@@ -54,7 +54,7 @@ async fn cancelled_booking_cannot_be_reviewed_after_the_session() {
 #[tokio::test]
 async fn second_review_of_a_booking_returns_409() {
     let fixture = Fixture::create().await;
-    let booking = fixture.complete_trip().await;
+    let booking = fixture.create_completed_booking().await;
     create_review(&fixture.adventurer, &booking, 5).await;
 
     let response = request_review(&fixture, &booking, json!({})).await;
@@ -65,7 +65,7 @@ async fn second_review_of_a_booking_returns_409() {
 #[tokio::test]
 async fn stars_outside_1_to_5_return_422() {
     let fixture = Fixture::create().await;
-    let booking = fixture.complete_trip().await;
+    let booking = fixture.create_completed_booking().await;
 
     for stars in [0, 6] {
         let response = request_review(&fixture, &booking, json!({ "stars": stars })).await;
@@ -77,7 +77,7 @@ async fn stars_outside_1_to_5_return_422() {
 #[tokio::test]
 async fn text_is_limited_to_1000_code_points() {
     let fixture = Fixture::create().await;
-    let booking = fixture.complete_trip().await;
+    let booking = fixture.create_completed_booking().await;
 
     let too_long = request_review(&fixture, &booking, json!({ "text": "🥾".repeat(1001) })).await;
     let longest = request_review(&fixture, &booking, json!({ "text": "🥾".repeat(1000) })).await;
@@ -89,7 +89,7 @@ async fn text_is_limited_to_1000_code_points() {
 #[tokio::test]
 async fn editing_the_stars_keeps_the_text() {
     let fixture = Fixture::create().await;
-    let review = fixture.review_trip(5).await;
+    let review = fixture.review_new_booking(5).await;
 
     let response = fixture
         .adventurer
@@ -105,7 +105,7 @@ async fn editing_the_stars_keeps_the_text() {
 #[tokio::test]
 async fn booking_can_be_reviewed_again_after_its_review_is_deleted() {
     let fixture = Fixture::create().await;
-    let booking = fixture.complete_trip().await;
+    let booking = fixture.create_completed_booking().await;
     let review = create_review(&fixture.adventurer, &booking, 1).await;
     fixture
         .adventurer

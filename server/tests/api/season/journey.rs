@@ -74,8 +74,8 @@ async fn season_is_repeated_filled_waitlisted_announced_and_hit_by_a_storm() {
             "session_cancelled"
         );
     }
-    let trip = fetch_booking(&family, &family_booking).await;
-    assert_eq!(trip["session"]["cancellationReason"], "Gale.");
+    let details = fetch_booking(&family, &family_booking).await;
+    assert_eq!(details["session"]["cancellationReason"], "Gale.");
     let sessions_path = format!("{}/sessions", get_activity_path(&activity));
     let next_session = &family.get(&sessions_path).await.expect_items()[0];
     assert_eq!(next_session["id"], mornings[1]["id"]);

@@ -7,7 +7,7 @@ use crate::builders::sessions::{backdate_session, cancel_session, get_session_pa
 #[tokio::test]
 async fn cancelling_a_session_cancels_its_bookings() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(3).await;
+    let booking = fixture.create_booking(3).await;
 
     cancel_session(
         &fixture.organizer,
@@ -16,17 +16,17 @@ async fn cancelling_a_session_cancels_its_bookings() {
     )
     .await;
 
-    let trip = fetch_booking(&fixture.adventurer, &booking).await;
-    assert_eq!(trip["status"], "cancelled");
-    assert_eq!(trip["session"]["cancellationReason"], "Storms.");
-    assert_eq!(trip["session"]["booked"], 0);
+    let details = fetch_booking(&fixture.adventurer, &booking).await;
+    assert_eq!(details["status"], "cancelled");
+    assert_eq!(details["session"]["cancellationReason"], "Storms.");
+    assert_eq!(details["session"]["booked"], 0);
 }
 
 #[tokio::test]
 async fn each_booked_adventurer_is_notified_with_the_reason() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(2).await;
-    fixture.book_places_as_other_adventurer(1).await;
+    fixture.create_booking(2).await;
+    fixture.create_other_booking(1).await;
 
     cancel_session(
         &fixture.organizer,
@@ -62,7 +62,7 @@ async fn blank_reason_is_stored_as_no_reason() {
 #[tokio::test]
 async fn repeated_cancellation_changes_nothing() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(1).await;
+    fixture.create_booking(1).await;
     let first = cancel_session(
         &fixture.organizer,
         &fixture.session,

@@ -93,9 +93,9 @@ async fn booking_of_a_following_session_is_cancelled_with_the_reason() {
 
     cancel_with_following(&fixture.organizer, &fixture.sessions[0]).await;
 
-    let trip = fetch_booking(&adventurer, &booking).await;
-    assert_eq!(trip["status"], "cancelled");
-    assert_eq!(trip["session"]["cancellationReason"], "Trail closed.");
+    let details = fetch_booking(&adventurer, &booking).await;
+    assert_eq!(details["status"], "cancelled");
+    assert_eq!(details["session"]["cancellationReason"], "Trail closed.");
 }
 
 #[tokio::test]

@@ -1,23 +1,16 @@
-use serde_json::{Value, json};
+use serde_json::json;
 
 use crate::bookings::fixture::SessionFixture;
 use crate::builders::bookings::create_booking;
 use crate::builders::sessions::{
-    backdate_session, create_session, format_local_start, list_session_values, publish_session,
-    request_bulk_cancellation,
+    backdate_session, list_session_values, publish_session, request_bulk_cancellation,
 };
-
-/// Adds a session on the day of the fixture's own, which starts at 09:00.
-async fn add_session(fixture: &SessionFixture, time: &str) -> Value {
-    let overrides = json!({ "localStart": format_local_start(7, time) });
-    create_session(&fixture.organizer, &fixture.activity, overrides).await
-}
 
 #[tokio::test]
 async fn only_the_selected_sessions_are_cancelled() {
     let fixture = SessionFixture::with_capacity(4).await;
-    add_session(&fixture, "12:00").await;
-    let selection = [&fixture.session, &add_session(&fixture, "15:00").await];
+    fixture.add_session(7, "12:00").await;
+    let selection = [&fixture.session, &fixture.add_session(7, "15:00").await];
 
     let response = request_bulk_cancellation(&fixture.organizer, &selection, "Storms.").await;
 
@@ -31,8 +24,8 @@ async fn only_the_selected_sessions_are_cancelled() {
 #[tokio::test]
 async fn each_booked_adventurer_is_told_their_session_and_the_reason() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let afternoon = add_session(&fixture, "15:00").await;
-    fixture.book_places_as_other_adventurer(1).await;
+    let afternoon = fixture.add_session(7, "15:00").await;
+    fixture.create_other_booking(1).await;
     create_booking(&fixture.adventurer, &afternoon, 2).await;
 
     request_bulk_cancellation(
@@ -63,7 +56,7 @@ async fn retry_keeps_the_first_reason() {
 #[tokio::test]
 async fn session_that_is_listed_twice_is_cancelled_once() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(1).await;
+    fixture.create_booking(1).await;
 
     request_bulk_cancellation(&fixture.organizer, &[&fixture.session; 2], "Storms.").await;
 
@@ -79,7 +72,7 @@ async fn session_that_is_listed_twice_is_cancelled_once() {
 #[tokio::test]
 async fn one_ended_session_returns_409_and_cancels_nothing() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let ended = add_session(&fixture, "15:00").await;
+    let ended = fixture.add_session(7, "15:00").await;
     backdate_session(&fixture.app, &ended, 24 * 60).await;
 
     let response =

@@ -14,10 +14,10 @@ async fn run_job_after_start(fixture: &SessionFixture, minute_count: i32) {
 async fn ended_session_is_completed_with_its_bookings() {
     let fixture = SessionFixture::with_capacity(4).await;
 
-    let trip = complete_booking(&fixture.app, &fixture.adventurer, &fixture.session).await;
+    let details = complete_booking(&fixture.app, &fixture.adventurer, &fixture.session).await;
 
-    assert_eq!(trip["status"], "completed");
-    assert_eq!(trip["session"]["status"], "completed");
+    assert_eq!(details["status"], "completed");
+    assert_eq!(details["session"]["status"], "completed");
 }
 
 #[tokio::test]
@@ -35,7 +35,7 @@ async fn session_in_progress_stays_scheduled() {
 #[tokio::test]
 async fn cancelled_booking_stays_cancelled() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(1).await;
+    let booking = fixture.create_booking(1).await;
     request_cancellation(&fixture.adventurer, &booking)
         .await
         .expect_status(200);

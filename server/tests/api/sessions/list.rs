@@ -3,26 +3,18 @@ use serde_json::{Value, json};
 use crate::bookings::fixture::SessionFixture;
 use crate::builders::activities::{create_draft, get_activity_path, update_activity};
 use crate::builders::bookings::request_cancellation;
-use crate::builders::sessions::{
-    backdate_session, cancel_session, create_session, fetch_session, format_local_start,
-    publish_session,
-};
+use crate::builders::sessions::{backdate_session, cancel_session, fetch_session, publish_session};
 
 fn get_sessions_path(activity: &Value) -> String {
     format!("{}/sessions", get_activity_path(activity))
 }
 
-async fn add_session(fixture: &SessionFixture, day_offset: i64, time: &str) -> Value {
-    let overrides = json!({ "localStart": format_local_start(day_offset, time) });
-    create_session(&fixture.organizer, &fixture.activity, overrides).await
-}
-
 #[tokio::test]
 async fn company_sessions_are_filtered_by_local_date() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let late = add_session(&fixture, 3, "23:30").await;
-    let early = add_session(&fixture, 3, "00:30").await;
-    add_session(&fixture, 4, "00:30").await;
+    let late = fixture.add_session(3, "23:30").await;
+    let early = fixture.add_session(3, "00:30").await;
+    fixture.add_session(4, "00:30").await;
 
     let date = &early["localStart"].as_str().unwrap()[..10];
     let response = fixture
@@ -47,7 +39,7 @@ async fn company_sessions_exclude_other_companies() {
 async fn both_session_lists_are_paged_by_cursor() {
     let fixture = SessionFixture::with_capacity(4).await;
     for _ in 0..50 {
-        add_session(&fixture, 3, "09:00").await;
+        fixture.add_session(3, "09:00").await;
     }
 
     for path in ["/sessions".to_owned(), get_sessions_path(&fixture.activity)] {
@@ -70,7 +62,7 @@ async fn activity_sessions_exclude_started_and_cancelled_ones() {
     backdate_session(&fixture.app, &fixture.session, 1).await;
     cancel_session(
         &fixture.organizer,
-        &add_session(&fixture, 3, "09:00").await,
+        &fixture.add_session(3, "09:00").await,
         json!({}),
     )
     .await;
@@ -86,7 +78,7 @@ async fn activity_sessions_exclude_started_and_cancelled_ones() {
 #[tokio::test]
 async fn activity_session_names_only_the_booking_of_the_caller() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(4).await;
+    let booking = fixture.create_booking(4).await;
     let other_adventurer = fixture.app.register_adventurer().await;
     let path = get_sessions_path(&fixture.activity);
 
@@ -127,7 +119,7 @@ async fn sessions_of_a_draft_return_404_for_others() {
 #[tokio::test]
 async fn roster_shows_display_names_and_no_email() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(3).await;
+    fixture.create_booking(3).await;
 
     let session = fetch_session(&fixture.organizer, &fixture.session).await;
 
@@ -139,7 +131,7 @@ async fn roster_shows_display_names_and_no_email() {
 #[tokio::test]
 async fn roster_excludes_cancelled_bookings() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(3).await;
+    let booking = fixture.create_booking(3).await;
     request_cancellation(&fixture.adventurer, &booking)
         .await
         .expect_status(200);
@@ -153,8 +145,8 @@ async fn roster_excludes_cancelled_bookings() {
 #[tokio::test]
 async fn roster_list_holds_each_session_as_its_own_endpoint_does() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(3).await;
-    let empty_session = add_session(&fixture, 9, "09:00").await;
+    fixture.create_booking(3).await;
+    let empty_session = fixture.add_session(9, "09:00").await;
 
     let rosters = fixture.organizer.get("/rosters").await.expect_items();
 

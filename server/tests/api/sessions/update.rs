@@ -1,26 +1,16 @@
-use serde_json::{Value, json};
+use serde_json::json;
 
 use crate::bookings::fixture::SessionFixture;
 use crate::builders::activities::publish_activity;
 use crate::builders::bookings::request_cancellation;
-use crate::builders::sessions::{
-    backdate_session, fetch_session, format_local_start, get_session_path,
-};
-use crate::support::TestResponse;
-
-async fn update_session(fixture: &SessionFixture, changes: Value) -> TestResponse {
-    fixture
-        .organizer
-        .patch(&get_session_path(&fixture.session), changes)
-        .await
-}
+use crate::builders::sessions::{backdate_session, fetch_session, format_local_start};
 
 #[tokio::test]
 async fn capacity_below_booked_returns_422_and_is_not_saved() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(3).await;
+    fixture.create_booking(3).await;
 
-    let response = update_session(&fixture, json!({ "capacity": 2 })).await;
+    let response = fixture.update_session(json!({ "capacity": 2 })).await;
 
     assert_eq!(
         response.expect_field_error("capacity"),
@@ -35,9 +25,9 @@ async fn capacity_below_booked_returns_422_and_is_not_saved() {
 #[tokio::test]
 async fn capacity_can_be_reduced_to_booked() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(3).await;
+    fixture.create_booking(3).await;
 
-    let response = update_session(&fixture, json!({ "capacity": 3 })).await;
+    let response = fixture.update_session(json!({ "capacity": 3 })).await;
 
     assert_eq!(response.expect_status(200)["remainingCapacity"], 0);
 }
@@ -45,10 +35,10 @@ async fn capacity_can_be_reduced_to_booked() {
 #[tokio::test]
 async fn new_start_notifies_with_the_old_and_new_time() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(1).await;
+    fixture.create_booking(1).await;
 
     let changes = json!({ "localStart": format_local_start(7, "10:30") });
-    update_session(&fixture, changes).await.expect_status(200);
+    fixture.update_session(changes).await.expect_status(200);
 
     let day = fixture.format_session_day();
     assert_eq!(
@@ -62,9 +52,10 @@ async fn new_start_notifies_with_the_old_and_new_time() {
 #[tokio::test]
 async fn new_duration_notifies_with_the_old_and_new_duration() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(1).await;
+    fixture.create_booking(1).await;
 
-    update_session(&fixture, json!({ "durationMin": 90 }))
+    fixture
+        .update_session(json!({ "durationMin": 90 }))
         .await
         .expect_status(200);
 
@@ -80,11 +71,11 @@ async fn new_duration_notifies_with_the_old_and_new_duration() {
 #[tokio::test]
 async fn new_capacity_with_the_same_schedule_notifies_nobody() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(1).await;
+    fixture.create_booking(1).await;
 
     let changes =
         json!({ "localStart": fixture.session["localStart"], "durationMin": 240, "capacity": 9 });
-    update_session(&fixture, changes).await.expect_status(200);
+    fixture.update_session(changes).await.expect_status(200);
 
     assert!(
         fixture
@@ -97,12 +88,13 @@ async fn new_capacity_with_the_same_schedule_notifies_nobody() {
 #[tokio::test]
 async fn adventurer_who_cancelled_is_not_notified_of_a_change() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(1).await;
+    let booking = fixture.create_booking(1).await;
     request_cancellation(&fixture.adventurer, &booking)
         .await
         .expect_status(200);
 
-    update_session(&fixture, json!({ "durationMin": 90 }))
+    fixture
+        .update_session(json!({ "durationMin": 90 }))
         .await
         .expect_status(200);
 
@@ -120,7 +112,8 @@ async fn moving_the_start_into_the_past_returns_422() {
 
     let changes = json!({ "localStart": format_local_start(-1, "09:00") });
 
-    update_session(&fixture, changes)
+    fixture
+        .update_session(changes)
         .await
         .expect_field_error("localStart");
 }
@@ -132,7 +125,8 @@ async fn moving_to_another_activity_returns_422() {
 
     let changes = json!({ "activityId": other_activity["id"] });
 
-    update_session(&fixture, changes)
+    fixture
+        .update_session(changes)
         .await
         .expect_field_error("activityId");
 }
@@ -142,7 +136,7 @@ async fn editing_a_started_session_returns_409() {
     let fixture = SessionFixture::with_capacity(4).await;
     backdate_session(&fixture.app, &fixture.session, 1).await;
 
-    let response = update_session(&fixture, json!({ "capacity": 6 })).await;
+    let response = fixture.update_session(json!({ "capacity": 6 })).await;
 
     assert_eq!(response.expect_status(409)["code"], "session_started");
 }

@@ -15,7 +15,7 @@ async fn set_walk_ins(fixture: &SessionFixture, count: i32) -> TestResponse {
 #[tokio::test]
 async fn walk_ins_are_part_of_booked() {
     let fixture = SessionFixture::with_capacity(6).await;
-    fixture.book_places(2).await;
+    fixture.create_booking(2).await;
 
     let session = set_walk_ins(&fixture, 3).await.expect_status(200);
 
@@ -47,7 +47,7 @@ async fn booking_cannot_take_the_places_of_walk_ins() {
 #[tokio::test]
 async fn walk_ins_cannot_take_the_places_of_bookings() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(3).await;
+    fixture.create_booking(3).await;
 
     let response = set_walk_ins(&fixture, 2).await;
 

@@ -28,14 +28,23 @@ async fn joining_again_replaces_the_party_size() {
 }
 
 #[tokio::test]
-async fn only_a_party_that_does_not_fit_can_join() {
+async fn party_that_fits_cannot_join() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places_as_other_adventurer(2).await;
+    fixture.create_other_booking(2).await;
 
     let response = request_waitlist_entry(&fixture.adventurer, &fixture.session, 2).await;
 
     assert_eq!(response.expect_status(409)["code"], "places_available");
-    join_waitlist(&fixture.adventurer, &fixture.session, 3).await;
+}
+
+#[tokio::test]
+async fn party_over_the_remaining_capacity_can_join() {
+    let fixture = SessionFixture::with_capacity(4).await;
+    fixture.create_other_booking(2).await;
+
+    let response = request_waitlist_entry(&fixture.adventurer, &fixture.session, 3).await;
+
+    response.expect_status(201);
 }
 
 #[tokio::test]
@@ -53,7 +62,7 @@ async fn party_over_the_capacity_returns_422() {
 #[tokio::test]
 async fn booked_adventurer_cannot_join() {
     let fixture = SessionFixture::with_capacity(4).await;
-    fixture.book_places(4).await;
+    fixture.create_booking(4).await;
 
     let response = request_waitlist_entry(&fixture.adventurer, &fixture.session, 1).await;
 
@@ -96,7 +105,7 @@ async fn first_to_book_gets_the_places_and_the_entry_stays() {
     let fixture = WaitlistFixture::with_party_size(2).await;
     fixture.resize_booking(2).await;
 
-    fixture.base.book_places_as_other_adventurer(2).await;
+    fixture.base.create_other_booking(2).await;
 
     request_booking(&fixture.waiting_adventurer, &fixture.base.session, 2)
         .await

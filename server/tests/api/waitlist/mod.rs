@@ -19,7 +19,7 @@ struct WaitlistFixture {
 impl WaitlistFixture {
     async fn with_party_size(participants: i32) -> Self {
         let base = SessionFixture::with_capacity(4).await;
-        let booking = base.book_places(4).await;
+        let booking = base.create_booking(4).await;
         let waiting_adventurer = base.app.register_adventurer().await;
         let entry = join_waitlist(&waiting_adventurer, &base.session, participants).await;
         Self {

@@ -1,19 +1,8 @@
-use serde_json::{Value, json};
+use serde_json::json;
 
 use super::WaitlistFixture;
 use crate::accounts::delete_account;
 use crate::builders::activities::update_activity;
-use crate::builders::sessions::get_session_path;
-
-async fn update_session(fixture: &WaitlistFixture, changes: Value) {
-    let path = get_session_path(&fixture.base.session);
-    fixture
-        .base
-        .organizer
-        .patch(&path, changes)
-        .await
-        .expect_status(200);
-}
 
 async fn mark_notifications_read(fixture: &WaitlistFixture) {
     let adventurer = &fixture.waiting_adventurer;
@@ -57,7 +46,11 @@ async fn smaller_party_notifies_once_enough_places_are_free() {
 async fn larger_capacity_notifies_the_waiting_party() {
     let fixture = WaitlistFixture::with_party_size(2).await;
 
-    update_session(&fixture, json!({ "capacity": 6 })).await;
+    fixture
+        .base
+        .update_session(json!({ "capacity": 6 }))
+        .await
+        .expect_status(200);
 
     assert_eq!(fixture.count_opening_notifications().await, 1);
 }
@@ -65,10 +58,18 @@ async fn larger_capacity_notifies_the_waiting_party() {
 #[tokio::test]
 async fn fewer_walk_ins_notify_the_waiting_party() {
     let fixture = WaitlistFixture::with_party_size(2).await;
-    update_session(&fixture, json!({ "capacity": 6, "walkInCount": 2 })).await;
+    fixture
+        .base
+        .update_session(json!({ "capacity": 6, "walkInCount": 2 }))
+        .await
+        .expect_status(200);
     assert_eq!(fixture.count_opening_notifications().await, 0);
 
-    update_session(&fixture, json!({ "walkInCount": 0 })).await;
+    fixture
+        .base
+        .update_session(json!({ "walkInCount": 0 }))
+        .await
+        .expect_status(200);
 
     assert_eq!(fixture.count_opening_notifications().await, 1);
 }

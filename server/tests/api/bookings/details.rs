@@ -16,25 +16,28 @@ async fn list_booking_ids(fixture: &SessionFixture, query: &str) -> Vec<Value> {
     response
         .expect_items()
         .iter()
-        .map(|trip| trip["id"].clone())
+        .map(|details| details["id"].clone())
         .collect()
 }
 
 #[tokio::test]
-async fn listed_trip_holds_everything_that_its_own_endpoint_does() {
+async fn listed_booking_holds_everything_that_its_own_endpoint_does() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(2).await;
-    fixture.book_places_as_other_adventurer(1).await;
+    let booking = fixture.create_booking(2).await;
+    fixture.create_other_booking(1).await;
 
-    let trips = fixture.adventurer.get("/bookings").await.expect_items();
+    let bookings = fixture.adventurer.get("/bookings").await.expect_items();
 
-    assert_eq!(trips, [fetch_booking(&fixture.adventurer, &booking).await]);
+    assert_eq!(
+        bookings,
+        [fetch_booking(&fixture.adventurer, &booking).await]
+    );
 }
 
 #[tokio::test]
-async fn trip_of_an_archived_activity_stays_readable() {
+async fn booking_of_an_archived_activity_stays_readable() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(2).await;
+    let booking = fixture.create_booking(2).await;
     update_activity(
         &fixture.organizer,
         &fixture.activity,
@@ -42,15 +45,15 @@ async fn trip_of_an_archived_activity_stays_readable() {
     )
     .await;
 
-    let trip = fetch_booking(&fixture.adventurer, &booking).await;
+    let details = fetch_booking(&fixture.adventurer, &booking).await;
 
-    assert_eq!(trip["status"], "confirmed");
-    assert_eq!(trip["activity"]["placeName"], "Bergen");
-    assert_eq!(trip["company"]["name"], "Ridge Trails Co");
+    assert_eq!(details["status"], "confirmed");
+    assert_eq!(details["activity"]["placeName"], "Bergen");
+    assert_eq!(details["company"]["name"], "Ridge Trails Co");
 }
 
 #[tokio::test]
-async fn upcoming_trips_are_listed_earliest_first() {
+async fn upcoming_bookings_are_listed_earliest_first() {
     let fixture = SessionFixture::with_capacity(4).await;
     let later = book_new_session(&fixture, format_local_start(9, "09:00")).await;
     let earlier = book_new_session(&fixture, format_local_start(3, "09:00")).await;
@@ -61,9 +64,9 @@ async fn upcoming_trips_are_listed_earliest_first() {
 }
 
 #[tokio::test]
-async fn trip_in_progress_is_still_upcoming() {
+async fn booking_in_progress_is_still_upcoming() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let booking = fixture.book_places(1).await;
+    let booking = fixture.create_booking(1).await;
     backdate_session(&fixture.app, &fixture.session, 30).await;
 
     assert_eq!(
@@ -73,9 +76,9 @@ async fn trip_in_progress_is_still_upcoming() {
 }
 
 #[tokio::test]
-async fn ended_and_cancelled_trips_are_past_and_listed_latest_first() {
+async fn ended_and_cancelled_bookings_are_past_and_listed_latest_first() {
     let fixture = SessionFixture::with_capacity(4).await;
-    let ended = fixture.book_places(1).await;
+    let ended = fixture.create_booking(1).await;
     backdate_session(&fixture.app, &fixture.session, 241).await;
     let cancelled = book_new_session(&fixture, format_local_start(3, "09:00")).await;
     request_cancellation(&fixture.adventurer, &cancelled)
@@ -101,7 +104,7 @@ async fn date_range_uses_the_time_zone_of_the_activity() {
 }
 
 #[tokio::test]
-async fn trips_are_paged_by_cursor() {
+async fn bookings_are_paged_by_cursor() {
     let fixture = SessionFixture::with_capacity(4).await;
     let last = book_new_session(&fixture, format_local_start(9, "09:00")).await;
     for _ in 0..50 {

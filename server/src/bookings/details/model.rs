@@ -2,7 +2,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::query::TripRow;
+use super::query::DetailsRow;
 use crate::activities::ActivityType;
 use crate::announcements::Announcement;
 use crate::bookings::model::Booking;
@@ -10,21 +10,21 @@ use crate::sessions::Session;
 use crate::uploads::{Photo, UploadUrls};
 
 #[derive(Serialize, ToSchema)]
-pub struct Trip {
+pub struct BookingDetails {
     #[serde(flatten)]
     booking: Booking,
     session: Session,
-    activity: TripActivity,
-    company: TripCompany,
+    activity: BookedActivity,
+    company: BookedCompany,
     #[schema(required)]
-    review: Option<TripReview>,
+    review: Option<BookingReview>,
     /// Newest first. A cancelled booking has none.
     announcements: Vec<Announcement>,
 }
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-struct TripActivity {
+struct BookedActivity {
     id: Uuid,
     title: String,
     r#type: ActivityType,
@@ -39,7 +39,7 @@ struct TripActivity {
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-struct TripCompany {
+struct BookedCompany {
     id: Uuid,
     name: String,
     #[schema(required)]
@@ -50,14 +50,18 @@ struct TripCompany {
 }
 
 #[derive(Serialize, Deserialize, ToSchema)]
-pub struct TripReview {
+pub struct BookingReview {
     id: Uuid,
     stars: i32,
     text: String,
 }
 
-impl Trip {
-    pub fn new(row: TripRow, announcements: Vec<Announcement>, upload_urls: &UploadUrls) -> Self {
+impl BookingDetails {
+    pub fn new(
+        row: DetailsRow,
+        announcements: Vec<Announcement>,
+        upload_urls: &UploadUrls,
+    ) -> Self {
         Self {
             booking: Booking {
                 id: row.id,
@@ -71,7 +75,7 @@ impl Trip {
                 phone: row.phone,
                 created_at: row.created_at,
             },
-            activity: TripActivity {
+            activity: BookedActivity {
                 id: row.session.activity_id,
                 title: row.session.activity_title.clone(),
                 r#type: row.session.activity_type,
@@ -81,7 +85,7 @@ impl Trip {
                 meeting_instructions: row.meeting_instructions,
                 cover_photo: row.cover_photo.map(|photo| upload_urls.build_photo(&photo)),
             },
-            company: TripCompany {
+            company: BookedCompany {
                 id: row.session.company_id,
                 name: row.company_name,
                 logo_url: row

@@ -4,9 +4,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::Session;
-use crate::notifications::{
-    NewNotification, NotificationKind, format_local_time, insert_notifications,
-};
+use crate::notifications::{NewNotification, NotificationKind, insert_notifications};
 
 /// Call this before the bookings are cancelled.
 pub async fn notify_sessions_cancelled(
@@ -96,8 +94,8 @@ pub async fn notify_participants(
 
 fn describe_schedule_change(previous: &Session, current: &Session) -> Option<String> {
     let title = &current.activity_title;
-    let old_start = format_local_time(previous.local_start.0);
-    let new_start = format_local_time(current.local_start.0);
+    let old_start = previous.local_start.format_short();
+    let new_start = current.local_start.format_short();
     let old_duration = format_duration(previous.duration_min);
     let new_duration = format_duration(current.duration_min);
     let start_change = format!("{title} now starts {new_start} instead of {old_start}.");

@@ -7,7 +7,7 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 use validator::Validate;
 
-use super::model::TripReview;
+use super::model::BookingReview;
 use crate::bookings::BookingStatus;
 use crate::error::ApiError;
 use crate::pagination::{FETCH_LIMIT, Page, decode_cursor};
@@ -23,7 +23,7 @@ enum Period {
 
 #[derive(Default, Deserialize, Validate, IntoParams)]
 #[into_params(parameter_in = Query)]
-pub struct TripsQuery {
+pub struct BookingsQuery {
     /// `upcoming` is the confirmed bookings whose session has not ended, and `past` is all others.
     #[param(inline)]
     period: Option<Period>,
@@ -35,7 +35,7 @@ pub struct TripsQuery {
     cursor: Option<String>,
 }
 
-pub struct TripRow {
+pub struct DetailsRow {
     pub id: Uuid,
     pub user_id: Uuid,
     pub participants: i32,
@@ -55,22 +55,22 @@ pub struct TripRow {
     pub logo_upload_id: Option<Uuid>,
     pub contact_email: Option<String>,
     pub is_company_deleted: bool,
-    pub review: Option<Json<TripReview>>,
+    pub review: Option<Json<BookingReview>>,
     /// The start in epoch seconds, negated for the period `past`.
     sort_key: i64,
 }
 
 /// `booking_id` narrows the page to that one booking.
-pub async fn fetch_trips(
+pub async fn fetch_details_page(
     pool: &PgPool,
     user_id: Uuid,
     booking_id: Option<Uuid>,
-    query: &TripsQuery,
-) -> Result<Page<TripRow>, ApiError> {
+    query: &BookingsQuery,
+) -> Result<Page<DetailsRow>, ApiError> {
     let (after_key, after_id) = decode_cursor::<(i64, Uuid)>(query.cursor.as_deref())?.unzip();
     let is_upcoming = query.period.map(|period| period == Period::Upcoming);
     let rows = sqlx::query_as!(
-        TripRow,
+        DetailsRow,
         r#"SELECT bookings.id, bookings.user_id, participants, bookings.price_per_person,
                   bookings.currency, bookings.status AS "status: BookingStatus", bookings.created_at,
                   note, phone, session AS "session!: Session",
@@ -79,7 +79,7 @@ pub async fn fetch_trips(
                   companies.name AS company_name, logo_upload_id, contact_email,
                   companies.deleted_at IS NOT NULL AS "is_company_deleted!",
                   (SELECT jsonb_build_object('id', id, 'stars', stars, 'text', text)
-                   FROM reviews WHERE booking_id = bookings.id) AS "review: Json<TripReview>",
+                   FROM reviews WHERE booking_id = bookings.id) AS "review: Json<BookingReview>",
                   sort_key AS "sort_key!"
            FROM bookings
            JOIN session_details AS session ON session.id = bookings.session_id

@@ -12,13 +12,13 @@ struct Recipient {
 }
 
 /// Call this after every change that can raise the session's remaining capacity. It notifies the
-/// parties that fit now and did not fit before `freed_place_count` places were freed.
+/// parties that fit now and did not fit before it rose by `capacity_delta`.
 pub async fn notify_opening(
     connection: &mut PgConnection,
     session_id: Uuid,
-    freed_place_count: i32,
+    capacity_delta: i32,
 ) -> sqlx::Result<()> {
-    if freed_place_count <= 0 {
+    if capacity_delta <= 0 {
         return Ok(());
     }
     // An unread notification from the last hour stands in for a new one, so that a place that is
@@ -36,7 +36,7 @@ pub async fn notify_opening(
                    AND created_at > now() - interval '1 hour' AND NOT read)
            RETURNING user_id, session AS "session!: Session""#,
         session_id,
-        freed_place_count,
+        capacity_delta,
     )
     .fetch_all(&mut *connection)
     .await?;

@@ -19,13 +19,13 @@ pub struct EvaluatedCell {
     pub coverage: Option<Coverage>,
 }
 
-pub struct Viewpoint {
+pub struct DemandScope {
     company_id: Uuid,
     origins: Vec<Point>,
     pub nearby_areas: BTreeSet<Area>,
 }
 
-impl Viewpoint {
+impl DemandScope {
     /// Measures from `origin`, or without one from the company's meeting points.
     pub async fn load(
         connection: &mut PgConnection,
@@ -34,7 +34,7 @@ impl Viewpoint {
     ) -> sqlx::Result<Self> {
         let origins = match origin {
             Some(origin) => vec![origin],
-            None => queries::list_meeting_points(connection, company_id).await?,
+            None => queries::fetch_meeting_points(connection, company_id).await?,
         };
         let nearby_areas = origins
             .iter()
@@ -63,7 +63,7 @@ impl Viewpoint {
         connection: &mut PgConnection,
         filter: CellFilter,
     ) -> sqlx::Result<Vec<EvaluatedCell>> {
-        let rows = queries::list_cells_inside(connection, &self.nearby_areas, filter).await?;
+        let rows = queries::fetch_cells_inside(connection, &self.nearby_areas, filter).await?;
         self.evaluate_cells(connection, rows).await
     }
 
@@ -89,8 +89,8 @@ pub async fn count_uncovered_nearby_cells(
     connection: &mut PgConnection,
     company_id: Uuid,
 ) -> sqlx::Result<usize> {
-    let viewpoint = Viewpoint::load(connection, company_id, None).await?;
-    let cells = viewpoint
+    let scope = DemandScope::load(connection, company_id, None).await?;
+    let cells = scope
         .list_nearby_cells(connection, CellFilter::default())
         .await?;
     Ok(cells.iter().filter(|cell| cell.coverage.is_none()).count())

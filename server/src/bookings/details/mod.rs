@@ -7,8 +7,8 @@ use actix_web::get;
 use actix_web::web::{Data, Json, Path};
 use uuid::Uuid;
 
-use self::model::Trip;
-use self::query::{TripRow, TripsQuery, fetch_trips};
+use self::model::BookingDetails;
+use self::query::{BookingsQuery, DetailsRow, fetch_details_page};
 use super::BookingStatus;
 use crate::announcements::fetch_announcements;
 use crate::auth::Adventurer;
@@ -18,32 +18,35 @@ use crate::pagination::Page;
 use crate::state::AppState;
 
 /// List the own bookings by start: latest first for the period `past`, otherwise earliest first.
-#[utoipa::path(tag = "bookings", params(TripsQuery), responses((status = OK, body = Page<Trip>)))]
+#[utoipa::path(tag = "bookings", params(BookingsQuery), responses((status = OK, body = Page<BookingDetails>)))]
 #[get("/bookings")]
-pub async fn list_trips(
+pub async fn list_bookings(
     adventurer: Adventurer,
     state: Data<AppState>,
-    ValidQuery(query): ValidQuery<TripsQuery>,
-) -> Result<Json<Page<Trip>>, ApiError> {
-    let page = fetch_trips(&state.pool, adventurer.user_id, None, &query).await?;
-    Ok(Json(build_trips(&state, page).await?))
+    ValidQuery(query): ValidQuery<BookingsQuery>,
+) -> Result<Json<Page<BookingDetails>>, ApiError> {
+    let page = fetch_details_page(&state.pool, adventurer.user_id, None, &query).await?;
+    Ok(Json(build_details(&state, page).await?))
 }
 
 /// Read an own booking, also after its activity was archived or its company deleted.
-#[utoipa::path(tag = "bookings", responses((status = OK, body = Trip)))]
+#[utoipa::path(tag = "bookings", responses((status = OK, body = BookingDetails)))]
 #[get("/bookings/{id}")]
-pub async fn get_trip(
+pub async fn get_booking(
     adventurer: Adventurer,
     state: Data<AppState>,
     id: Path<Uuid>,
-) -> Result<Json<Trip>, ApiError> {
-    let query = TripsQuery::default();
-    let page = fetch_trips(&state.pool, adventurer.user_id, Some(*id), &query).await?;
-    let trip = build_trips(&state, page).await?.items.pop();
-    trip.map(Json).ok_or(ApiError::NotFound)
+) -> Result<Json<BookingDetails>, ApiError> {
+    let query = BookingsQuery::default();
+    let page = fetch_details_page(&state.pool, adventurer.user_id, Some(*id), &query).await?;
+    let details = build_details(&state, page).await?.items.pop();
+    details.map(Json).ok_or(ApiError::NotFound)
 }
 
-async fn build_trips(state: &AppState, page: Page<TripRow>) -> sqlx::Result<Page<Trip>> {
+async fn build_details(
+    state: &AppState,
+    page: Page<DetailsRow>,
+) -> sqlx::Result<Page<BookingDetails>> {
     let session_ids: Vec<_> = page.items.iter().map(|row| row.session.id).collect();
     let mut announcements_by_session = fetch_announcements(&state.pool, &session_ids).await?;
     Ok(page.map(|row| {
@@ -51,6 +54,6 @@ async fn build_trips(state: &AppState, page: Page<TripRow>) -> sqlx::Result<Page
             BookingStatus::Cancelled => None,
             _ => announcements_by_session.remove(&row.session.id),
         };
-        Trip::new(row, announcements.unwrap_or_default(), &state.upload_urls)
+        BookingDetails::new(row, announcements.unwrap_or_default(), &state.upload_urls)
     }))
 }
