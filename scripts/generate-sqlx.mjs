@@ -2,10 +2,10 @@
 // --check, writes nothing and exits with a nonzero status if it is stale. Requires sqlx-cli.
 import { execFileSync } from 'node:child_process';
 
-const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/wildweek';
+import { getDatabaseUrl } from '../dev/services/database.js';
 
 // A temporary database, so that the result depends on the migrations alone.
-const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+const databaseUrl = new URL(getDatabaseUrl());
 databaseUrl.pathname = `/wildweek_sqlx_${process.pid}`;
 
 function runSqlx(...sqlxArguments) {

@@ -9,7 +9,7 @@ const { seedModeration } = require('./moderation');
 const { seedSeries } = require('./series');
 const { createSession } = require('./sessions');
 const { spreadTimestamps } = require('./timestamps');
-const { seedPastTrips, seedUpcomingTrips } = require('./trips');
+const { seedPastBookings, seedUpcomingBookings } = require('./bookings');
 
 /**
  * @typedef {object} Seed
@@ -66,7 +66,7 @@ async function seedUnpublishedActivities({ organizer }) {
 }
 
 /**
- * Fills an empty database with companies, trips and demand around Bergen, relative to today.
+ * Fills an empty database with companies, bookings and demand around Bergen, relative to today.
  *
  * @param {{ apiUrl: string, runQuery: Function, runJob: Function }} backend
  * @returns {Promise<Seed>}
@@ -75,8 +75,8 @@ async function seedDatabase(backend) {
   const context = await createAccounts(backend);
   const { adventurer, organizer, companies, activities } = context;
   const unpublishedActivities = await seedUnpublishedActivities(context);
-  const pastBookings = await seedPastTrips(context);
-  const { sessions, bookings } = await seedUpcomingTrips(context);
+  const pastBookings = await seedPastBookings(context);
+  const { sessions, bookings } = await seedUpcomingBookings(context);
   const inSeries = await seedSeries(context);
   await seedFollows(context);
   const newActivity = await createActivity(companies[1].organizer, NEW_ACTIVITY);

@@ -58,7 +58,6 @@ async function startApiServer({ port, settings, isRelease, logDescriptor }) {
   };
 }
 
-/** @param {'demand' | 'complete-sessions'} jobName */
 async function runServerCommand(settings, commandArguments, { isRelease } = {}) {
   const env = { ...process.env, ...settings };
   await promisify(execFile)(getBinaryPath(isRelease), commandArguments, { env });

@@ -21,7 +21,7 @@ function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
       queries: { staleTime: STALE_TIME_MS, gcTime: CACHE_LIFETIME_MS, retry: shouldRetry },
-      // By default a write would wait for the connection, and could book a trip hours later.
+      // By default a write would wait for the connection, and could send a booking hours later.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

@@ -6,12 +6,18 @@ import {
   parseISO,
   startOfISOWeek,
 } from 'date-fns';
+import { z } from 'zod';
 
 // Arithmetic on `YYYY-MM-DD` strings. A local date-time string is accepted wherever a date is.
 
 /** The `YYYY-MM-DD` of `date` in the phone's zone. */
 export function toDateString(date) {
   return format(date, 'yyyy-MM-dd');
+}
+
+/** Whether `value`, such as a route parameter, is a real `YYYY-MM-DD` date. */
+export function isCalendarDate(value) {
+  return z.iso.date().safeParse(value).success;
 }
 
 /** The date part of a local date-time string. */
@@ -52,6 +58,16 @@ export function listDates(from, to) {
 export function getWeekRange(date) {
   const from = toDateString(startOfISOWeek(parseDateString(date)));
   return { from, to: shiftDate(from, 6) };
+}
+
+/** The Saturday and Sunday that end the week of `today`, without a day that has passed. */
+export function getWeekendRange(today) {
+  const sunday = getWeekRange(today).to;
+  return { from: today === sunday ? today : shiftDate(sunday, -1), to: sunday };
+}
+
+export function getNextWeekRange(today) {
+  return getWeekRange(shiftDate(today, 7));
 }
 
 /** The first and last day of the month that contains `date`. */

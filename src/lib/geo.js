@@ -1,10 +1,10 @@
 import { getNumberFormatter } from './locale';
 
-const EARTH_RADIUS_KM = 6371.0088;
+export const EARTH_RADIUS_KM = 6371;
 
 /** @typedef {{ lat: number, lng: number }} Point */
 
-const toRadians = (degrees) => (degrees * Math.PI) / 180;
+export const toRadians = (degrees) => (degrees * Math.PI) / 180;
 
 /**
  * The great-circle distance in kilometres, by the haversine formula.

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
-  createBookedTrip,
+  createBookingFixture,
   PASSWORD,
   registerAdventurer,
   registerOrganizer,
@@ -65,7 +65,7 @@ test('a wrong password does not delete the account or log out', async () => {
 });
 
 test('deletion states what it cancels, cancels it and returns to Login', async () => {
-  const { organizer, adventurer, booking } = await createBookedTrip();
+  const { organizer, adventurer, booking } = await createBookingFixture();
   await renderApp({ account: organizer, path: '/settings/delete' });
   await screen.findByText('1 session and 1 booking will be cancelled.');
 
@@ -87,7 +87,7 @@ test('logging out works offline', async () => {
 });
 
 test('the next account on the phone sees nothing of the last one', async () => {
-  const { adventurer, activity } = await createBookedTrip();
+  const { adventurer, activity } = await createBookingFixture();
   const nextAccount = await registerAdventurer({ displayName: 'Noor Haddad' });
   await renderApp({ account: adventurer });
   await openTab('Profile');

@@ -2,7 +2,7 @@ import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import {
-  createBookedTrip,
+  createBookingFixture,
   publishActivity,
   registerAdventurer,
   registerOrganizer,
@@ -27,7 +27,7 @@ async function uploadPhoto(account) {
 }
 
 test('Activity Detail shows the facts, the company and the places left', async () => {
-  const { activity } = await createBookedTrip();
+  const { activity } = await createBookingFixture();
   await openActivity(await registerAdventurer(), activity);
 
   await screen.findByRole('heading', { name: 'Dawn Ridge Hike' });
@@ -49,7 +49,7 @@ test('the photo that was swiped to opens full screen', async () => {
 });
 
 test('Directions opens the maps app at the meeting point', async () => {
-  const { adventurer, activity } = await createBookedTrip();
+  const { adventurer, activity } = await createBookingFixture();
   Linking.openURL.mockResolvedValue();
   await openActivity(adventurer, activity);
 
@@ -59,7 +59,7 @@ test('Directions opens the maps app at the meeting point', async () => {
 });
 
 test('a booking holder still sees an archived activity, but cannot book it', async () => {
-  const { organizer, adventurer, activity } = await createBookedTrip();
+  const { organizer, adventurer, activity } = await createBookingFixture();
   await archiveActivity(organizer, activity);
   await openActivity(adventurer, activity);
 
@@ -68,7 +68,7 @@ test('a booking holder still sees an archived activity, but cannot book it', asy
 });
 
 test('for anyone else an archived activity is gone', async () => {
-  const { organizer, activity } = await createBookedTrip();
+  const { organizer, activity } = await createBookingFixture();
   await archiveActivity(organizer, activity);
   await openActivity(await registerAdventurer(), activity);
 
@@ -76,7 +76,7 @@ test('for anyone else an archived activity is gone', async () => {
 });
 
 test('its Organizer sees a preview without Book', async () => {
-  const { organizer, activity } = await createBookedTrip();
+  const { organizer, activity } = await createBookingFixture();
   await openActivity(organizer, activity);
 
   await screen.findByText('This is how adventurers see your activity.');

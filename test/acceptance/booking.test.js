@@ -83,7 +83,17 @@ test('the picker stops at the places that are left', async () => {
   expect(await screen.findByRole('button', { name: 'More participants' })).toBeDisabled();
 });
 
-test('a booking gives a haptic and leads to its trip', async () => {
+test('a booking gives a haptic', async () => {
+  await openBookingSheet(await createListing());
+  notificationAsync.mockClear();
+
+  await press('Book 1 place');
+
+  await screen.findByText('1 place confirmed');
+  expect(notificationAsync).toHaveBeenCalledWith('success');
+});
+
+test('a booked session leads to its trip', async () => {
   await openBookingSheet(await createListing());
 
   await press('Book 1 place');
@@ -91,7 +101,6 @@ test('a booking gives a haptic and leads to its trip', async () => {
   await press('View trip');
 
   expect(await screen.findByRole('button', { name: 'Cancel booking' })).toBeOnTheScreen();
-  expect(notificationAsync).toHaveBeenCalledWith('success');
 });
 
 test('a retry after a timeout repeats the idempotency key and books once', async () => {

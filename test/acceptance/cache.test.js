@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getMonthRange, getToday } from '../../src/lib/calendarDates';
 import {
   createAvailability,
-  createBookedTrip,
+  createBookingFixture,
   createBooking,
   registerAdventurer,
 } from '../support/builders';
@@ -12,7 +12,7 @@ import { goOffline, goOnline } from '../support/network';
 import { createFakeNotifications } from '../support/platform';
 import { renderApp, restartApp, waitUntilStored } from '../support/renderApp';
 
-/** Notifications are blocked, because scheduling reminders would also load the trips. */
+/** Notifications are blocked, because scheduling reminders would also load the bookings. */
 function openExplore(account) {
   const notifications = createFakeNotifications({ permission: 'blocked' });
   return renderApp({ account, platform: { notifications } });
@@ -21,7 +21,7 @@ function openExplore(account) {
 afterEach(() => jest.spyOn(Date, 'now').mockRestore());
 
 test('a trip opens after an offline cold start although Profile was never opened', async () => {
-  const { adventurer, booking } = await createBookedTrip();
+  const { adventurer, booking } = await createBookingFixture();
   const app = await openExplore(adventurer);
   await waitUntilStored(booking.id);
   await waitUntilStored('upcoming');
@@ -48,7 +48,7 @@ test('the calendar opens after an offline cold start although it was never opene
 });
 
 test('a screen that was opened offline loads when the connection returns', async () => {
-  const { organizer } = await createBookedTrip();
+  const { organizer } = await createBookingFixture();
   await goOffline();
   await renderApp({ account: organizer });
   await screen.findByText('Not saved on this phone yet');
@@ -60,7 +60,7 @@ test('a screen that was opened offline loads when the connection returns', async
 });
 
 test('returning to a tab a minute later shows a booking that was made meanwhile', async () => {
-  const { organizer, session } = await createBookedTrip();
+  const { organizer, session } = await createBookingFixture();
   await renderApp({ account: organizer });
   await screen.findByText('Maya Keller · 1 place');
   await openTab('Demand');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   completeSession,
-  createBookedTrip,
+  createBookingFixture,
   publishActivity,
   registerOrganizer,
 } from '../support/builders';
@@ -22,7 +22,7 @@ test('a new company sees its next step instead of zeros', async () => {
 });
 
 test('a new booking opens the roster of its session', async () => {
-  const { organizer } = await createBookedTrip();
+  const { organizer } = await createBookingFixture();
   await renderApp({ account: organizer, path: '/dashboard' });
 
   await press(/Maya Keller · 1 place/);
@@ -31,7 +31,7 @@ test('a new booking opens the roster of its session', async () => {
 });
 
 test('a new review is listed', async () => {
-  const { organizer, adventurer, session, booking } = await createBookedTrip();
+  const { organizer, adventurer, session, booking } = await createBookingFixture();
   await completeSession(session);
   await adventurer.api.post('/reviews', { bookingId: booking.id, stars: 5, text: 'What a view.' });
 
@@ -41,7 +41,7 @@ test('a new review is listed', async () => {
 });
 
 test('a failed load can be retried', async () => {
-  const { organizer } = await createBookedTrip();
+  const { organizer } = await createBookingFixture();
   const restoreServer = failRequests('GET /dashboard');
   await renderApp({ account: organizer, path: '/dashboard' });
   await screen.findByText("We couldn't load your dashboard");

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  createBookedTrip,
+  createBookingFixture,
   createBooking,
   createSession,
   publishActivity,
@@ -52,7 +52,7 @@ test('an edit keeps a price that was changed on another device', async () => {
 });
 
 test('editing the meeting point says that booked adventurers are told', async () => {
-  const { organizer, activity } = await createBookedTrip();
+  const { organizer, activity } = await createBookingFixture();
   await renderApp({ account: organizer, path: `/listings/${activity.id}/edit` });
 
   await fillFields({ 'Place name': 'Skansen fire station' });
@@ -60,13 +60,21 @@ test('editing the meeting point says that booked adventurers are told', async ()
   expect(await screen.findByText(/is told of the new meeting point/)).toBeOnTheScreen();
 });
 
-test('an activity is archived after a confirmation, and can be published again', async () => {
-  const { organizer, activity } = await createBookedTrip();
+test('an activity is archived after a confirmation', async () => {
+  const { organizer, activity } = await createBookingFixture();
   await openListing(organizer, activity);
 
   await press('Archive activity');
   await press('Archive');
-  await screen.findByText('Archived');
+
+  expect(await screen.findByText('Archived')).toBeOnTheScreen();
+});
+
+test('an archived activity can be published again', async () => {
+  const { organizer, activity } = await createBookingFixture();
+  await organizer.api.patch(`/activities/${activity.id}`, { status: 'archived' });
+  await openListing(organizer, activity);
+
   await press('Publish again');
 
   expect(await screen.findByText('On the map')).toBeOnTheScreen();

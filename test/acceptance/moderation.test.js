@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { backend } from '../support/backend';
 import {
   completeSession,
-  createBookedTrip,
+  createBookingFixture,
   publishActivity,
   registerAdventurer,
   registerOrganizer,
@@ -15,29 +15,29 @@ import { renderApp } from '../support/renderApp';
 const REVIEW_TEXT = 'We started an hour late.';
 const REPLY_TEXT = 'Sorry, the ferry was delayed.';
 
-async function createReviewedTrip() {
-  const trip = await createBookedTrip();
-  await completeSession(trip.session);
-  const request = { bookingId: trip.booking.id, stars: 2, text: REVIEW_TEXT };
-  const review = await trip.adventurer.api.post('/reviews', request);
-  return { ...trip, review, reviewsPath: `/activities/${trip.activity.id}/reviews` };
+async function createReviewedBooking() {
+  const fixture = await createBookingFixture();
+  await completeSession(fixture.session);
+  const request = { bookingId: fixture.booking.id, stars: 2, text: REVIEW_TEXT };
+  const review = await fixture.adventurer.api.post('/reviews', request);
+  return { ...fixture, review, reviewsPath: `/activities/${fixture.activity.id}/reviews` };
 }
 
 async function createAnsweredReview() {
-  const trip = await createReviewedTrip();
-  await trip.organizer.api.put(`/reviews/${trip.review.id}/reply`, { text: REPLY_TEXT });
-  return trip;
+  const fixture = await createReviewedBooking();
+  await fixture.organizer.api.put(`/reviews/${fixture.review.id}/reply`, { text: REPLY_TEXT });
+  return fixture;
 }
 
 async function openActivityMenu() {
-  const { adventurer, activity } = await createBookedTrip();
+  const { adventurer, activity } = await createBookingFixture();
   await renderApp({ account: adventurer, path: `/activities/${activity.id}` });
   await press('Report or block');
   return { adventurer, activity };
 }
 
 test("an Organizer's reply shows under the review", async () => {
-  const { organizer, reviewsPath } = await createReviewedTrip();
+  const { organizer, reviewsPath } = await createReviewedBooking();
   await renderApp({ account: organizer, path: reviewsPath });
 
   await press('Reply');
@@ -99,7 +99,7 @@ test('a report that fails to send keeps its details', async () => {
 });
 
 test("blocking an author removes their review from the blocker's list", async () => {
-  const { reviewsPath } = await createReviewedTrip();
+  const { reviewsPath } = await createReviewedBooking();
   await renderApp({ account: await registerAdventurer(), path: reviewsPath });
 
   await press('Report or block Maya Keller');

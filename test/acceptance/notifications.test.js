@@ -3,21 +3,21 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { logOut } from '../../src/features/auth/logOut';
 import { checkNotificationsInBackground } from '../../src/features/notifications/backgroundCheck';
 import { backend } from '../support/backend';
-import { createBookedTrip, PASSWORD, registerAdventurer } from '../support/builders';
+import { createBookingFixture, PASSWORD, registerAdventurer } from '../support/builders';
 import { openTab, press, submitLogin } from '../support/interactions';
 import { goOffline, goOnline } from '../support/network';
 import { createFakeNotifications } from '../support/platform';
 import { readStorage, renderApp, restartApp, waitUntilStored } from '../support/renderApp';
 import { reopenApp } from '../support/systemEvents';
 
-/** Starts the app of an Adventurer with one trip, and waits until its reminder is scheduled. */
-async function renderWithTrip(path) {
-  const trip = await createBookedTrip();
-  const app = await renderApp({ account: trip.adventurer, path });
+/** Starts the app of an Adventurer with one booking, and waits until its reminder is scheduled. */
+async function renderWithBooking(path) {
+  const fixture = await createBookingFixture();
+  const app = await renderApp({ account: fixture.adventurer, path });
   const { notifications } = app.platform;
   await waitFor(() => expect(notifications.scheduled.size).toBe(1));
   await waitUntilStored('notification-check');
-  return { ...trip, ...app, notifications };
+  return { ...fixture, ...app, notifications };
 }
 
 function cancelSession({ organizer, session }) {
@@ -30,7 +30,7 @@ function listPushTokens({ user }) {
 
 describe('the list', () => {
   test('the tab counts unread events until Mark all read', async () => {
-    await renderWithTrip();
+    await renderWithBooking();
     await press('Notifications, 1 unread', 'tab');
 
     await press('Mark all read');
@@ -40,7 +40,7 @@ describe('the list', () => {
   });
 
   test('pressing an event opens its trip and marks it as read', async () => {
-    const { adventurer } = await renderWithTrip('/notifications');
+    const { adventurer } = await renderWithBooking('/notifications');
 
     await press(/^Unread. Booking confirmed/);
 
@@ -51,7 +51,7 @@ describe('the list', () => {
   });
 
   test('it is still there after an offline restart', async () => {
-    const app = await renderWithTrip('/notifications');
+    const app = await renderWithBooking('/notifications');
     await waitUntilStored('Booking confirmed');
     await goOffline();
 
@@ -64,7 +64,7 @@ describe('the list', () => {
 
 describe('system notifications', () => {
   test('a press that launches the app opens the trip', async () => {
-    const { adventurer, booking } = await createBookedTrip();
+    const { adventurer, booking } = await createBookingFixture();
     const launchPress = { kind: 'trip_reminder', targetId: booking.id };
 
     await renderApp({
@@ -76,7 +76,7 @@ describe('system notifications', () => {
   });
 
   test('a press whose target is gone says so', async () => {
-    const { notifications, activity } = await renderWithTrip();
+    const { notifications, activity } = await renderWithBooking();
 
     await act(async () =>
       notifications.emitPress({ kind: 'session_changed', targetId: activity.id }),
@@ -86,22 +86,22 @@ describe('system notifications', () => {
   });
 
   test('the background task and a poll show one event once', async () => {
-    const trip = await renderWithTrip('/notifications');
-    await cancelSession(trip);
+    const fixture = await renderWithBooking('/notifications');
+    await cancelSession(fixture);
 
-    await Promise.all([checkNotificationsInBackground(trip.platform), reopenApp()]);
+    await Promise.all([checkNotificationsInBackground(fixture.platform), reopenApp()]);
 
     await screen.findByText('Session cancelled');
-    expect(trip.notifications.display).toHaveBeenCalledTimes(1);
+    expect(fixture.notifications.display).toHaveBeenCalledTimes(1);
   });
 
   test('a cancelled session is also emailed as plain text and HTML', async () => {
-    const trip = await createBookedTrip();
+    const fixture = await createBookingFixture();
 
-    await cancelSession(trip);
+    await cancelSession(fixture);
 
     const mail = {
-      to: trip.adventurer.user.email,
+      to: fixture.adventurer.user.email,
       text: expect.stringContaining('Storm'),
       html: expect.stringMatching(/<p .*Storm/),
     };
@@ -111,25 +111,25 @@ describe('system notifications', () => {
 
 describe('a reminder', () => {
   test('is removed when a poll finds the trip cancelled', async () => {
-    const trip = await renderWithTrip();
+    const fixture = await renderWithBooking();
 
-    await cancelSession(trip);
+    await cancelSession(fixture);
     await reopenApp();
 
-    await waitFor(() => expect(trip.notifications.scheduled.size).toBe(0));
+    await waitFor(() => expect(fixture.notifications.scheduled.size).toBe(0));
   });
 
   test('is removed when the background task finds the trip cancelled', async () => {
-    const trip = await renderWithTrip();
+    const fixture = await renderWithBooking();
 
-    await cancelSession(trip);
-    await checkNotificationsInBackground(trip.platform);
+    await cancelSession(fixture);
+    await checkNotificationsInBackground(fixture.platform);
 
-    expect(trip.notifications.scheduled.size).toBe(0);
+    expect(fixture.notifications.scheduled.size).toBe(0);
   });
 
   test('follows the toggle, as the background task does', async () => {
-    const { notifications, platform } = await renderWithTrip('/notifications');
+    const { notifications, platform } = await renderWithBooking('/notifications');
 
     await press('Push notifications', 'switch');
     await waitFor(() => expect(notifications.scheduled.size).toBe(0));
@@ -143,7 +143,7 @@ describe('a reminder', () => {
 
 describe('log-out', () => {
   test('removes the push token, the reminders and everything stored about the account', async () => {
-    const { adventurer, notifications } = await renderWithTrip('/notifications');
+    const { adventurer, notifications } = await renderWithBooking('/notifications');
     await waitUntilStored('Dawn Ridge Hike');
     await waitFor(async () => expect(await listPushTokens(adventurer)).toHaveLength(1));
 
@@ -156,7 +156,7 @@ describe('log-out', () => {
   });
 
   test('while offline removes the push token once the phone reconnects', async () => {
-    const app = await renderWithTrip();
+    const app = await renderWithBooking();
     await waitFor(async () => expect(await listPushTokens(app.adventurer)).toHaveLength(1));
     await goOffline();
     await act(logOut);
@@ -169,7 +169,7 @@ describe('log-out', () => {
 
   test("leaves the next account none of the last one's events", async () => {
     const nextAccount = await registerAdventurer();
-    await renderWithTrip('/notifications');
+    await renderWithBooking('/notifications');
     await screen.findByText('Booking confirmed');
     await act(logOut);
 

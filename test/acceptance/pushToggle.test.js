@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createBookedTrip, registerAdventurer } from '../support/builders';
+import { createBookingFixture, registerAdventurer } from '../support/builders';
 import { press } from '../support/interactions';
 import { failRequests, getRequests, goOffline, holdRequests } from '../support/network';
 import { createFakeNotifications } from '../support/platform';
@@ -29,23 +29,23 @@ async function cancelAndWaitForList({ organizer, session }) {
 }
 
 test('check 10: with the toggle off, a cancellation is listed but not shown on the phone', async () => {
-  const trip = await createBookedTrip();
-  const { platform } = await openNotifications(trip.adventurer);
+  const fixture = await createBookingFixture();
+  const { platform } = await openNotifications(fixture.adventurer);
   await waitUntilStored('notification-check');
   await tapToggle();
-  await waitUntilSaved(trip.adventurer, false);
+  await waitUntilSaved(fixture.adventurer, false);
 
-  await cancelAndWaitForList(trip);
+  await cancelAndWaitForList(fixture);
 
   expect(platform.notifications.display).not.toHaveBeenCalled();
 });
 
 test('check 10, control: with the toggle on, a cancellation is also shown on the phone', async () => {
-  const trip = await createBookedTrip();
-  const { platform } = await openNotifications(trip.adventurer);
+  const fixture = await createBookingFixture();
+  const { platform } = await openNotifications(fixture.adventurer);
   await waitUntilStored('notification-check');
 
-  await cancelAndWaitForList(trip);
+  await cancelAndWaitForList(fixture);
 
   expect(platform.notifications.display.mock.calls).toEqual([
     [expect.objectContaining({ title: 'Session cancelled' })],
@@ -53,7 +53,7 @@ test('check 10, control: with the toggle on, a cancellation is also shown on the
 });
 
 test('turning the toggle on replays nothing that happened while it was off', async () => {
-  const { adventurer, organizer, session } = await createBookedTrip();
+  const { adventurer, organizer, session } = await createBookingFixture();
   const { platform } = await openNotifications(adventurer);
   await tapToggle();
   await waitUntilSaved(adventurer, false);
@@ -115,7 +115,7 @@ test('the permission is requested when the toggle is turned on, not at start', a
 });
 
 test('the permission is requested after the first booking', async () => {
-  const { activity } = await createBookedTrip();
+  const { activity } = await createBookingFixture();
   const notifications = createFakeNotifications({ permission: 'undetermined' });
   const path = `/activities/${activity.id}?book=1`;
   await renderApp({ account: await registerAdventurer(), path, platform: { notifications } });

@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { completeSession, createBookedTrip } from '../support/builders';
+import { completeSession, createBookingFixture } from '../support/builders';
 import { fillFields, press } from '../support/interactions';
 import { failRequests, getRequests } from '../support/network';
 import { renderApp } from '../support/renderApp';
 
 const REVIEW_TEXT = 'The sunrise was worth the early alarm.';
 
-async function createCompletedTrip() {
-  const trip = await createBookedTrip();
-  await completeSession(trip.session);
-  return trip;
+async function createCompletedBooking() {
+  const fixture = await createBookingFixture();
+  await completeSession(fixture.session);
+  return fixture;
 }
 
 async function openOwnReview() {
-  const { adventurer, booking } = await createCompletedTrip();
+  const { adventurer, booking } = await createCompletedBooking();
   await adventurer.api.post('/reviews', { bookingId: booking.id, stars: 5, text: REVIEW_TEXT });
   await renderApp({ account: adventurer, path: '/profile' });
   await press('My Reviews', 'radio');
@@ -24,12 +24,12 @@ async function openOwnReview() {
 }
 
 async function openReviewForm() {
-  const { adventurer, booking } = await createCompletedTrip();
+  const { adventurer, booking } = await createCompletedBooking();
   await renderApp({ account: adventurer, path: `/bookings/${booking.id}/review` });
 }
 
 test('check 9: a review shows under My Reviews and on the company, and is offered once', async () => {
-  const { adventurer, organizer } = await createCompletedTrip();
+  const { adventurer, organizer } = await createCompletedBooking();
   await renderApp({ account: adventurer, path: '/profile' });
 
   await press('Write review');

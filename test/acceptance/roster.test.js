@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { createBookedTrip, registerAdventurer } from '../support/builders';
+import { createBookingFixture, registerAdventurer } from '../support/builders';
 import { fillFields, press } from '../support/interactions';
 import { goOffline } from '../support/network';
 import { renderApp, restartApp, waitUntilStored } from '../support/renderApp';
@@ -18,13 +18,13 @@ async function openContactFields({ activity }) {
 
 test('a note and a phone number from the booking sheet reach the roster, which can call', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  const trip = await createBookedTrip();
-  await openContactFields(trip);
+  const fixture = await createBookingFixture();
+  await openContactFields(fixture);
   await fillFields({ 'Phone (optional)': '+47 912 34 567', 'Note (optional)': 'Nut allergy' });
   await press('Book 1 place');
   await screen.findByText('1 place confirmed');
 
-  await openRoster(trip);
+  await openRoster(fixture);
   await press('Call Åse Øvrebø');
 
   expect(screen.getByText('“Nut allergy”')).toBeOnTheScreen();
@@ -32,7 +32,7 @@ test('a note and a phone number from the booking sheet reach the roster, which c
 });
 
 test('an invalid phone number is refused under its field and the note is kept', async () => {
-  await openContactFields(await createBookedTrip());
+  await openContactFields(await createBookingFixture());
   await fillFields({ 'Phone (optional)': '123', 'Note (optional)': 'Nut allergy' });
 
   await press('Book 1 place');
@@ -42,10 +42,10 @@ test('an invalid phone number is refused under its field and the note is kept', 
 });
 
 test('the roster is shared as CSV, also offline', async () => {
-  const trip = await createBookedTrip();
+  const fixture = await createBookingFixture();
   const contact = { phone: '+47 912 34 567', note: '=1+1' };
-  await trip.adventurer.api.put(`/bookings/${trip.booking.id}/contact`, contact);
-  const { platform } = await openRoster(trip);
+  await fixture.adventurer.api.put(`/bookings/${fixture.booking.id}/contact`, contact);
+  const { platform } = await openRoster(fixture);
   await screen.findByText('Maya Keller');
   await goOffline();
 
@@ -57,23 +57,23 @@ test('the roster is shared as CSV, also offline', async () => {
 
 test('an announcement from the roster is readable on the trip after an offline cold start', async () => {
   const text = 'Meet at the upper car park';
-  const trip = await createBookedTrip();
-  await openRoster(trip);
+  const fixture = await createBookingFixture();
+  await openRoster(fixture);
   await press(/^Announcements/);
   await fillFields({ Message: text });
   await press('Send to 1 booking');
   await screen.findByText(text);
 
-  const app = await renderApp({ account: trip.adventurer, path: '/profile' });
+  const app = await renderApp({ account: fixture.adventurer, path: '/profile' });
   await waitUntilStored(text);
   await goOffline();
-  await restartApp(app, { path: `/bookings/${trip.booking.id}` });
+  await restartApp(app, { path: `/bookings/${fixture.booking.id}` });
 
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
 test('a refused announcement shows the reason and keeps its text', async () => {
-  const { organizer, session } = await createBookedTrip();
+  const { organizer, session } = await createBookingFixture();
   for (const text of ['One', 'Two', 'Three', 'Four', 'Five']) {
     await organizer.api.post(`/sessions/${session.id}/announcements`, { text });
   }

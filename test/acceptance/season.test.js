@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  createBookedTrip,
+  createBookingFixture,
   createBooking,
   createSession,
   getDateInDays,
@@ -109,7 +109,7 @@ test('the selected sessions of a day are cancelled with one reason', async () =>
 });
 
 test('a cancelled trip leads to booking the next session', async () => {
-  const { organizer, adventurer, activity, session, booking } = await createBookedTrip();
+  const { organizer, adventurer, activity, session, booking } = await createBookingFixture();
   const nextSession = await createSession(organizer, activity, {
     localStart: `${getDateInDays(30)}T09:00`,
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  createBookedTrip,
+  createBookingFixture,
   createBooking,
   createSession,
   getDateInDays,
@@ -91,7 +91,7 @@ test('a start in the past is refused and the input is kept', async () => {
 });
 
 test('cancelling a session states the consequence and passes the reason on', async () => {
-  const { organizer, adventurer, session, booking } = await createBookedTrip();
+  const { organizer, adventurer, session, booking } = await createBookingFixture();
   await renderApp({ account: organizer, path: `/sessions/${session.id}` });
 
   await press('Cancel session');

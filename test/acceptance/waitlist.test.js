@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createBookedTrip, registerAdventurer } from '../support/builders';
+import { createBookingFixture, registerAdventurer } from '../support/builders';
 import { press } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 /** A session of 4 places, of which another Adventurer holds `bookedCount`. */
 async function createListing(bookedCount) {
-  const { adventurer, booking, ...listing } = await createBookedTrip();
+  const { adventurer, booking, ...listing } = await createBookingFixture();
   const resizeBooking = (participants) =>
     adventurer.api.patch(`/bookings/${booking.id}`, { participants });
   await resizeBooking(bookedCount);

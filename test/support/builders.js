@@ -99,7 +99,7 @@ export function createAvailability(adventurer, fields) {
 }
 
 /** Creates a new Organizer's activity and session, and a new Adventurer who has booked it. */
-export async function createBookedTrip() {
+export async function createBookingFixture() {
   const [organizer, adventurer] = await Promise.all([registerOrganizer(), registerAdventurer()]);
   const activity = await publishActivity(organizer);
   const session = await createSession(organizer, activity);

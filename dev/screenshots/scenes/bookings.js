@@ -8,8 +8,8 @@ function buildSheetPath(seed, sessionName) {
   return `/activities/${seed.activityIds[HIKE]}?sessionId=${seed.sessionIds[sessionName]}&book=1`;
 }
 
-function lengthenTitle(trip) {
-  return { ...trip, activity: { ...trip.activity, title: LONG_TITLE, coverPhoto: null } };
+function lengthenTitle(booking) {
+  return { ...booking, activity: { ...booking.activity, title: LONG_TITLE, coverPhoto: null } };
 }
 
 scene('sheet', async ({ app, capture, seed, backend }) => {

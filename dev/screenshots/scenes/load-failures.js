@@ -4,14 +4,14 @@ import { scene } from '../scene';
 
 const getListingPath = (seed) => `/listings/${seed.activityIds['Ulriken Sunrise Hike']}`;
 const getCompanyPath = (seed) => `/companies/${seed.organizer.user.companyId}`;
-const getTripPath = (seed) => `/bookings/${seed.bookingIds.unreviewed}`;
+const getBookingPath = (seed) => `/bookings/${seed.bookingIds.unreviewed}`;
 const getWindowPath = (seed) => `/availability/${seed.availabilityIds.matched}`;
 const getSessionPath = (seed) => `/sessions/${seed.sessionIds.empty}`;
 
 /** Title, role, the endpoint that fails, and the route. */
 const ROUTES = [
-  ['trip', 'adventurer', '/bookings/*', getTripPath],
-  ['review form', 'adventurer', '/bookings/*', (seed) => `${getTripPath(seed)}/review`],
+  ['trip', 'adventurer', '/bookings/*', getBookingPath],
+  ['review form', 'adventurer', '/bookings/*', (seed) => `${getBookingPath(seed)}/review`],
   [
     'review list',
     'adventurer',
@@ -46,7 +46,7 @@ for (const [title, role, endpoint, getPath] of ROUTES) {
 
 scene('offline without a saved copy', async ({ app, capture, seed }) => {
   await app.network.hold('GET /bookings/*');
-  await app.open(getTripPath(seed), { account: seed.adventurer });
+  await app.open(getBookingPath(seed), { account: seed.adventurer });
   await app.network.goOffline();
   await capture();
 });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import constraints from '../../api/constraints.json';
 import { buildTextSchema } from '../../api/textSchema';
-import { shiftDate } from '../../lib/calendarDates';
+import { isCalendarDate, shiftDate } from '../../lib/calendarDates';
 import { ACTIVITY_TYPES } from '../activities/activityTypes';
 import { DEFAULT_RADIUS_KM, RADIUS_OPTIONS } from '../geocode/radius';
 
@@ -44,7 +44,7 @@ export function toAvailabilityRequest({ center, endDate, ...values }) {
 
 /** Keeps the part of a prefilled range that can be saved. */
 function parseDates({ startDate, endDate = startDate }, today) {
-  const isRange = [startDate, endDate].every((date) => z.iso.date().safeParse(date).success);
+  const isRange = [startDate, endDate].every(isCalendarDate);
   const lastDate = shiftDate(today, MAX_DAYS_AHEAD);
   const from = startDate > today ? startDate : today;
   const to = endDate < lastDate ? endDate : lastDate;

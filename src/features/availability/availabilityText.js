@@ -3,7 +3,7 @@ import { formatCount, joinDetails } from '../../lib/text';
 import { ACTIVITY_TYPES } from '../activities/activityTypes';
 
 /** "Free 19 – 25 July" */
-export function formatFreeDays({ startDate, endDate }) {
+export function formatAvailabilityDates({ startDate, endDate }) {
   return `Free ${formatDateRange(startDate, endDate)}`;
 }
 

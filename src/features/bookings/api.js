@@ -4,18 +4,19 @@ import { api, fetchJson } from '../../api/client';
 import { findCachedItem } from '../../api/findCachedItem';
 import { queryKeys } from '../../api/queryKeys';
 import { useAllPages } from '../../api/useAllPages';
+import { useIdempotencyHeaders } from '../../api/useIdempotencyHeaders';
 import { useInvalidate } from '../../api/useInvalidate';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
-/** @typedef {Schemas['Trip']} Trip A booking with its session, activity, company and review. */
+/** @typedef {Schemas['BookingDetails']} BookingDetails */
 /** @typedef {Schemas['WaitlistEntry']} WaitlistEntry */
 
 const LISTS_KEY = [...queryKeys.bookings, 'list'];
 
 /**
- * The user's bookings. Each item is a {@link Trip}. `upcoming` holds confirmed bookings that have
- * not ended and `past` all others; a date range holds every status.
+ * The user's bookings. Each item is a {@link BookingDetails}. `upcoming` holds confirmed bookings
+ * that have not ended and `past` all others; a date range holds every status.
  *
  * @param {{ period?: 'upcoming' | 'past', from?: string, to?: string }} filter
  */
@@ -24,9 +25,9 @@ export function useBookingsQuery(filter) {
 }
 
 /**
- * Starts from the copy in a cached list, so that a trip opens at once, and also offline.
+ * Starts from the copy in a cached list, so that a booking opens at once, and also offline.
  *
- * @returns {import('@tanstack/react-query').UseQueryResult<Trip>}
+ * @returns {import('@tanstack/react-query').UseQueryResult<BookingDetails>}
  */
 export function useBookingQuery(bookingId) {
   const queryClient = useQueryClient();
@@ -57,12 +58,10 @@ function useInvalidateBookings() {
 }
 
 export function useCreateBookingMutation() {
+  const headers = useIdempotencyHeaders();
   return useMutation({
-    /** @param {Schemas['CreateBookingRequest'] & { idempotencyKey: string }} variables */
-    mutationFn: async ({ idempotencyKey, ...request }) => {
-      const headers = { 'Idempotency-Key': idempotencyKey };
-      return (await api.post('/bookings', request, { headers })).data;
-    },
+    /** @param {Schemas['CreateBookingRequest']} request */
+    mutationFn: async (request) => (await api.post('/bookings', request, { headers })).data,
     onSettled: useInvalidateBookings(),
   });
 }

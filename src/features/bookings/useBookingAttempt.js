@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useState } from 'react';
 
@@ -15,7 +14,6 @@ import { useCreateBookingMutation } from './api';
  * @param {import('react-hook-form').UseFormReturn} contactForm
  */
 export function useBookingAttempt(activity, session, contactForm) {
-  const [idempotencyKey] = useState(() => randomUUID());
   const [requestedParticipants, setParticipants] = useState(
     session.waitlistEntry?.participants ?? 1,
   );
@@ -41,10 +39,7 @@ export function useBookingAttempt(activity, session, contactForm) {
 
   const submit = contactForm.handleSubmit((contact) => {
     const request = { sessionId: session.id, participants, expectedPricePerPerson: pricePerPerson };
-    mutation.mutate(
-      { ...request, ...contact, idempotencyKey },
-      { onSuccess: handleSuccess, onError: handleError },
-    );
+    mutation.mutate({ ...request, ...contact }, { onSuccess: handleSuccess, onError: handleError });
   });
 
   return {

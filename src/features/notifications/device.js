@@ -19,8 +19,8 @@ export async function checkNotifications(platform) {
 }
 
 /** @param {Platform} platform */
-export function updateReminders(platform, userId, trips) {
-  return enqueueUserTask(userId, () => syncReminders(platform.notifications, trips));
+export function updateReminders(platform, userId, bookings) {
+  return enqueueUserTask(userId, () => syncReminders(platform.notifications, bookings));
 }
 
 /**

@@ -32,13 +32,13 @@ function buildReminder({ id, activity, session, participants }) {
 }
 
 /**
- * Makes the phone's scheduled reminders match `trips`: adds, moves and removes them.
+ * Makes the phone's scheduled reminders match `bookings`: adds, moves and removes them.
  *
  * @param {import('../../platform/contract').NotificationService} service
- * @param {import('../bookings/api').Trip[]} trips The upcoming confirmed trips, soonest first.
+ * @param {import('../bookings/api').BookingDetails[]} bookings Upcoming, soonest first.
  */
-export async function syncReminders(service, trips, now = new Date()) {
-  const reminders = trips
+export async function syncReminders(service, bookings, now = new Date()) {
+  const reminders = bookings
     .map(buildReminder)
     .filter(({ date }) => date > now)
     .slice(0, MAX_REMINDER_COUNT);

@@ -1,5 +1,5 @@
 import { getDatePart } from '../../lib/calendarDates';
-import { isActive, isCancelled, sumPlaces } from './sessionState';
+import { isActive, isCancelled, sumOccupancy } from './sessionState';
 
 /** The local dates on which a session runs, for the dots of a calendar. */
 export function listSessionDates(sessions) {
@@ -17,7 +17,7 @@ function buildDayItems(date, sessions, isSelected) {
   }));
   const canCancelSeveral = isSelected && sessions.filter(isActive).length > 1;
   return [
-    { key: date, kind: 'day', date, places: sumPlaces(sessions) },
+    { key: date, kind: 'day', date, occupancy: sumOccupancy(sessions) },
     ...rows,
     ...(canCancelSeveral ? [{ key: 'cancelDay', kind: 'cancelDay', date }] : []),
   ];

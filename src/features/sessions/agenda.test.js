@@ -30,7 +30,7 @@ test('the places of a day exclude cancelled sessions', () => {
     buildSession('2027-07-17T14:00', { status: 'cancelled', booked: 0 }),
   ];
 
-  expect(buildAgendaItems(sessions, '2027-07-17')[0].places).toEqual({ booked: 2, capacity: 8 });
+  expect(buildAgendaItems(sessions, '2027-07-17')[0].occupancy).toEqual({ booked: 2, capacity: 8 });
 });
 
 test('a day with only cancelled sessions has no dot', () => {

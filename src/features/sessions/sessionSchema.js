@@ -2,7 +2,13 @@ import { z } from 'zod';
 
 import constraints from '../../api/constraints.json';
 import { buildTextSchema } from '../../api/textSchema';
-import { getDatePart, getTimePart, getToday, shiftDate } from '../../lib/calendarDates';
+import {
+  getDatePart,
+  getTimePart,
+  getToday,
+  isCalendarDate,
+  shiftDate,
+} from '../../lib/calendarDates';
 import { findRepeatError } from './repeat';
 
 const { minimum, maximum } = constraints.CreateSessionRequest.capacity;
@@ -39,11 +45,6 @@ export const newSessionSchema = sessionFieldsSchema
 export const cancellationSchema = z.object({
   reason: buildTextSchema(CANCELLATION_REASON_LIMITS),
 });
-
-/** Whether a route parameter is a real `YYYY-MM-DD` date. */
-export function isCalendarDate(value) {
-  return z.iso.date().safeParse(value).success;
-}
 
 /** The values of a new session: on `date`, or tomorrow if that is missing or has passed. */
 export function getSessionDefaults({ date } = {}) {

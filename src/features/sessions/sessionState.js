@@ -1,5 +1,7 @@
 import { addMinutes, isAfter } from 'date-fns';
 
+const LOW_CAPACITY_THRESHOLD = 3;
+
 // The server completes sessions once a minute and cached data can be older, so these compare times.
 
 export function hasStarted(session, now = new Date()) {
@@ -19,8 +21,12 @@ export function isActive(session) {
   return !isCancelled(session) && !hasEnded(session);
 }
 
+export function hasLowCapacity(session) {
+  return session.remainingCapacity <= LOW_CAPACITY_THRESHOLD;
+}
+
 /** The places booked and offered across `sessions`, without the cancelled ones. */
-export function sumPlaces(sessions) {
+export function sumOccupancy(sessions) {
   return sessions
     .filter((session) => !isCancelled(session))
     .reduce(

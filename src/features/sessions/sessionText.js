@@ -7,11 +7,11 @@ export function formatSessionTime({ localStart, localEnd, timeZone }) {
 }
 
 /** "3 places left" or "Full". */
-export function formatPlacesLeft(remainingCapacity) {
+export function formatRemainingCapacity(remainingCapacity) {
   return remainingCapacity === 0 ? 'Full' : `${formatCount(remainingCapacity, 'place')} left`;
 }
 
 /** "3 of 4 filled" */
-export function formatFilledPlaces({ booked, capacity }) {
+export function formatOccupancy({ booked, capacity }) {
   return `${booked} of ${capacity} filled`;
 }

@@ -1,8 +1,8 @@
-const EARTH_RADIUS_KM = 6371;
+import { EARTH_RADIUS_KM, toRadians } from '../../lib/geo';
+
 const TILE_SIZE = 512;
 const CIRCLE_VERTEX_COUNT = 96;
 
-const toRadians = (degrees) => (degrees * Math.PI) / 180;
 const toDegrees = (radians) => (radians * 180) / Math.PI;
 
 function computeKmPerPointAtZoomZero(lat) {

@@ -7,10 +7,10 @@ import { formatDistance } from '../../../lib/geo';
 import { formatPrice } from '../../../lib/money';
 import { formatCount, joinDetails } from '../../../lib/text';
 import { radii, spacing } from '../../../theme';
+import { hasLowCapacity } from '../../sessions/sessionState';
 import { DIFFICULTY_LABELS } from '../activityTypes';
 import { ActivityPhoto } from './ActivityPhoto';
 
-const FEW_PLACES = 3;
 const NARROW_SCREEN_WIDTH = 380;
 const PHOTO_WIDTH_RATIO = 0.267;
 
@@ -22,7 +22,7 @@ function NextSession({ session, isNarrow }) {
   return (
     <Text variant="caption">
       {`${formatLocalDateTime(session.localStart)}${isNarrow ? '\n' : ' · '}`}
-      {session.remainingCapacity <= FEW_PLACES ? (
+      {hasLowCapacity(session) ? (
         <Text variant="caption" weight="bold" color="warning">{`${places}\u00A0left`}</Text>
       ) : (
         places

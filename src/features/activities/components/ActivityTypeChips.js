@@ -1,4 +1,5 @@
 import { Chip, ChipRow } from '../../../components/ui';
+import { toggleItem } from '../../../lib/toggleItem';
 import { ACTIVITY_TYPE_OPTIONS } from '../activityTypes';
 
 /**
@@ -29,10 +30,6 @@ export function ActivityTypeFilter({ value, onChange }) {
  * @param {{ values: string[], onChange: (types: string[]) => void }} props
  */
 export function ActivityTypePicker({ values, onChange }) {
-  function toggleType(type) {
-    onChange(values.includes(type) ? values.filter((value) => value !== type) : [...values, type]);
-  }
-
   return (
     <ChipRow wrap>
       {ACTIVITY_TYPE_OPTIONS.map(({ value: type, label, icon }) => (
@@ -42,7 +39,7 @@ export function ActivityTypePicker({ values, onChange }) {
           label={label}
           icon={icon}
           selected={values.includes(type)}
-          onPress={() => toggleType(type)}
+          onPress={() => onChange(toggleItem(values, type))}
         />
       ))}
     </ChipRow>

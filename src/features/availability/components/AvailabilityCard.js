@@ -2,7 +2,11 @@ import { router } from 'expo-router';
 
 import { useIsOnline } from '../../../api/useIsOnline';
 import { Button, Card, Column, IconButton, Row, Text } from '../../../components/ui';
-import { describeAvailability, formatFreeDays, formatMatchCount } from '../availabilityText';
+import {
+  describeAvailability,
+  formatAvailabilityDates,
+  formatMatchCount,
+} from '../availabilityText';
 
 /** @param {{ availability: import('../api').Schemas['Availability'] }} props */
 export function AvailabilityCard({ availability }) {
@@ -14,7 +18,7 @@ export function AvailabilityCard({ availability }) {
     <Card tone="accentMuted" gap="sm">
       <Row>
         <Column fill gap="xxs">
-          <Text variant="rowTitle">{formatFreeDays(availability)}</Text>
+          <Text variant="rowTitle">{formatAvailabilityDates(availability)}</Text>
           <Text variant="caption">{describeAvailability(availability)}</Text>
         </Column>
         <IconButton

@@ -7,7 +7,7 @@ import { ActivityTypePicker } from '../../activities/components/ActivityTypeChip
 import { useSaveAvailabilityMutation } from '../api';
 import { availabilitySchema, NOTE_MAX_LENGTH, toAvailabilityRequest } from '../availabilitySchema';
 import { AreaField } from './AreaField';
-import { FreeDaysField } from './FreeDaysField';
+import { DatesField } from './DatesField';
 
 const PRIVACY_STATEMENT =
   'Organizers see only a count, from 3 people up. They never see your name, exact location or note.';
@@ -70,7 +70,7 @@ export function AvailabilityForm({ title, availabilityId, defaultValues, onSaved
         </>
       }
     >
-      <FreeDaysField control={form.control} />
+      <DatesField control={form.control} />
       <TypesField control={form.control} />
       <AreaField control={form.control} />
       <TextField

@@ -1,7 +1,11 @@
 import { router } from 'expo-router';
 
 import { Badge, DateTile, GroupLabel, ListItem, Row, RowGroup } from '../../../components/ui';
-import { describeAvailability, formatFreeDays, formatMatchCount } from '../availabilityText';
+import {
+  describeAvailability,
+  formatAvailabilityDates,
+  formatMatchCount,
+} from '../availabilityText';
 
 /** Windows as rows under a label. Renders nothing for an empty list. */
 export function AvailabilityList({ title, windows }) {
@@ -14,7 +18,7 @@ export function AvailabilityList({ title, windows }) {
           <ListItem
             key={availability.id}
             leading={<DateTile date={availability.startDate} tone="accentMuted" />}
-            title={formatFreeDays(availability)}
+            title={formatAvailabilityDates(availability)}
             subtitle={describeAvailability(availability)}
             onPress={() => router.push(`/availability/${availability.id}`)}
           >

@@ -23,7 +23,7 @@ function EmptyDay({ date }) {
   );
 }
 
-/** The trips and the windows of one day. */
+/** The bookings and the windows of one day. */
 export function DayAgenda({ date, bookings, windows }) {
   if (bookings.length + windows.length === 0) return <EmptyDay date={date} />;
   return (

@@ -14,16 +14,19 @@ import {
 import { formatForeignTimeZone, formatLocalDateTime } from '../../../lib/dates';
 import { formatDistance } from '../../../lib/geo';
 import { formatPrice } from '../../../lib/money';
-import { formatCount, joinDetails } from '../../../lib/text';
+import { joinDetails } from '../../../lib/text';
 import { spacing } from '../../../theme';
 import { ActivityPhoto } from '../../activities/components/ActivityPhoto';
+import { formatRemainingCapacity } from '../../sessions/sessionText';
 
 const PHOTO_SIZE = 76;
 
 function BookingAction({ session: { bookingId }, activityHref }) {
   if (bookingId) {
-    const openTrip = () => router.push(`/bookings/${bookingId}`);
-    return <Button size="small" variant="muted" icon="check" label="Booked" onPress={openTrip} />;
+    const openBooking = () => router.push(`/bookings/${bookingId}`);
+    return (
+      <Button size="small" variant="muted" icon="check" label="Booked" onPress={openBooking} />
+    );
   }
   const openBookingSheet = () => router.push(`${activityHref}&book=1`);
   return <WriteButton size="small" label="Book" onPress={openBookingSheet} />;
@@ -57,7 +60,7 @@ export function MatchingSessionCard({ session }) {
       <Row style={styles.footer}>
         <Row fill wrap align="baseline">
           <Text variant="rowTitle">{formatPrice(activity.pricePerPerson, activity.currency)}</Text>
-          <Text variant="caption">{`${formatCount(session.remainingCapacity, 'place')} left`}</Text>
+          <Text variant="caption">{formatRemainingCapacity(session.remainingCapacity)}</Text>
         </Row>
         <BookingAction session={session} activityHref={activityHref} />
       </Row>

@@ -22,20 +22,20 @@ import {
 } from '../../../lib/dates';
 import { formatCount, joinDetails } from '../../../lib/text';
 import { spacing } from '../../../theme';
-import { formatPlacesLeft, formatSessionTime } from '../../sessions/sessionText';
+import { hasLowCapacity } from '../../sessions/sessionState';
+import { formatRemainingCapacity, formatSessionTime } from '../../sessions/sessionText';
 import { openAvailabilityForm } from '../availabilityLink';
 import { hasRoomForWaitingParty } from '../waitlist';
 
 const COLLAPSED_SESSION_COUNT = 4;
-const FEW_PLACES_COUNT = 3;
 
 function getBadge(session) {
   const { bookingId, remainingCapacity, waitlistEntry } = session;
   if (bookingId) return { label: 'Booked', tone: 'success', icon: 'check' };
   if (waitlistEntry && !hasRoomForWaitingParty(session)) return { label: 'Waiting', icon: 'clock' };
-  const label = formatPlacesLeft(remainingCapacity);
+  const label = formatRemainingCapacity(remainingCapacity);
   if (remainingCapacity === 0) return { label };
-  return { label, tone: remainingCapacity <= FEW_PLACES_COUNT ? 'warning' : 'accentMuted' };
+  return { label, tone: hasLowCapacity(session) ? 'warning' : 'accentMuted' };
 }
 
 function SessionOption({ session, isSelected, onSelect }) {

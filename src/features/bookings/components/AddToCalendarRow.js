@@ -15,7 +15,7 @@ function buildCalendarEvent(activity, session) {
 }
 
 /**
- * A row for a RowGroup that opens the phone's event form, prefilled with a trip.
+ * A row for a RowGroup that opens the phone's event form, prefilled with a booking.
  *
  * @param {{
  *   activity: { title: string, placeName: string, meetingInstructions: string | null },

@@ -19,8 +19,8 @@ function Price({ activity: { pricePerPerson, currency } }) {
 
 function BookingAction({ activity, selection: { query, session, openSheet } }) {
   if (session?.bookingId) {
-    const openTrip = () => router.push(`/bookings/${session.bookingId}`);
-    return <Button label="View trip" variant="dark" onPress={openTrip} style={styles.action} />;
+    const openBooking = () => router.push(`/bookings/${session.bookingId}`);
+    return <Button label="View trip" variant="dark" onPress={openBooking} style={styles.action} />;
   }
   if (session?.remainingCapacity === 0) {
     const label = session.waitlistEntry ? 'Manage' : 'Join waitlist';

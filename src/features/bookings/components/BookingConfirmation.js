@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListItem, RidgeScene, RowGroup } from '../../../components/ui';
 import { formatCount } from '../../../lib/text';
 import { radii } from '../../../theme';
-import { describePayment } from '../tripText';
+import { describePayment } from '../bookingText';
 import { AddToCalendarRow } from './AddToCalendarRow';
 
 /**

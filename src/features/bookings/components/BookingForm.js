@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { Button, Notice, SubmitButton } from '../../../components/ui';
 import { formatPrice } from '../../../lib/money';
 import { formatCount } from '../../../lib/text';
-import { formatPlacesLeft } from '../../sessions/sessionText';
+import { formatRemainingCapacity } from '../../sessions/sessionText';
 import { ContactFields } from './ContactFields';
 import { ParticipantsPicker } from './ParticipantsPicker';
 import { PriceSummary } from './PriceSummary';
 
 function describeError({ error, remainingCapacity, pricePerPerson }, currency) {
   if (error.code === 'session_full') {
-    const message = `Only ${formatPlacesLeft(remainingCapacity)}. We've adjusted your party to fit.`;
+    const message = `Only ${formatRemainingCapacity(remainingCapacity)}. We've adjusted your party to fit.`;
     return { tone: 'warning', title: error.message, message };
   }
   if (error.code === 'price_changed') {
@@ -47,7 +47,7 @@ export function BookingForm({ activity, session, attempt, onJoinWaitlist }) {
       <ParticipantsPicker
         value={participants}
         max={remainingCapacity}
-        hint={formatPlacesLeft(remainingCapacity)}
+        hint={formatRemainingCapacity(remainingCapacity)}
         onChange={attempt.setParticipants}
       >
         {canWaitForMore && (

@@ -5,8 +5,8 @@ import { Badge, Button, ListItem, Stars, useIsNarrowScreen } from '../../../comp
 import { formatDayMonth } from '../../../lib/dates';
 import { spacing } from '../../../theme';
 import { ActivityPhoto } from '../../activities/components/ActivityPhoto';
-import { isAwaitingReview } from '../tripState';
-import { describeTrip, getTripBadge } from '../tripText';
+import { isAwaitingReview } from '../bookingState';
+import { describeBooking, getBookingBadge } from '../bookingText';
 
 const THUMBNAIL_SIZE = 56;
 
@@ -22,16 +22,16 @@ function ReviewButton({ bookingId }) {
   );
 }
 
-function getRowEnd(trip) {
-  if (trip.status === 'cancelled') return { trailing: <Badge {...getTripBadge(trip)} /> };
-  if (trip.review) return { trailing: <Stars value={trip.review.stars} size={15} /> };
-  return isAwaitingReview(trip) ? { action: <ReviewButton bookingId={trip.id} /> } : {};
+function getRowEnd(booking) {
+  if (booking.status === 'cancelled') return { trailing: <Badge {...getBookingBadge(booking)} /> };
+  if (booking.review) return { trailing: <Stars value={booking.review.stars} size={15} /> };
+  return isAwaitingReview(booking) ? { action: <ReviewButton bookingId={booking.id} /> } : {};
 }
 
 /**
- * A row for a RowGroup that opens a trip. A finished trip ends in its stars or "Write review".
+ * A row for a RowGroup that opens a booking. A completed one ends in its stars or "Write review".
  *
- * @param {{ booking: import('../api').Trip }} props
+ * @param {{ booking: import('../api').BookingDetails }} props
  */
 export function BookingRow({ booking }) {
   const { activity, session, status } = booking;
@@ -41,7 +41,9 @@ export function BookingRow({ booking }) {
         <ActivityPhoto photo={activity.coverPhoto} type={activity.type} size={THUMBNAIL_SIZE} />
       }
       title={activity.title}
-      subtitle={status === 'confirmed' ? describeTrip(booking) : formatDayMonth(session.localStart)}
+      subtitle={
+        status === 'confirmed' ? describeBooking(booking) : formatDayMonth(session.localStart)
+      }
       onPress={() => router.push(`/bookings/${booking.id}`)}
       style={styles.row}
       {...getRowEnd(booking)}

@@ -8,7 +8,7 @@ import { BookingConfirmation } from './BookingConfirmation';
 import { BookingForm } from './BookingForm';
 
 function BookingOutcome({ activity, session, attempt, onJoinWaitlist, onClose }) {
-  function openTrip() {
+  function openBooking() {
     onClose();
     router.push(`/bookings/${attempt.booking?.id ?? session.bookingId}`);
   }
@@ -19,7 +19,7 @@ function BookingOutcome({ activity, session, attempt, onJoinWaitlist, onClose })
         <BookingConfirmation activity={activity} session={session} booking={attempt.booking} />
         <Row>
           <Button fill label="Done" variant="muted" onPress={onClose} />
-          <Button fill label="View trip" onPress={openTrip} />
+          <Button fill label="View trip" onPress={openBooking} />
         </Row>
       </>
     );
@@ -30,7 +30,7 @@ function BookingOutcome({ activity, session, attempt, onJoinWaitlist, onClose })
         icon="check"
         title="You've already booked this session"
         message="To bring more or fewer people, change the party size of your trip."
-        actions={[{ label: 'View trip', disabled: !session.bookingId, onPress: openTrip }]}
+        actions={[{ label: 'View trip', disabled: !session.bookingId, onPress: openBooking }]}
       />
     );
   }

@@ -5,12 +5,12 @@ import { formatLocalDateTime } from '../../../lib/dates';
 import { formatCount } from '../../../lib/text';
 import { useCancelBookingMutation } from '../api';
 
-/** @param {{ trip: import('../api').Trip }} props */
-export function CancelBookingButton({ trip }) {
-  const mutation = useCancelBookingMutation(trip.id);
+/** @param {{ booking: import('../api').BookingDetails }} props */
+export function CancelBookingButton({ booking }) {
+  const mutation = useCancelBookingMutation(booking.id);
   const [isConfirming, setIsConfirming] = useState(false);
-  const places = formatCount(trip.participants, 'place');
-  const start = formatLocalDateTime(trip.session.localStart);
+  const places = formatCount(booking.participants, 'place');
+  const start = formatLocalDateTime(booking.session.localStart);
 
   function openSheet() {
     mutation.reset();
@@ -28,7 +28,7 @@ export function CancelBookingButton({ trip }) {
       <ConfirmSheet
         isOpen={isConfirming}
         title="Cancel this trip?"
-        message={`Your ${places} on ${trip.activity.title}, ${start}, will go back on offer. You can book again while there is room.`}
+        message={`Your ${places} on ${booking.activity.title}, ${start}, will go back on offer. You can book again while there is room.`}
         confirmLabel="Yes, cancel"
         cancelLabel="Keep booking"
         loading={mutation.isPending}

@@ -11,7 +11,7 @@ import {
 import { formatLongDate, formatMonth } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
 import { useActivitySessionsQuery } from '../../sessions/api';
-import { formatPlacesLeft, formatSessionTime } from '../../sessions/sessionText';
+import { formatRemainingCapacity, formatSessionTime } from '../../sessions/sessionText';
 import { isBookable } from '../useSessionSelection';
 
 const SESSION_COUNT = 3;
@@ -19,20 +19,20 @@ const SESSION_COUNT = 3;
 function NextSessionRow({ session }) {
   const { id, activityId, localStart, remainingCapacity } = session;
   const time = formatSessionTime(session);
-  const placesLeft = formatPlacesLeft(remainingCapacity);
+  const remainingText = formatRemainingCapacity(remainingCapacity);
   return (
     <ListItem
-      aria-label={joinDetails(`Book ${formatLongDate(localStart)}`, time, placesLeft)}
+      aria-label={joinDetails(`Book ${formatLongDate(localStart)}`, time, remainingText)}
       leading={<DateTile date={localStart} tone="page" />}
       title={time}
-      subtitle={joinDetails(formatMonth(localStart), placesLeft)}
+      subtitle={joinDetails(formatMonth(localStart), remainingText)}
       onPress={() => router.push(`/activities/${activityId}?sessionId=${id}&book=1`)}
     />
   );
 }
 
 /**
- * The next bookable sessions of an activity, on a cancelled trip. Renders nothing if there are none.
+ * The next bookable sessions of an activity, on a cancelled booking. Renders nothing without any.
  *
  * @param {{ activityId: string }} props
  */

@@ -6,11 +6,11 @@ import { useUpdateBookingMutation } from '../api';
 import { ParticipantsPicker } from './ParticipantsPicker';
 import { PriceSummary } from './PriceSummary';
 
-function PartySizeForm({ trip, onSaved }) {
-  const mutation = useUpdateBookingMutation(trip.id);
-  const [requestedParticipants, setParticipants] = useState(trip.participants);
-  // A refusal refreshes the trip, which lowers the maximum.
-  const maxParticipants = trip.participants + trip.session.remainingCapacity;
+function PartySizeForm({ booking, onSaved }) {
+  const mutation = useUpdateBookingMutation(booking.id);
+  const [requestedParticipants, setParticipants] = useState(booking.participants);
+  // A refusal refreshes the booking, which lowers the maximum.
+  const maxParticipants = booking.participants + booking.session.remainingCapacity;
   const participants = Math.min(requestedParticipants, maxParticipants);
 
   function save() {
@@ -35,14 +35,14 @@ function PartySizeForm({ trip, onSaved }) {
       />
       <PriceSummary
         participants={participants}
-        pricePerPerson={trip.pricePerPerson}
-        currency={trip.currency}
-        companyName={trip.company.name}
+        pricePerPerson={booking.pricePerPerson}
+        currency={booking.currency}
+        companyName={booking.company.name}
       />
       {mutation.error && <Notice tone="danger" message={mutation.error.message} />}
       <SubmitButton
         label="Save"
-        disabled={participants === trip.participants}
+        disabled={participants === booking.participants}
         loading={mutation.isPending}
         onPress={save}
       />
@@ -50,11 +50,11 @@ function PartySizeForm({ trip, onSaved }) {
   );
 }
 
-/** @param {{ trip: import('../api').Trip, isOpen: boolean, onClose: () => void }} props */
-export function PartySizeSheet({ trip, isOpen, onClose }) {
+/** @param {{ booking: import('../api').BookingDetails, isOpen: boolean, onClose: () => void }} props */
+export function PartySizeSheet({ booking, isOpen, onClose }) {
   return (
     <ModalSheet isOpen={isOpen} title="Party size" onClose={onClose}>
-      <PartySizeForm trip={trip} onSaved={onClose} />
+      <PartySizeForm booking={booking} onSaved={onClose} />
     </ModalSheet>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { DateTile, ListItem, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
-import { describeTrip } from '../tripText';
+import { describeBooking } from '../bookingText';
 import { hasRoom } from '../waitlist';
 
 /**
@@ -17,7 +17,7 @@ export function WaitlistRow({ entry }) {
     <ListItem
       leading={<DateTile date={localStart} tone={hasRoom(entry) ? 'accent' : 'page'} />}
       title={activityTitle}
-      subtitle={describeTrip(entry)}
+      subtitle={describeBooking(entry)}
       onPress={() => router.push(`/activities/${activityId}?sessionId=${id}`)}
       style={styles.row}
     >

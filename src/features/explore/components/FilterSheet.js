@@ -11,10 +11,17 @@ import {
   Row,
   SegmentedControl,
 } from '../../../components/ui';
-import { getToday } from '../../../lib/calendarDates';
+import { getNextWeekRange, getToday, getWeekendRange } from '../../../lib/calendarDates';
 import { RADIUS_OPTIONS } from '../../geocode/radius';
-import { listDatePresets } from '../datePresets';
 import { DEFAULT_FILTERS, updateSearch } from '../searchStore';
+
+function listDateShortcuts(today) {
+  return [
+    { label: 'Any date', range: null },
+    { label: 'This weekend', range: getWeekendRange(today) },
+    { label: 'Next week', range: getNextWeekRange(today) },
+  ];
+}
 
 function FilterForm({ search, onClose }) {
   const today = getToday();
@@ -39,12 +46,12 @@ function FilterForm({ search, onClose }) {
       </Field>
       <Field label="Dates">
         <ChipRow>
-          {listDatePresets(today).map((preset) => (
+          {listDateShortcuts(today).map((shortcut) => (
             <Chip
-              key={preset.label}
-              label={preset.label}
-              selected={preset.range?.from === range?.from && preset.range?.to === range?.to}
-              onPress={() => setRange(preset.range)}
+              key={shortcut.label}
+              label={shortcut.label}
+              selected={shortcut.range?.from === range?.from && shortcut.range?.to === range?.to}
+              onPress={() => setRange(shortcut.range)}
             />
           ))}
         </ChipRow>

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { useAuthStore } from '../../../api/authStore';
-import { TripPrefetcher } from '../../availability/components/TripPrefetcher';
+import { BookingPrefetcher } from '../../availability/components/BookingPrefetcher';
 import { DeviceNotifications } from '../../notifications/components/DeviceNotifications';
 import { usePushTokenRegistration } from '../../notifications/pushToken';
 import { useOpenPendingHref } from '../pendingHref';
@@ -24,7 +24,7 @@ export function AuthenticatedLayout() {
         </Stack.Protected>
       </Stack>
       {role === 'adventurer' && <DeviceNotifications />}
-      {role === 'adventurer' && <TripPrefetcher />}
+      {role === 'adventurer' && <BookingPrefetcher />}
     </>
   );
 }

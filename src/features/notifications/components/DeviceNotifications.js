@@ -13,16 +13,16 @@ function RemindersAndBackgroundCheck() {
   const platform = usePlatform();
   const userId = useAuthStore((state) => state.userId);
   const { data, isStale } = useBookingsQuery({ period: 'upcoming' });
-  // Stale trips could bring back a reminder that the background check has since removed.
-  const trips = isStale ? undefined : data?.items;
+  // Stale bookings could bring back a reminder that the background check has since removed.
+  const bookings = isStale ? undefined : data?.items;
 
   useEffect(() => {
     enqueueUserTask(userId, () => platform.backgroundTask.register());
   }, [platform, userId]);
 
   useEffect(() => {
-    if (trips) updateReminders(platform, userId, trips);
-  }, [platform, userId, trips]);
+    if (bookings) updateReminders(platform, userId, bookings);
+  }, [platform, userId, bookings]);
 
   return null;
 }

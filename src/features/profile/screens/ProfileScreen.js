@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
 import { Chip, ChipRow } from '../../../components/ui';
-import { TripList } from '../../bookings/components/TripList';
+import { BookingList } from '../../bookings/components/BookingList';
 import { FollowingList } from '../../companies/components/FollowingList';
 import { OwnReviewList } from '../../reviews/components/OwnReviewList';
 import { ProfileHeader } from '../components/ProfileHeader';
 
-const SECTION_LABELS = { trips: 'Trips', reviews: 'My Reviews', following: 'Following' };
+const SECTION_LABELS = { bookings: 'Trips', reviews: 'My Reviews', following: 'Following' };
 
 export function ProfileScreen() {
-  const [section, setSection] = useState('trips');
+  const [section, setSection] = useState('bookings');
   const header = (
     <>
       <ProfileHeader />
@@ -27,8 +27,8 @@ export function ProfileScreen() {
   );
 
   if (section === 'reviews') {
-    return <OwnReviewList header={header} onShowTrips={() => setSection('trips')} />;
+    return <OwnReviewList header={header} onShowBookings={() => setSection('bookings')} />;
   }
   if (section === 'following') return <FollowingList header={header} />;
-  return <TripList header={header} />;
+  return <BookingList header={header} />;
 }

@@ -35,9 +35,9 @@ function OwnReviewCard({ review }) {
 /**
  * The My Reviews section of Profile, as a whole tab screen under `header`.
  *
- * @param {{ header: import('react').ReactNode, onShowTrips: () => void }} props
+ * @param {{ header: import('react').ReactNode, onShowBookings: () => void }} props
  */
-export function OwnReviewList({ header, onShowTrips }) {
+export function OwnReviewList({ header, onShowBookings }) {
   return (
     <ListScreen
       isTab
@@ -52,7 +52,7 @@ export function OwnReviewList({ header, onShowTrips }) {
           icon="star"
           title="No reviews yet"
           message="After a trip, tell others how it was."
-          actions={[{ label: 'See your trips', onPress: onShowTrips }]}
+          actions={[{ label: 'See your trips', onPress: onShowBookings }]}
         />
       }
     />

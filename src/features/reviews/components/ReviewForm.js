@@ -21,7 +21,7 @@ const reviewSchema = z.object({
   text: buildTextSchema(limits.text),
 });
 
-function TripHeading({ booking: { activity, company, session } }) {
+function BookingHeading({ booking: { activity, company, session } }) {
   return (
     <RowGroup>
       <ListItem
@@ -65,7 +65,7 @@ export function ReviewForm({ booking }) {
         />
       }
     >
-      <TripHeading booking={booking} />
+      <BookingHeading booking={booking} />
       <StarsField control={form.control} />
       <TextField
         multiline

@@ -4,12 +4,12 @@ import { Badge, Card, Column, ProgressBar, Row, Text } from '../../../components
 import { formatCount } from '../../../lib/text';
 import { colors } from '../../../theme';
 import { hasEnded, hasStarted } from '../sessionState';
-import { formatPlacesLeft } from '../sessionText';
+import { formatRemainingCapacity } from '../sessionText';
 
 function describeState(session) {
   if (hasEnded(session)) return 'Completed';
   if (hasStarted(session)) return 'Happening now';
-  return formatPlacesLeft(session.remainingCapacity);
+  return formatRemainingCapacity(session.remainingCapacity);
 }
 
 function describeWaitlist({ partyCount, placeCount }) {

@@ -16,6 +16,7 @@ import {
 import { getToday, getWeekRange, shiftDate } from '../../../lib/calendarDates';
 import { formatLocalTime, formatShortDate, formatWeekday } from '../../../lib/dates';
 import { formatCount } from '../../../lib/text';
+import { toggleItem } from '../../../lib/toggleItem';
 import { colors, radii, sizes } from '../../../theme';
 import { getDefaultRepeatRule, WEEKDAYS } from '../repeat';
 
@@ -48,11 +49,6 @@ function WeekdaysField({ control }) {
   const { field, fieldState } = useController({ control, name: 'repeat.weekdays' });
   const monday = getWeekRange(getToday()).from;
 
-  function toggleWeekday(weekday) {
-    const others = field.value.filter((value) => value !== weekday);
-    field.onChange(field.value.includes(weekday) ? others : [...others, weekday]);
-  }
-
   return (
     <Field label="Days" error={fieldState.error?.message}>
       <Row gap="xs">
@@ -61,7 +57,7 @@ function WeekdaysField({ control }) {
             key={weekday}
             date={shiftDate(monday, index)}
             isSelected={field.value.includes(weekday)}
-            onToggle={() => toggleWeekday(weekday)}
+            onToggle={() => field.onChange(toggleItem(field.value, weekday))}
           />
         ))}
       </Row>

@@ -16,7 +16,7 @@ import { getClockOptions } from '../../../lib/locale';
 import { joinDetails } from '../../../lib/text';
 import { spacing } from '../../../theme';
 import { isCancelled } from '../sessionState';
-import { formatFilledPlaces, formatSessionTime } from '../sessionText';
+import { formatOccupancy, formatSessionTime } from '../sessionText';
 
 // Wide enough for the longest time of each clock, so that the titles of a day line up.
 const TIME_COLUMN_WIDTHS = { h12: 70, h23: 48 };
@@ -45,7 +45,7 @@ export function SessionRow({ session, showDate = false }) {
       aria-label={joinDetails(
         title,
         formatSessionTime(session),
-        cancelled ? 'Cancelled' : formatFilledPlaces(session),
+        cancelled ? 'Cancelled' : formatOccupancy(session),
       )}
       onPress={() => router.push(`/sessions/${session.id}`)}
       style={styles.row}

@@ -12,15 +12,15 @@ import {
   showToast,
   SubmitButton,
 } from '../../../components/ui';
-import { getToday } from '../../../lib/calendarDates';
+import { getToday, isCalendarDate } from '../../../lib/calendarDates';
 import { formatLongDate } from '../../../lib/dates';
 import { formatCount, joinDetails } from '../../../lib/text';
+import { toggleItem } from '../../../lib/toggleItem';
 import { useCancelSessionsMutation, useDayRostersQuery } from '../api';
 import { countCancellations, describeCancellation } from '../cancellationText';
 import { CancellationSheet } from '../components/CancellationSheet';
-import { isCalendarDate } from '../sessionSchema';
 import { isActive } from '../sessionState';
-import { formatFilledPlaces, formatSessionTime } from '../sessionText';
+import { formatOccupancy, formatSessionTime } from '../sessionText';
 
 const EMPTY = (
   <EmptyCard
@@ -46,7 +46,7 @@ function SessionCheckbox({ session, isSelected, onToggle }) {
         />
       }
       title={session.activityTitle}
-      subtitle={joinDetails(formatSessionTime(session), formatFilledPlaces(session))}
+      subtitle={joinDetails(formatSessionTime(session), formatOccupancy(session))}
       showChevron={false}
       onPress={onToggle}
     />
@@ -102,11 +102,6 @@ export function CancelSessionsScreen() {
   const sessions = query.data?.items.filter(isActive) ?? [];
   const selection = sessions.filter(({ id }) => selectedIds.includes(id));
 
-  function toggleSession(sessionId) {
-    const others = selectedIds.filter((id) => id !== sessionId);
-    setSelectedIds(selectedIds.includes(sessionId) ? others : [...others, sessionId]);
-  }
-
   const selectionAction =
     selection.length < sessions.length
       ? { label: 'Select all', onPress: () => setSelectedIds(sessions.map(({ id }) => id)) }
@@ -127,7 +122,7 @@ export function CancelSessionsScreen() {
           <SessionCheckbox
             session={item}
             isSelected={selection.includes(item)}
-            onToggle={() => toggleSession(item.id)}
+            onToggle={() => setSelectedIds(toggleItem(selectedIds, item.id))}
           />
         </RowGroupItem>
       )}

@@ -17,7 +17,7 @@ import { buildAgendaItems, listSessionDates } from '../agenda';
 import { useCompanySessionsQuery, usePrefetchedSchedule } from '../api';
 import { SchedulePicker } from '../components/SchedulePicker';
 import { SessionRow } from '../components/SessionRow';
-import { formatFilledPlaces } from '../sessionText';
+import { formatOccupancy } from '../sessionText';
 
 const VIEWS = [
   { value: 'week', label: 'Week' },
@@ -29,7 +29,7 @@ function renderAgendaItem({ item, index }) {
     return (
       <GroupLabel
         title={formatLongDate(item.date)}
-        meta={item.places.capacity > 0 ? formatFilledPlaces(item.places) : undefined}
+        meta={item.occupancy.capacity > 0 ? formatOccupancy(item.occupancy) : undefined}
         style={[styles.day, index > 0 && styles.laterDay]}
       />
     );

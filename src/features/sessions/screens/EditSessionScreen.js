@@ -34,7 +34,7 @@ function EditSessionForm({ session }) {
     defaultValues: toSessionValues(session),
   });
   const { date, time, durationMin } = form.formState.dirtyFields;
-  const willNotifyGuests = session.roster.length > 0 && (date || time || durationMin);
+  const willNotifyParticipants = session.roster.length > 0 && (date || time || durationMin);
 
   const originalRequest = toSessionRequest(form.formState.defaultValues);
   const submit = form.handleSubmit((values) =>
@@ -68,7 +68,7 @@ function EditSessionForm({ session }) {
           session.booked > 0 ? `${formatCount(session.booked, 'place')} booked so far.` : undefined
         }
       />
-      {willNotifyGuests && (
+      {willNotifyParticipants && (
         <Notice
           tone="warning"
           icon="bell"

@@ -1,1 +1,1 @@
-export { TripScreen as default } from '../../../../../src/features/bookings/screens/TripScreen';
+export { BookingScreen as default } from '../../../../../src/features/bookings/screens/BookingScreen';

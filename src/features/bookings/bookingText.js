@@ -16,7 +16,7 @@ export function describePayment(booking, companyName) {
 }
 
 /** "Sat 17 Jul, 05:30 · 2 places", with the zone when it is not the phone's. */
-export function describeTrip({ session, participants }) {
+export function describeBooking({ session, participants }) {
   return joinDetails(
     formatLocalDateTime(session.localStart),
     formatForeignTimeZone(session.timeZone),
@@ -24,8 +24,8 @@ export function describeTrip({ session, participants }) {
   );
 }
 
-/** The props of the Badge that says where a trip stands. */
-export function getTripBadge({ status, session }) {
+/** The props of the Badge that says where a booking stands. */
+export function getBookingBadge({ status, session }) {
   if (status === 'cancelled') return { label: 'Cancelled', tone: 'danger' };
   if (hasEnded(session)) return { label: 'Completed', tone: 'success' };
   if (hasStarted(session)) return { label: 'Happening now', tone: 'accent' };

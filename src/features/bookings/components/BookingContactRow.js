@@ -12,11 +12,11 @@ const TITLE = 'Phone and note';
 /**
  * A row for a RowGroup that shows what the Organizer was told, and opens a sheet to change it.
  *
- * @param {{ trip: import('../api').Trip }} props
+ * @param {{ booking: import('../api').BookingDetails }} props
  */
-export function TripContactRow({ trip }) {
-  const mutation = useUpdateContactMutation(trip.id);
-  const form = useContactForm(trip);
+export function BookingContactRow({ booking }) {
+  const mutation = useUpdateContactMutation(booking.id);
+  const form = useContactForm(booking);
   const [isEditing, setIsEditing] = useState(false);
 
   const submit = form.handleSubmit((request) =>
@@ -34,7 +34,7 @@ export function TripContactRow({ trip }) {
       <ListItem
         icon="phone"
         title={TITLE}
-        subtitle={joinDetails(trip.phone, trip.note) || 'For the organizer only'}
+        subtitle={joinDetails(booking.phone, booking.note) || 'For the organizer only'}
         onPress={() => setIsEditing(true)}
       />
       <ModalSheet isOpen={isEditing} title={TITLE} onClose={() => setIsEditing(false)}>

@@ -1,9 +1,9 @@
-import { buildTripListItems } from './tripListItems';
+import { buildBookingListItems } from './bookingListItems';
 
 const CONFIRMED = { id: 'a', status: 'confirmed' };
 
 function describeItems(...sections) {
-  return buildTripListItems(...sections).map((item) => item.title ?? item.kind);
+  return buildBookingListItems(...sections).map((item) => item.title ?? item.kind);
 }
 
 test('only the first upcoming trip gets the large card', () => {

@@ -17,16 +17,14 @@ import { ActivityPhoto } from '../../activities/components/ActivityPhoto';
 import { MeetingPointCard } from '../../activities/components/MeetingPointCard';
 import { AnnouncementList } from '../../sessions/components/AnnouncementList';
 import { useBookingQuery } from '../api';
+import { isAwaitingReview, isChangeable } from '../bookingState';
+import { getBookingBadge } from '../bookingText';
+import { BookingCompany } from '../components/BookingCompany';
+import { BookingFacts } from '../components/BookingFacts';
 import { CancelBookingButton } from '../components/CancelBookingButton';
+import { CancellationNotice } from '../components/CancellationNotice';
 import { NextSessions } from '../components/NextSessions';
-import {
-  CancellationNotice,
-  ReplacementOffer,
-  TripFacts,
-  TripOrganizer,
-} from '../components/TripSections';
-import { isAwaitingReview, isChangeable } from '../tripState';
-import { getTripBadge } from '../tripText';
+import { ReplacementOffer } from '../components/ReplacementOffer';
 
 const GONE = {
   title: "We couldn't find this trip",
@@ -34,46 +32,46 @@ const GONE = {
   actions: [{ label: 'Go back', onPress: navigateBack }],
 };
 
-function TripDetails({ trip }) {
-  const isBookingCancelled = trip.status === 'cancelled';
+function BookingContent({ booking }) {
+  const isBookingCancelled = booking.status === 'cancelled';
   return (
     <>
       <Column gap="xs" style={styles.heading}>
         <Row justify="space-between">
           <Text variant="label">Your trip</Text>
-          <Badge {...getTripBadge(trip)} />
+          <Badge {...getBookingBadge(booking)} />
         </Row>
         <Text variant="title" role="heading">
-          {trip.activity.title}
+          {booking.activity.title}
         </Text>
       </Column>
-      {isBookingCancelled && <CancellationNotice session={trip.session} />}
-      {trip.announcements.length > 0 && (
+      {isBookingCancelled && <CancellationNotice session={booking.session} />}
+      {booking.announcements.length > 0 && (
         <>
-          <GroupLabel title={`From ${trip.company.name}`} />
-          <AnnouncementList announcements={trip.announcements} />
+          <GroupLabel title={`From ${booking.company.name}`} />
+          <AnnouncementList announcements={booking.announcements} />
         </>
       )}
-      <TripFacts trip={trip} />
+      <BookingFacts booking={booking} />
       {isBookingCancelled ? (
         <>
-          <NextSessions activityId={trip.activity.id} />
-          <ReplacementOffer trip={trip} />
+          <NextSessions activityId={booking.activity.id} />
+          <ReplacementOffer booking={booking} />
         </>
       ) : (
         <>
           <Heading title="Meeting point" />
-          <MeetingPointCard activity={trip.activity} />
+          <MeetingPointCard activity={booking.activity} />
         </>
       )}
       <Heading title="Organizer" />
-      <TripOrganizer trip={trip} />
-      {isChangeable(trip) && <CancelBookingButton trip={trip} />}
+      <BookingCompany booking={booking} />
+      {isChangeable(booking) && <CancelBookingButton booking={booking} />}
     </>
   );
 }
 
-export function TripScreen() {
+export function BookingScreen() {
   const { id } = useLocalSearchParams();
   const query = useBookingQuery(id);
   const activity = query.data?.activity;
@@ -98,7 +96,7 @@ export function TripScreen() {
       }
       footer={reviewButton}
     >
-      {(trip) => <TripDetails trip={trip} />}
+      {(booking) => <BookingContent booking={booking} />}
     </HeroScreen>
   );
 }

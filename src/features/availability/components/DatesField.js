@@ -15,7 +15,7 @@ function describeRange({ from, to }) {
 }
 
 /** The form's `startDate` and `endDate`, picked on a month grid or with a shortcut. */
-export function FreeDaysField({ control }) {
+export function DatesField({ control }) {
   const start = useController({ control, name: 'startDate' });
   const end = useController({ control, name: 'endDate' });
   const range = { from: start.field.value, to: end.field.value };

@@ -14,9 +14,9 @@ import {
 } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import { useBookingsQuery, useWaitlistQuery } from '../api';
-import { buildTripListItems } from '../tripListItems';
+import { buildBookingListItems } from '../bookingListItems';
 import { BookingRow } from './BookingRow';
-import { NextTripCard } from './NextTripCard';
+import { NextBookingCard } from './NextBookingCard';
 import { WaitlistRow } from './WaitlistRow';
 
 const SKELETON = (
@@ -26,7 +26,7 @@ const SKELETON = (
   </>
 );
 
-function NoTripsCard({ title }) {
+function NoBookingsCard({ title }) {
   return (
     <EmptyCard
       hasScene
@@ -38,16 +38,16 @@ function NoTripsCard({ title }) {
   );
 }
 
-function TripListItem({ item, index, pastQuery }) {
+function BookingListItem({ item, index, pastQuery }) {
   switch (item.kind) {
     case 'label':
       return (
         <GroupLabel title={item.title} style={[styles.label, index > 0 && styles.laterLabel]} />
       );
     case 'next':
-      return <NextTripCard trip={item.record} />;
+      return <NextBookingCard booking={item.record} />;
     case 'noUpcoming':
-      return <NoTripsCard title="Nothing planned yet" />;
+      return <NoBookingsCard title="Nothing planned yet" />;
     case 'pastPending':
       return (
         <QueryView query={pastQuery} subject="your past trips">
@@ -72,14 +72,14 @@ function TripListItem({ item, index, pastQuery }) {
  *
  * @param {{ header: import('react').ReactNode }} props
  */
-export function TripList({ header }) {
+export function BookingList({ header }) {
   const upcomingQuery = useBookingsQuery({ period: 'upcoming' });
   const pastQuery = useBookingsQuery({ period: 'past' });
   const waitlistQuery = useWaitlistQuery();
-  // The list pages through the upcoming trips first, and then through the past ones.
+  // The list pages through the upcoming bookings first, and then through the past ones.
   const isPagingPast =
     hasQueryContent(upcomingQuery) && !upcomingQuery.hasNextPage && hasQueryContent(pastQuery);
-  const pastTrips = upcomingQuery.hasNextPage ? [] : pastQuery.data?.items;
+  const pastBookings = upcomingQuery.hasNextPage ? [] : pastQuery.data?.items;
 
   const hasWaitlistError = waitlistQuery.isLoadingError && hasQueryContent(upcomingQuery);
 
@@ -109,17 +109,17 @@ export function TripList({ header }) {
       subject="your trips"
       query={isPagingPast ? pastQuery : upcomingQuery}
       onRefresh={refresh}
-      items={buildTripListItems(
+      items={buildBookingListItems(
         upcomingQuery.data?.items ?? [],
-        pastTrips,
+        pastBookings,
         waitlistQuery.data?.items,
       )}
       getItemType={(item) => item.kind}
       renderItem={({ item, index }) => (
-        <TripListItem item={item} index={index} pastQuery={pastQuery} />
+        <BookingListItem item={item} index={index} pastQuery={pastQuery} />
       )}
       skeleton={SKELETON}
-      empty={<NoTripsCard title="Book your first adventure" />}
+      empty={<NoBookingsCard title="Book your first adventure" />}
     />
   );
 }

@@ -1,8 +1,8 @@
 import { subMinutes } from 'date-fns';
 
-import { describePayment, getTripBadge } from './tripText';
+import { describePayment, getBookingBadge } from './bookingText';
 
-function buildStartedTrip(minuteCount) {
+function buildStartedBooking(minuteCount) {
   const start = subMinutes(new Date(), minuteCount).toISOString();
   return { status: 'confirmed', session: { start, durationMin: 60 } };
 }
@@ -25,5 +25,5 @@ test.each([
   [30, 'Happening now'],
   [61, 'Completed'],
 ])('a confirmed trip that started %i minutes ago reads %p', (minuteCount, expectedLabel) => {
-  expect(getTripBadge(buildStartedTrip(minuteCount)).label).toBe(expectedLabel);
+  expect(getBookingBadge(buildStartedBooking(minuteCount)).label).toBe(expectedLabel);
 });

@@ -5,23 +5,23 @@ import { Badge, Card, ListItem, Touchable } from '../../../components/ui';
 import { radii, spacing } from '../../../theme';
 import { ActivityPhoto } from '../../activities/components/ActivityPhoto';
 import { DirectionsButton } from '../../activities/components/DirectionsButton';
-import { describeTrip, getTripBadge } from '../tripText';
+import { describeBooking, getBookingBadge } from '../bookingText';
 
-/** @param {{ trip: import('../api').Trip }} props */
-export function NextTripCard({ trip }) {
-  const { activity } = trip;
-  const openTrip = () => router.push(`/bookings/${trip.id}`);
+/** @param {{ booking: import('../api').BookingDetails }} props */
+export function NextBookingCard({ booking }) {
+  const { activity } = booking;
+  const openBooking = () => router.push(`/bookings/${booking.id}`);
   return (
     <Card padding="none" gap="none">
-      <Touchable onPress={openTrip} style={styles.photoArea}>
+      <Touchable onPress={openBooking} style={styles.photoArea}>
         <ActivityPhoto photo={activity.coverPhoto} type={activity.type} style={styles.photo} />
-        <Badge {...getTripBadge(trip)} style={styles.badge} />
+        <Badge {...getBookingBadge(booking)} style={styles.badge} />
       </Touchable>
       <ListItem
         title={activity.title}
-        subtitle={describeTrip(trip)}
+        subtitle={describeBooking(booking)}
         action={<DirectionsButton destination={activity} />}
-        onPress={openTrip}
+        onPress={openBooking}
       />
     </Card>
   );

@@ -22,7 +22,7 @@ async function fillSessions(sessions, community) {
   return bookings.flat();
 }
 
-/** The test Organizer gets a whole past week. Other activities get one trip, for their reviews. */
+/** The test Organizer gets a whole past week. Other activities get one session, for reviews. */
 function createPastSessions({ activities, organizer }) {
   return mapSequentially(activities, (activity, index) =>
     activity.organizer === organizer
@@ -31,14 +31,14 @@ function createPastSessions({ activities, organizer }) {
   );
 }
 
-async function seedPastTrips(context) {
+async function seedPastBookings(context) {
   const { backend, adventurer, community, getActivity } = context;
   const bookings = await fillSessions((await createPastSessions(context)).flat(), community);
-  const bookTrip = async (title, dayOffset) =>
+  const bookNewSession = async (title, dayOffset) =>
     createBooking(adventurer, await createSession(getActivity(title), dayOffset), 2);
-  const unreviewed = await bookTrip('Morning Mist Kayak', -4);
-  const reviewed = await bookTrip('Vidden Ridge Traverse', -12);
-  const olderReviewed = await bookTrip('Forest Birds for Beginners', -26);
+  const unreviewed = await bookNewSession('Morning Mist Kayak', -4);
+  const reviewed = await bookNewSession('Vidden Ridge Traverse', -12);
+  const olderReviewed = await bookNewSession('Forest Birds for Beginners', -26);
 
   await completePastSessions(backend);
   await createReviews([reviewed, olderReviewed, ...bookings]);
@@ -57,8 +57,8 @@ async function seedRegularSessions({ activities, organizer, community }) {
   await fillSessions(bookedSessions, community);
 }
 
-/** Adds a session in each notable state to one activity, and the test Adventurer's trips. */
-async function seedUpcomingTrips(context) {
+/** Adds a session in each notable state to one activity, and the test Adventurer's bookings. */
+async function seedUpcomingBookings(context) {
   const { adventurer, community, organizer, getActivity } = context;
   await seedRegularSessions(context);
 
@@ -87,4 +87,4 @@ async function seedUpcomingTrips(context) {
   };
 }
 
-module.exports = { seedPastTrips, seedUpcomingTrips };
+module.exports = { seedPastBookings, seedUpcomingBookings };
