@@ -53,7 +53,7 @@ export function EmptyCard({ icon, iconTone, hasScene, title, message, actions = 
           </Row>
         )}
         {children}
-      </Column>{' '}
+      </Column>
     </Card>
   );
 }
