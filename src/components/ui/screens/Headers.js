@@ -5,6 +5,7 @@ import { spacing } from '../../../theme';
 import { Column, Row } from '../Flex';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useIsNarrowScreen } from '../useScreenSize';
 
 const MAX_LARGE_TITLE_LENGTH = 16;
 
@@ -41,7 +42,8 @@ export function TabHeader({ eyebrow, title, subtitle, actions }) {
 
 /** The pinned bar of a stack screen. */
 export function StackHeader({ title = '', actions, showBack = true }) {
-  const variant = title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title';
+  const isCrowded = useIsNarrowScreen() && Boolean(actions);
+  const variant = isCrowded || title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title';
   return (
     <Row gap="md" style={styles.stackHeader}>
       {showBack && <BackButton />}

@@ -4,6 +4,10 @@ import { useEffect, useState } from 'react';
 
 import { ConfirmSheet } from './ConfirmSheet';
 
+// A mutation's success renders one timer after its callback has navigated. Without this delay the
+// sheet would open in between, and stay on screen after the form has gone.
+const PROMPT_DELAY_MS = 50;
+
 /**
  * Asks before the screen is left while `hasChanges`. FormScreen includes it.
  *
@@ -12,7 +16,9 @@ import { ConfirmSheet } from './ConfirmSheet';
 export function DiscardGuard({ hasChanges }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges, ({ data }) => {
+    setTimeout(() => setBlockedAction(data.action), PROMPT_DELAY_MS);
+  });
 
   // A save can navigate one render before `hasChanges` turns false; that navigation resumes here.
   useEffect(() => {
