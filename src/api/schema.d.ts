@@ -277,7 +277,7 @@ export interface paths {
             cookie?: never;
         };
         /** List the own bookings by start: latest first for the period `past`, otherwise earliest first. */
-        get: operations["list_trips"];
+        get: operations["list_bookings"];
         put?: never;
         /** Book places on a session. Too few places is 409 `session_full`, with `remainingCapacity`. */
         post: operations["create_booking"];
@@ -295,7 +295,7 @@ export interface paths {
             cookie?: never;
         };
         /** Read an own booking, also after its activity was archived or its company deleted. */
-        get: operations["get_trip"];
+        get: operations["get_booking"];
         put?: never;
         post?: never;
         delete?: never;
@@ -1173,6 +1173,27 @@ export interface components {
         };
         /** @enum {string} */
         BlockTargetType: "company" | "review";
+        BookedActivity: {
+            coverPhoto: components["schemas"]["Photo"] | null;
+            /** Format: uuid */
+            id: string;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            meetingInstructions: string | null;
+            placeName: string;
+            title: string;
+            type: components["schemas"]["ActivityType"];
+        };
+        BookedCompany: {
+            contactEmail: string | null;
+            /** Format: uuid */
+            id: string;
+            isDeleted: boolean;
+            logoUrl: string | null;
+            name: string;
+        };
         Booking: {
             /** Format: date-time */
             createdAt: string;
@@ -1192,6 +1213,21 @@ export interface components {
             status: components["schemas"]["BookingStatus"];
             /** Format: uuid */
             userId: string;
+        };
+        BookingDetails: components["schemas"]["Booking"] & {
+            activity: components["schemas"]["BookedActivity"];
+            /** @description Newest first. A cancelled booking has none. */
+            announcements: components["schemas"]["Announcement"][];
+            company: components["schemas"]["BookedCompany"];
+            review: components["schemas"]["BookingReview"] | null;
+            session: components["schemas"]["Session"];
+        };
+        BookingReview: {
+            /** Format: uuid */
+            id: string;
+            /** Format: int32 */
+            stars: number;
+            text: string;
         };
         /** @enum {string} */
         BookingStatus: "confirmed" | "cancelled" | "completed";
@@ -1428,7 +1464,7 @@ export interface components {
             /** Format: date */
             weekStart: string;
         };
-        DemandPage: {
+        DemandPage: components["schemas"]["Page_DemandCell"] & {
             /**
              * Format: date-time
              * @description When the counts were computed; null before the first run. Coverage is always current.
@@ -1436,8 +1472,6 @@ export interface components {
             computedAt: string | null;
             /** @description False for a company with no activities that gave no `lat` and `lng`. No cell is nearby then. */
             hasOrigin: boolean;
-            items: components["schemas"]["DemandCell"][];
-            nextCursor: string | null;
         };
         DemandTown: {
             /** Format: double */
@@ -1560,7 +1594,7 @@ export interface components {
             displayName: string;
             /** Format: uuid */
             id: string;
-            localStart: string;
+            localStart: components["schemas"]["LocalDateTime"];
             /** Format: int32 */
             participants: number;
             /** Format: uuid */
@@ -1683,6 +1717,17 @@ export interface components {
             }[];
             nextCursor: string | null;
         };
+        Page_BookingDetails: {
+            items: (components["schemas"]["Booking"] & {
+                activity: components["schemas"]["BookedActivity"];
+                /** @description Newest first. A cancelled booking has none. */
+                announcements: components["schemas"]["Announcement"][];
+                company: components["schemas"]["BookedCompany"];
+                review: components["schemas"]["BookingReview"] | null;
+                session: components["schemas"]["Session"];
+            })[];
+            nextCursor: string | null;
+        };
         Page_CompanySummary: {
             items: {
                 /** Format: int32 */
@@ -1703,6 +1748,40 @@ export interface components {
                 code: string;
                 /** @description The English name. */
                 name: string;
+            }[];
+            nextCursor: string | null;
+        };
+        Page_DemandCell: {
+            items: {
+                /** Format: int32 */
+                adventurerCount: number;
+                /** @example 60.5_5.5 */
+                areaCell: string;
+                /**
+                 * Format: date
+                 * @description The day on which most are free, if at least 3 are.
+                 */
+                bestDay: string | null;
+                covered: boolean;
+                coveredByOwnCompany: boolean;
+                /**
+                 * Format: double
+                 * @description From the company's nearest activity, or from the point in the query, to the cell's centre.
+                 */
+                distanceKm: number | null;
+                isNearby: boolean;
+                /** @example kayaking_60.5_5.5_2027-07-19 */
+                key: string;
+                /** Format: double */
+                lat: number;
+                /** Format: double */
+                lng: number;
+                town: components["schemas"]["DemandTown"];
+                type: components["schemas"]["ActivityType"];
+                /** Format: date */
+                weekEnd: string;
+                /** Format: date */
+                weekStart: string;
             }[];
             nextCursor: string | null;
         };
@@ -1772,7 +1851,8 @@ export interface components {
                 read: boolean;
                 /**
                  * Format: uuid
-                 * @description An activity for `new_activity` and `availability_match`, otherwise a booking.
+                 * @description A review for `review_reply`. An activity for `new_activity`, `availability_match` and the
+                 *     waitlist kinds. Otherwise a booking.
                  */
                 targetId: string;
                 title: string;
@@ -1883,17 +1963,6 @@ export interface components {
                 /** @description The bookings that are not cancelled, oldest first. The capacity bounds the list. */
                 roster: components["schemas"]["RosterEntry"][];
                 waitlist: components["schemas"]["WaitlistSize"];
-            })[];
-            nextCursor: string | null;
-        };
-        Page_Trip: {
-            items: (components["schemas"]["Booking"] & {
-                activity: components["schemas"]["TripActivity"];
-                /** @description Newest first. A cancelled booking has none. */
-                announcements: components["schemas"]["Announcement"][];
-                company: components["schemas"]["TripCompany"];
-                review: components["schemas"]["TripReview"] | null;
-                session: components["schemas"]["Session"];
             })[];
             nextCursor: string | null;
         };
@@ -2049,9 +2118,7 @@ export interface components {
              */
             userId?: string | null;
         };
-        ReviewPage: {
-            items: components["schemas"]["Review"][];
-            nextCursor: string | null;
+        ReviewPage: components["schemas"]["Page_Review"] & {
             /** @description Covers every review that is not hidden, including those of authors whom the caller blocks. */
             summary: components["schemas"]["RatingSummary"];
         };
@@ -2147,42 +2214,6 @@ export interface components {
              * @description Confirmed and completed bookings.
              */
             tripCount: number;
-        };
-        Trip: components["schemas"]["Booking"] & {
-            activity: components["schemas"]["TripActivity"];
-            /** @description Newest first. A cancelled booking has none. */
-            announcements: components["schemas"]["Announcement"][];
-            company: components["schemas"]["TripCompany"];
-            review: components["schemas"]["TripReview"] | null;
-            session: components["schemas"]["Session"];
-        };
-        TripActivity: {
-            coverPhoto: components["schemas"]["Photo"] | null;
-            /** Format: uuid */
-            id: string;
-            /** Format: double */
-            lat: number;
-            /** Format: double */
-            lng: number;
-            meetingInstructions: string | null;
-            placeName: string;
-            title: string;
-            type: components["schemas"]["ActivityType"];
-        };
-        TripCompany: {
-            contactEmail: string | null;
-            /** Format: uuid */
-            id: string;
-            isDeleted: boolean;
-            logoUrl: string | null;
-            name: string;
-        };
-        TripReview: {
-            /** Format: uuid */
-            id: string;
-            /** Format: int32 */
-            stars: number;
-            text: string;
         };
         /** @description An absent field keeps its value. */
         UpdateActivityRequest: {
@@ -2845,7 +2876,7 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
-    list_trips: {
+    list_bookings: {
         parameters: {
             query?: {
                 /** @description `upcoming` is the confirmed bookings whose session has not ended, and `past` is all others. */
@@ -2868,7 +2899,7 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["Page_Trip"];
+                    "application/json": components["schemas"]["Page_BookingDetails"];
                 };
             };
             default: components["responses"]["Problem"];
@@ -2901,7 +2932,7 @@ export interface operations {
             default: components["responses"]["Problem"];
         };
     };
-    get_trip: {
+    get_booking: {
         parameters: {
             query?: never;
             header?: never;
@@ -2917,7 +2948,7 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["Trip"];
+                    "application/json": components["schemas"]["BookingDetails"];
                 };
             };
             default: components["responses"]["Problem"];
