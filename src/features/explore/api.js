@@ -41,9 +41,8 @@ export function useSearchQueries(search) {
       queryClient.removeQueries({ queryKey: SEARCH_KEY, type: 'inactive' });
   }, [queryClient, listQuery.dataUpdatedAt]);
 
-  async function refetch() {
-    const results = await Promise.all([listQuery.refetch(), pinsQuery.refetch()]);
-    return results.find((result) => result.error);
+  function refetch() {
+    return Promise.all([listQuery.refetch(), pinsQuery.refetch()]);
   }
 
   return { listQuery, pinsQuery, refetch };

@@ -9,7 +9,7 @@ import { showErrorToast } from '../Toast';
  * The pull-to-refresh element that calls `refresh`, or undefined without one. It spins only for
  * the user's pull, not for background refetches.
  *
- * @param {(() => Promise<{ error?: Error | null } | unknown>) | undefined} refresh
+ * @param {(() => Promise<unknown>) | undefined} refresh Resolves to one refetch result or a list.
  */
 export function useRefreshControl(refresh) {
   const isOnline = useIsOnline();
@@ -18,9 +18,10 @@ export function useRefreshControl(refresh) {
 
   async function handleRefresh() {
     setIsRefreshing(true);
-    const result = await refresh();
+    const results = [await refresh()].flat();
     setIsRefreshing(false);
-    if (result?.error) showErrorToast(result.error);
+    const failure = results.find((result) => result?.error);
+    if (failure) showErrorToast(failure.error);
   }
 
   return (

@@ -66,13 +66,8 @@ export function ActivityDetailScreen() {
   const activity = query.data;
   const isOffered = activity?.status !== 'archived';
 
-  async function refresh() {
-    const [result] = await Promise.all([
-      query.refetch(),
-      selection.query.refetch(),
-      reviewsQuery.refetch(),
-    ]);
-    return result;
+  function refresh() {
+    return Promise.all([query.refetch(), selection.query.refetch(), reviewsQuery.refetch()]);
   }
 
   return (

@@ -83,13 +83,8 @@ export function BookingList({ header }) {
 
   const hasWaitlistError = waitlistQuery.isLoadingError && hasQueryContent(upcomingQuery);
 
-  async function refresh() {
-    const [result] = await Promise.all([
-      upcomingQuery.refetch(),
-      pastQuery.refetch(),
-      waitlistQuery.refetch(),
-    ]);
-    return result;
+  function refresh() {
+    return Promise.all([upcomingQuery.refetch(), pastQuery.refetch(), waitlistQuery.refetch()]);
   }
 
   return (
