@@ -53,10 +53,8 @@ export function CompanyProfileScreen() {
   const company = query.data;
   const canBlock = canFollow && !company?.blockId;
 
-  async function refresh() {
-    const queries = [query, activitiesQuery, reviewsQuery];
-    const [result] = await Promise.all(queries.map((each) => each.refetch()));
-    return result;
+  function refresh() {
+    return Promise.all([query.refetch(), activitiesQuery.refetch(), reviewsQuery.refetch()]);
   }
 
   return (
