@@ -41,6 +41,7 @@ pub async fn serve(state: AppState) -> anyhow::Result<()> {
 }
 
 pub fn start_http_server(state: Data<AppState>, listener: TcpListener) -> std::io::Result<Server> {
+    let request_timeout = Duration::from_secs(state.config.request_timeout_seconds);
     let drain_lock = Data::new(DrainLock::default());
     let drained = drain_on_signal(signal(SignalKind::terminate())?, drain_lock.clone());
     let server = HttpServer::new(move || {
@@ -60,6 +61,7 @@ pub fn start_http_server(state: Data<AppState>, listener: TcpListener) -> std::i
     });
     Ok(server
         .tcp_nodelay(true)
+        .client_request_timeout(request_timeout)
         .client_disconnect_timeout(CLIENT_DISCONNECT_TIMEOUT)
         .shutdown_signal(drained)
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
