@@ -10,7 +10,7 @@ export const PASSWORD = 'fjord-trail-27';
 function createClient(token) {
   const client = create({
     baseURL: backend.apiUrl,
-    headers: token && { Authorization: `Bearer ${token}` },
+    headers: { Connection: 'close', ...(token && { Authorization: `Bearer ${token}` }) },
   });
   client.interceptors.response.use(
     (response) => response.data,

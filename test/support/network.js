@@ -7,7 +7,15 @@ import { api } from '../../src/api/client';
 
 // A route is "METHOD /path" without the query string, or a RegExp that is tested against that.
 
-const sendToServer = getAdapter('http');
+const httpAdapter = getAdapter('http');
+
+// With a cold cache, Babel blocks the event loop for longer than the app's timeout, and for longer
+// than the server keeps an idle connection open.
+function sendToServer(config) {
+  config.headers.set('Connection', 'close');
+  return httpAdapter({ ...config, timeout: 0 });
+}
+
 const interceptions = new Set();
 const requests = [];
 let isConnected = true;
