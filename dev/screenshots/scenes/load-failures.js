@@ -1,17 +1,20 @@
+import { randomUUID } from 'node:crypto';
+
 import { scene } from '../scene';
 
 // The error and loading states of the routes whose own scene files do not cover them.
 
 const getListingPath = (seed) => `/listings/${seed.activityIds['Ulriken Sunrise Hike']}`;
 const getCompanyPath = (seed) => `/companies/${seed.organizer.user.companyId}`;
-const getBookingPath = (seed) => `/bookings/${seed.bookingIds.unreviewed}`;
-const getWindowPath = (seed) => `/availability/${seed.availabilityIds.matched}`;
+// A seeded booking or window would open from the cached list, without its own request.
+const getBookingPath = () => `/bookings/${randomUUID()}`;
+const getWindowPath = () => `/availability/${randomUUID()}`;
 const getSessionPath = (seed) => `/sessions/${seed.sessionIds.empty}`;
 
 /** Title, role, the endpoint that fails, and the route. */
 const ROUTES = [
   ['trip', 'adventurer', '/bookings/*', getBookingPath],
-  ['review form', 'adventurer', '/bookings/*', (seed) => `${getBookingPath(seed)}/review`],
+  ['review form', 'adventurer', '/bookings/*', () => `${getBookingPath()}/review`],
   [
     'review list',
     'adventurer',
@@ -20,7 +23,7 @@ const ROUTES = [
   ],
   ['company profile', 'adventurer', '/companies/*', getCompanyPath],
   ['availability', 'adventurer', '/availability/*', getWindowPath],
-  ['edit availability', 'adventurer', '/availability/*', (seed) => `${getWindowPath(seed)}/edit`],
+  ['edit availability', 'adventurer', '/availability/*', () => `${getWindowPath()}/edit`],
   ['company tab', 'organizer', '/companies/*', () => '/company'],
   ['edit storefront', 'organizer', '/companies/*', () => '/company-edit'],
   ['edit activity', 'organizer', '/activities/*', (seed) => `${getListingPath(seed)}/edit`],
@@ -46,7 +49,7 @@ for (const [title, role, endpoint, getPath] of ROUTES) {
 
 scene('offline without a saved copy', async ({ app, capture, seed }) => {
   await app.network.hold('GET /bookings/*');
-  await app.open(getBookingPath(seed), { account: seed.adventurer });
+  await app.open(getBookingPath(), { account: seed.adventurer });
   await app.network.goOffline();
   await capture();
 });
