@@ -35,7 +35,12 @@ export function QueryProvider({ children }) {
   }, [userId]);
 
   return (
-    <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={client}
+      persistOptions={persistOptions}
+      // Restored data is stale at any age: storing is throttled, so it can predate the last change.
+      onSuccess={() => client.invalidateQueries({ refetchType: 'none' })}
+    >
       {children}
     </PersistQueryClientProvider>
   );

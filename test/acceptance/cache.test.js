@@ -59,6 +59,17 @@ test('a screen that was opened offline loads when the connection returns', async
   expect(screen.queryByText("You're offline")).toBeNull();
 });
 
+test('an immediate cold start shows a booking that was made meanwhile', async () => {
+  const { organizer, session, booking } = await createBookingFixture();
+  const app = await renderApp({ account: organizer });
+  await waitUntilStored(booking.id);
+  await createBooking(await registerAdventurer({ displayName: 'Ola Berg' }), session);
+
+  await restartApp(app);
+
+  expect(await screen.findByText('Ola Berg · 1 place')).toBeOnTheScreen();
+});
+
 test('returning to a tab a minute later shows a booking that was made meanwhile', async () => {
   const { organizer, session } = await createBookingFixture();
   await renderApp({ account: organizer });
