@@ -15,40 +15,11 @@ function describeRange(range) {
     : 'Now tap the last day, or keep one day.';
 }
 
-function RangePicker({ initialRange, clearLabel, onApply, ...gridProps }) {
-  const [range, setRange] = useState(initialRange?.from ? initialRange : null);
-  return (
-    <>
-      <MonthGrid
-        range={range}
-        onSelectDate={(date) => setRange(extendDateRange(range, date))}
-        {...gridProps}
-      />
-      <Text align="center" aria-live="polite">
-        {describeRange(range)}
-      </Text>
-      <Row>
-        {clearLabel && (
-          <Button fill variant="muted" label={clearLabel} onPress={() => onApply(null)} />
-        )}
-        <Button
-          fill
-          label="Apply"
-          disabled={!range}
-          onPress={() => onApply({ from: range.from, to: range.to ?? range.from })}
-        />
-      </Row>
-    </>
-  );
-}
-
 /**
  * Picks a range of dates, then closes. With `clearLabel` it also offers `onChange(null)`.
  *
  * @param {{
- *   isOpen: boolean,
  *   onClose: () => void,
- *   title?: string,
  *   range: { from: string, to: string } | null,
  *   onChange: (range: { from: string, to: string } | null) => void,
  *   clearLabel?: string,
@@ -57,21 +28,42 @@ function RangePicker({ initialRange, clearLabel, onApply, ...gridProps }) {
  * }} props
  */
 export function DateRangeSheet({
-  isOpen,
   onClose,
-  title = 'Dates',
-  range,
+  range: initialRange,
   onChange,
-  ...pickerProps
+  clearLabel,
+  ...gridProps
 }) {
+  const [range, setRange] = useState(initialRange?.from ? initialRange : null);
+
   function applyRange(pickedRange) {
     onChange(pickedRange);
     onClose();
   }
 
+  const footer = (
+    <Row>
+      {clearLabel && (
+        <Button fill variant="muted" label={clearLabel} onPress={() => applyRange(null)} />
+      )}
+      <Button
+        fill
+        label="Apply"
+        disabled={!range}
+        onPress={() => applyRange({ from: range.from, to: range.to ?? range.from })}
+      />
+    </Row>
+  );
   return (
-    <ModalSheet isOpen={isOpen} onClose={onClose} title={title}>
-      <RangePicker initialRange={range} onApply={applyRange} {...pickerProps} />
+    <ModalSheet isOpen title="Dates" footer={footer} onClose={onClose}>
+      <MonthGrid
+        range={range}
+        onSelectDate={(date) => setRange(extendDateRange(range, date))}
+        {...gridProps}
+      />
+      <Text align="center" aria-live="polite">
+        {describeRange(range)}
+      </Text>
     </ModalSheet>
   );
 }

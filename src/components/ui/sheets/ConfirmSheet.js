@@ -40,22 +40,24 @@ export function ConfirmSheet({
   ...sheetProps
 }) {
   const ConfirmButton = worksOffline ? Button : SubmitButton;
-  const footer = (
-    <>
-      <ConfirmButton
-        label={confirmLabel}
-        variant={confirmVariant}
-        loading={loading}
-        onPress={onConfirm}
-      />
-      <Button label={cancelLabel} variant="muted" onPress={sheetProps.onClose} />
-    </>
-  );
   return (
-    <ModalSheet footer={footer} {...sheetProps}>
+    <ModalSheet
+      footer={
+        <>
+          {error && <Notice tone="danger" message={error.message} />}
+          <ConfirmButton
+            label={confirmLabel}
+            variant={confirmVariant}
+            loading={loading}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel} variant="muted" onPress={sheetProps.onClose} />
+        </>
+      }
+      {...sheetProps}
+    >
       <Text style={styles.message}>{message}</Text>
       {children}
-      {error && <Notice tone="danger" message={error.message} />}
     </ModalSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../../lib/useBackButton';
@@ -39,20 +40,55 @@ function ModalContainer({ children }) {
   );
 }
 
+/** The footer is pinned over the content, except while the keyboard leaves no room for both. */
+function SheetContent({ title, footer, bottomInset, onClose, children }) {
+  const isNarrow = useIsNarrowScreen();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isFooterPinned = Boolean(footer) && !isKeyboardVisible;
+  const paddingBottom = bottomInset + spacing.lg;
+
+  return (
+    <View role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={styles.dialog}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Column
+          gap="md"
+          style={[styles.content, { paddingBottom: isFooterPinned ? footerHeight : paddingBottom }]}
+        >
+          <Row>
+            <Text variant={isNarrow ? 'section' : 'title'} role="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="x" label="Close" onPress={onClose} />
+          </Row>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+          {!isFooterPinned && footer}
+        </Column>
+      </BottomSheetScrollView>
+      {isFooterPinned && (
+        <Column
+          gap="sm"
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.content, styles.pinnedFooter, { paddingBottom }]}
+        >
+          {footer}
+        </Column>
+      )}
+    </View>
+  );
+}
+
 function OpenSheet({
   onClose,
   onOpened,
-  title,
-  footer,
   isFullHeight = false,
   isContentDraggable = true,
-  children,
+  ...contentProps
 }) {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   // The library reads `topInset` once, when the sheet mounts.
   const [topInset] = useState(insets.top);
-  const isNarrow = useIsNarrowScreen();
   const sheetRef = useRef(null);
   useBackButton(onClose);
 
@@ -85,28 +121,7 @@ function OpenSheet({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column
-          role="dialog"
-          aria-label={title}
-          gap="md"
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          <Row>
-            <Text variant={isNarrow ? 'section' : 'title'} role="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="x" label="Close" onPress={onClose} />
-          </Row>
-          <IsInSheetContext value>{children}</IsInSheetContext>
-          {footer && (
-            <Column gap="sm" style={styles.footer}>
-              {footer}
-            </Column>
-          )}
-        </Column>
-      </BottomSheetScrollView>
+      <SheetContent bottomInset={insets.bottom} onClose={onClose} {...contentProps} />
     </BottomSheetModal>
   );
 }
@@ -115,7 +130,8 @@ function OpenSheet({
  * A bottom sheet over the whole app, as tall as its content. `onClose` must set `isOpen` to false.
  * Children mount on each opening, in a portal: contexts from the screen (FormProvider, the route)
  * do not reach them, and the state of a text input belongs in a child. Focus an input in
- * `onOpened`: `autoFocus` would raise the keyboard while the sheet is still moving.
+ * `onOpened`: `autoFocus` would raise the keyboard while the sheet is still moving. `footer` stays
+ * in sight when the content scrolls, so it holds the main action and that action's error.
  *
  * @param {{
  *   isOpen: boolean,
@@ -135,7 +151,15 @@ export function ModalSheet({ isOpen, ...sheetProps }) {
 const styles = StyleSheet.create({
   container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },
+  dialog: { flex: 1 },
   content: { paddingHorizontal: spacing.gutter },
   title: { flex: 1, paddingLeft: spacing.xs },
-  footer: { paddingTop: spacing.sm },
+  pinnedFooter: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    paddingTop: spacing.md,
+    backgroundColor: colors.background,
+  },
 });

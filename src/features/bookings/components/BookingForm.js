@@ -23,6 +23,23 @@ function describeError({ error, remainingCapacity, pricePerPerson }, currency) {
   return { tone: 'danger', message: error.message };
 }
 
+/** Sends the BookingForm of `attempt`, and says why the last try failed. */
+export function BookingFormFooter({ attempt, currency }) {
+  const { participants, error } = attempt;
+  // A validation error stands under its field.
+  const hasNotice = error && error.code !== 'validation_failed';
+  return (
+    <>
+      {hasNotice && <Notice {...describeError(attempt, currency)} />}
+      <SubmitButton
+        label={error?.status === null ? 'Try again' : `Book ${formatCount(participants, 'place')}`}
+        loading={attempt.isPending}
+        onPress={attempt.submit}
+      />
+    </>
+  );
+}
+
 /**
  * `onJoinWaitlist` is offered once the party has taken all that is left of a partly booked session.
  *
@@ -34,14 +51,12 @@ function describeError({ error, remainingCapacity, pricePerPerson }, currency) {
  * }} props
  */
 export function BookingForm({ activity, session, attempt, onJoinWaitlist }) {
-  const { participants, remainingCapacity, contactForm, error } = attempt;
+  const { participants, remainingCapacity, contactForm } = attempt;
   const [hasContactFields, setHasContactFields] = useState(() =>
     Object.values(contactForm.getValues()).some(Boolean),
   );
   const canWaitForMore =
     participants === remainingCapacity && participants < session.capacity && !session.waitlistEntry;
-  // A validation error stands under its field.
-  const hasNotice = error && error.code !== 'validation_failed';
   return (
     <>
       <ParticipantsPicker
@@ -65,12 +80,6 @@ export function BookingForm({ activity, session, attempt, onJoinWaitlist }) {
         pricePerPerson={attempt.pricePerPerson}
         currency={activity.currency}
         companyName={activity.company.name}
-      />
-      {hasNotice && <Notice {...describeError(attempt, activity.currency)} />}
-      <SubmitButton
-        label={error?.status === null ? 'Try again' : `Book ${formatCount(participants, 'place')}`}
-        loading={attempt.isPending}
-        onPress={attempt.submit}
       />
       {!hasContactFields && (
         <Button

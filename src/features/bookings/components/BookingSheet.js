@@ -5,57 +5,67 @@ import { SessionSummary } from '../../sessions/components/SessionSummary';
 import { useBookingAttempt } from '../useBookingAttempt';
 import { useContactForm } from '../useContactForm';
 import { BookingConfirmation } from './BookingConfirmation';
-import { BookingForm } from './BookingForm';
+import { BookingForm, BookingFormFooter } from './BookingForm';
 
-function BookingOutcome({ activity, session, attempt, onJoinWaitlist, onClose }) {
+/** Returns the sheet's `content`, and its `footer` if it has one, for the state of `attempt`. */
+function renderOutcome({ activity, session, attempt, onJoinWaitlist, onClose }) {
   function openBooking() {
     onClose();
     router.push(`/bookings/${attempt.booking?.id ?? session.bookingId}`);
   }
 
   if (attempt.booking) {
-    return (
-      <>
+    return {
+      content: (
         <BookingConfirmation activity={activity} session={session} booking={attempt.booking} />
+      ),
+      footer: (
         <Row>
           <Button fill label="Done" variant="muted" onPress={onClose} />
           <Button fill label="View trip" onPress={openBooking} />
         </Row>
-      </>
-    );
+      ),
+    };
   }
   if (attempt.error?.code === 'already_booked') {
-    return (
-      <EmptyCard
-        icon="check"
-        title="You've already booked this session"
-        message="To bring more or fewer people, change the party size of your trip."
-        actions={[{ label: 'View trip', disabled: !session.bookingId, onPress: openBooking }]}
-      />
-    );
+    return {
+      content: (
+        <EmptyCard
+          icon="check"
+          title="You've already booked this session"
+          message="To bring more or fewer people, change the party size of your trip."
+          actions={[{ label: 'View trip', disabled: !session.bookingId, onPress: openBooking }]}
+        />
+      ),
+    };
   }
   if (attempt.remainingCapacity === 0) {
-    return (
-      <EmptyCard
-        icon="users"
-        iconTone="warning"
-        title="This session just filled up"
-        message="Join the waitlist, and we'll tell you if places free up."
-        actions={[
-          { label: 'Join waitlist', onPress: onJoinWaitlist },
-          { label: 'Other dates', onPress: onClose },
-        ]}
-      />
-    );
+    return {
+      content: (
+        <EmptyCard
+          icon="users"
+          iconTone="warning"
+          title="This session just filled up"
+          message="Join the waitlist, and we'll tell you if places free up."
+          actions={[
+            { label: 'Join waitlist', onPress: onJoinWaitlist },
+            { label: 'Other dates', onPress: onClose },
+          ]}
+        />
+      ),
+    };
   }
-  return (
-    <BookingForm
-      activity={activity}
-      session={session}
-      attempt={attempt}
-      onJoinWaitlist={onJoinWaitlist}
-    />
-  );
+  return {
+    content: (
+      <BookingForm
+        activity={activity}
+        session={session}
+        attempt={attempt}
+        onJoinWaitlist={onJoinWaitlist}
+      />
+    ),
+    footer: <BookingFormFooter attempt={attempt} currency={activity.currency} />,
+  };
 }
 
 function OpenBookingSheet({
@@ -64,20 +74,22 @@ function OpenBookingSheet({
   selection: { sheetSession, openSheet, closeSheet },
 }) {
   const attempt = useBookingAttempt(activity, sheetSession, contactForm);
+  const { content, footer } = renderOutcome({
+    activity,
+    session: sheetSession,
+    attempt,
+    onJoinWaitlist: () => openSheet('waitlist'),
+    onClose: closeSheet,
+  });
   return (
     <ModalSheet
       isOpen
       title={attempt.booking ? "You're going" : 'Book places'}
+      footer={footer}
       onClose={closeSheet}
     >
       <SessionSummary session={sheetSession} />
-      <BookingOutcome
-        activity={activity}
-        session={sheetSession}
-        attempt={attempt}
-        onJoinWaitlist={() => openSheet('waitlist')}
-        onClose={closeSheet}
-      />
+      {content}
     </ModalSheet>
   );
 }

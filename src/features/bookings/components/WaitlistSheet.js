@@ -8,7 +8,7 @@ import { useJoinWaitlistMutation, useLeaveWaitlistMutation } from '../api';
 import { FIRST_TO_BOOK_RULE } from '../waitlist';
 import { ParticipantsPicker } from './ParticipantsPicker';
 
-function WaitlistForm({ session, onDone }) {
+function OpenWaitlistSheet({ session, onClose }) {
   const entry = session.waitlistEntry;
   const joinMutation = useJoinWaitlistMutation();
   const leaveMutation = useLeaveWaitlistMutation();
@@ -22,16 +22,29 @@ function WaitlistForm({ session, onDone }) {
   function handleJoined() {
     showToast("You're on the waitlist");
     promptForNotifications();
-    onDone();
+    onClose();
   }
 
   function handleLeft() {
     showToast("You've left the waitlist");
-    onDone();
+    onClose();
   }
 
-  return (
+  const footer = (
     <>
+      {error && <Notice tone="danger" message={error.message} />}
+      <SubmitButton
+        label={entry ? 'Save' : 'Notify me'}
+        disabled={participants === entry?.participants}
+        loading={joinMutation.isPending}
+        onPress={() =>
+          joinMutation.mutate({ sessionId: session.id, participants }, { onSuccess: handleJoined })
+        }
+      />
+    </>
+  );
+  return (
+    <ModalSheet isOpen title="Waitlist" footer={footer} onClose={onClose}>
       <SessionSummary session={session} />
       <ParticipantsPicker
         value={participants}
@@ -44,15 +57,6 @@ function WaitlistForm({ session, onDone }) {
         icon="bell"
         message={`We'll tell everyone waiting when there's room for their party. ${FIRST_TO_BOOK_RULE}`}
       />
-      {error && <Notice tone="danger" message={error.message} />}
-      <SubmitButton
-        label={entry ? 'Save' : 'Notify me'}
-        disabled={participants === entry?.participants}
-        loading={joinMutation.isPending}
-        onPress={() =>
-          joinMutation.mutate({ sessionId: session.id, participants }, { onSuccess: handleJoined })
-        }
-      />
       {entry && (
         <WriteButton
           label="Leave waitlist"
@@ -61,7 +65,7 @@ function WaitlistForm({ session, onDone }) {
           onPress={() => leaveMutation.mutate(entry.id, { onSuccess: handleLeft })}
         />
       )}
-    </>
+    </ModalSheet>
   );
 }
 
@@ -71,9 +75,6 @@ function WaitlistForm({ session, onDone }) {
  * @param {{ selection: import('../useSessionSelection').SessionSelection }} props
  */
 export function WaitlistSheet({ selection: { sheetName, sheetSession, closeSheet } }) {
-  return (
-    <ModalSheet isOpen={sheetName === 'waitlist'} title="Waitlist" onClose={closeSheet}>
-      <WaitlistForm session={sheetSession} onDone={closeSheet} />
-    </ModalSheet>
-  );
+  if (sheetName !== 'waitlist') return null;
+  return <OpenWaitlistSheet session={sheetSession} onClose={closeSheet} />;
 }

@@ -44,7 +44,17 @@ function SchedulePreview({ values, onEdit }) {
   );
 }
 
-function RespondForm({ cell, activities, onPostActivity, onClose }) {
+/**
+ * Answers a cell with a session on one of `activities`, which must not be empty.
+ *
+ * @param {{
+ *   cell: import('../api').Schemas['DemandCell'],
+ *   activities: import('../api').Schemas['ActivitySummary'][],
+ *   onPostActivity: () => void,
+ *   onClose: () => void,
+ * }} props
+ */
+export function RespondSheet({ cell, activities, onPostActivity, onClose }) {
   const [activity, setActivity] = useState(activities[0]);
   const [isEditing, setIsEditing] = useState(false);
   const mutation = useCreateSessionMutation();
@@ -71,8 +81,14 @@ function RespondForm({ cell, activities, onPostActivity, onClose }) {
     ),
   );
 
-  return (
+  const footer = (
     <>
+      <FormError control={form.control} />
+      <SubmitButton label="Add session" loading={mutation.isPending} onPress={addSession} />
+    </>
+  );
+  return (
+    <ModalSheet isOpen title="Respond" footer={footer} onClose={onClose}>
       <DemandBanner cell={cell} />
       <ActivityChoice activities={activities} value={activity} onChange={setActivity} />
       {isEditing ? (
@@ -81,27 +97,7 @@ function RespondForm({ cell, activities, onPostActivity, onClose }) {
         <SchedulePreview values={values} onEdit={() => setIsEditing(true)} />
       )}
       <CoverageNotice cell={cell} date={values.date} />
-      <FormError control={form.control} />
-      <SubmitButton label="Add session" loading={mutation.isPending} onPress={addSession} />
       <Button variant="muted" label="Post a new activity instead" onPress={onPostActivity} />
-    </>
-  );
-}
-
-/**
- * Answers a cell with a session on one of `activities`, which must not be empty.
- *
- * @param {{
- *   cell: import('../api').Schemas['DemandCell'],
- *   activities: import('../api').Schemas['ActivitySummary'][],
- *   onPostActivity: () => void,
- *   onClose: () => void,
- * }} props
- */
-export function RespondSheet(props) {
-  return (
-    <ModalSheet isOpen title="Respond" onClose={props.onClose}>
-      <RespondForm {...props} />
     </ModalSheet>
   );
 }

@@ -122,14 +122,15 @@ export function DemandScreen() {
         onClose={closeSheet}
         onSelect={filters.selectTown}
       />
-      <DateRangeSheet
-        isOpen={openSheet === 'dates'}
-        onClose={closeSheet}
-        range={filters.range}
-        onChange={filters.selectRange}
-        clearLabel="Any date"
-        minDate={getToday()}
-      />
+      {openSheet === 'dates' && (
+        <DateRangeSheet
+          onClose={closeSheet}
+          range={filters.range}
+          onChange={filters.selectRange}
+          clearLabel="Any date"
+          minDate={getToday()}
+        />
+      )}
       {sheetProps && <RespondSheet {...sheetProps} />}
     </ListScreen>
   );

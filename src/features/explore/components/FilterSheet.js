@@ -23,7 +23,8 @@ function listDateShortcuts(today) {
   ];
 }
 
-function FilterForm({ search, onClose }) {
+/** Edits the radius and the date range; the search changes only when they are applied. */
+export function FilterSheet({ search, onClose }) {
   const today = getToday();
   const [radiusKm, setRadiusKm] = useState(search.radiusKm);
   const [range, setRange] = useState(search.dateRange);
@@ -34,8 +35,14 @@ function FilterForm({ search, onClose }) {
   }
 
   const dateRange = range && { from: range.from, to: range.to ?? range.from };
+  const footer = (
+    <Row>
+      <Button variant="muted" label="Reset" onPress={() => applyFilters(DEFAULT_FILTERS)} />
+      <Button fill label="Show activities" onPress={() => applyFilters({ radiusKm, dateRange })} />
+    </Row>
+  );
   return (
-    <>
+    <ModalSheet isOpen title="Filters" footer={footer} onClose={onClose}>
       <Field label="Distance">
         <SegmentedControl
           label="Distance"
@@ -61,23 +68,6 @@ function FilterForm({ search, onClose }) {
           onSelectDate={(date) => setRange(extendDateRange(range, date))}
         />
       </Field>
-      <Row>
-        <Button variant="muted" label="Reset" onPress={() => applyFilters(DEFAULT_FILTERS)} />
-        <Button
-          fill
-          label="Show activities"
-          onPress={() => applyFilters({ radiusKm, dateRange })}
-        />
-      </Row>
-    </>
-  );
-}
-
-/** Edits the radius and the date range; the search changes only when they are applied. */
-export function FilterSheet({ isOpen, search, onClose }) {
-  return (
-    <ModalSheet isOpen={isOpen} title="Filters" onClose={onClose}>
-      <FilterForm search={search} onClose={onClose} />
     </ModalSheet>
   );
 }

@@ -65,7 +65,7 @@ function ExploreSearch({ deviceLocation, centerOnDevice, centerOnPoint, centerOn
         onClose={closeSheet}
         onSelect={(town) => centerOnTown(town).then(reframeMap)}
       />
-      <FilterSheet isOpen={openSheet === 'filters'} search={search} onClose={closeSheet} />
+      {openSheet === 'filters' && <FilterSheet search={search} onClose={closeSheet} />}
       <ModalSheet isOpen={openSheet === 'location'} title="Your location" onClose={closeSheet}>
         {prompt}
       </ModalSheet>
