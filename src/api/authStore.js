@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 const NO_CREDENTIALS = { token: null, userId: null, role: null, companyId: null };
+const INITIAL_STATE = { ...NO_CREDENTIALS, hasLoggedIn: false, logoutReason: null };
 
 /**
  * The token and the identity that it is bound to, which never changes. Everything else about the
@@ -10,7 +11,7 @@ const NO_CREDENTIALS = { token: null, userId: null, role: null, companyId: null 
  * `hasLoggedIn` skips onboarding on a device that has had an account.
  */
 export const useAuthStore = create(
-  persist(() => ({ ...NO_CREDENTIALS, hasLoggedIn: false, logoutReason: null }), {
+  persist(() => INITIAL_STATE, {
     name: 'auth',
     storage: createJSONStorage(() => AsyncStorage),
     partialize: ({ logoutReason, ...persistedState }) => persistedState,
@@ -37,4 +38,9 @@ export function setToken(token) {
 /** Ends the login on this device. Each holder of user data reacts to `userId` becoming null. */
 export function clearCredentials(logoutReason = null) {
   useAuthStore.setState({ ...NO_CREDENTIALS, hasLoggedIn: true, logoutReason });
+}
+
+/** Ends the login of a deleted account, which leads to onboarding instead of Login. */
+export function resetAuthStore() {
+  useAuthStore.setState(INITIAL_STATE);
 }

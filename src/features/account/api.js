@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { clearCredentials, setToken } from '../../api/authStore';
+import { resetAuthStore, setToken } from '../../api/authStore';
 import { api, fetchJson } from '../../api/client';
 import { queryKeys } from '../../api/queryKeys';
 
@@ -44,6 +44,6 @@ export function useDeleteAccountMutation() {
   return useMutation({
     /** @param {Schemas['DeleteAccountRequest']} body */
     mutationFn: (body) => api.delete('/me', { data: body }),
-    onSuccess: () => clearCredentials(),
+    onSuccess: resetAuthStore,
   });
 }
