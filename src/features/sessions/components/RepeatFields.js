@@ -12,6 +12,7 @@ import {
   Switch,
   Text,
   Touchable,
+  useIsNarrowScreen,
 } from '../../../components/ui';
 import { getToday, getWeekRange, shiftDate } from '../../../lib/calendarDates';
 import { formatLocalTime, formatShortDate, formatWeekday } from '../../../lib/dates';
@@ -23,6 +24,7 @@ import { getDefaultRepeatRule, WEEKDAYS } from '../repeat';
 const SWITCH_LABEL = 'Repeat weekly';
 
 function WeekdayCheckbox({ date, isSelected, onToggle }) {
+  const isNarrow = useIsNarrowScreen();
   return (
     <Touchable
       repeatable
@@ -30,7 +32,11 @@ function WeekdayCheckbox({ date, isSelected, onToggle }) {
       aria-label={formatWeekday(date, 'long')}
       aria-checked={isSelected}
       onPress={onToggle}
-      style={[styles.weekday, isSelected && styles.selectedWeekday]}
+      style={[
+        styles.weekday,
+        isNarrow ? styles.inTwoRows : styles.inOneRow,
+        isSelected && styles.selectedWeekday,
+      ]}
     >
       <Text
         variant="caption"
@@ -51,7 +57,7 @@ function WeekdaysField({ control }) {
 
   return (
     <Field label="Days" error={fieldState.error?.message}>
-      <Row gap="xs">
+      <Row wrap gap="xs">
         {WEEKDAYS.map((weekday, index) => (
           <WeekdayCheckbox
             key={weekday}
@@ -125,12 +131,14 @@ export function RepeatFields({ form, dates }) {
 
 const styles = StyleSheet.create({
   weekday: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     borderRadius: radii.input,
     backgroundColor: colors.surface,
   },
+  inOneRow: { flex: 1 },
+  // Seven touch targets do not fit across a narrow screen.
+  inTwoRows: { width: '23.5%' },
   selectedWeekday: { backgroundColor: colors.surfaceInverse },
 });
