@@ -20,13 +20,13 @@ async function openStorefrontEditor() {
   return organizer;
 }
 
-test("set-up takes the phone's currency and turns the tab into the storefront", async () => {
+test("set-up takes the phone's currency and leads to the next first step", async () => {
   const organizer = await registerOrganizer({ currency: null });
   await renderApp({ account: organizer, path: '/company' });
 
   await press('Finish set-up');
 
-  expect(await screen.findByRole('button', { name: 'Edit storefront' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Post activity' })).toBeOnTheScreen();
   expect((await fetchCompany(organizer)).currency).toBe('GBP');
 });
 

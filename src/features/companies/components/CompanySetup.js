@@ -1,11 +1,19 @@
+import { router } from 'expo-router';
+
 import { showToast, SubmitButton, TabFormScreen, Text } from '../../../components/ui';
 import { SettingsButton } from '../../profile/components/SettingsButton';
 import { useStorefrontForm } from '../useStorefrontForm';
 import { StorefrontFields } from './StorefrontFields';
 
+function handleSaved() {
+  showToast('Your company is ready');
+  // The Dashboard offers the next of the first steps.
+  router.navigate('/dashboard');
+}
+
 /** The Company tab of a company that has no currency yet. */
 export function CompanySetup({ company }) {
-  const storefront = useStorefrontForm(company, () => showToast('Your company is ready'));
+  const storefront = useStorefrontForm(company, handleSaved);
   return (
     <TabFormScreen
       eyebrow="Welcome"
