@@ -37,7 +37,7 @@ test('a phone number can be added to a trip after booking', async () => {
   await openBooking(fixture);
 
   await press(/^Phone and note/);
-  await fillFields({ 'Phone (optional)': '912 34 567' });
+  await fillFields({ Phone: '912 34 567' });
   await press('Save');
 
   expect(await screen.findByText('912 34 567')).toBeOnTheScreen();

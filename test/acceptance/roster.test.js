@@ -20,7 +20,7 @@ test('a note and a phone number from the booking sheet reach the roster, which c
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const fixture = await createBookingFixture();
   await openContactFields(fixture);
-  await fillFields({ 'Phone (optional)': '+47 912 34 567', 'Note (optional)': 'Nut allergy' });
+  await fillFields({ Phone: '+47 912 34 567', Note: 'Nut allergy' });
   await press('Book 1 place');
   await screen.findByText('1 place confirmed');
 
@@ -33,7 +33,7 @@ test('a note and a phone number from the booking sheet reach the roster, which c
 
 test('an invalid phone number is refused under its field and the note is kept', async () => {
   await openContactFields(await createBookingFixture());
-  await fillFields({ 'Phone (optional)': '123', 'Note (optional)': 'Nut allergy' });
+  await fillFields({ Phone: '123', Note: 'Nut allergy' });
 
   await press('Book 1 place');
 

@@ -97,7 +97,7 @@ test('the selected sessions of a day are cancelled with one reason', async () =>
   await press('Select all');
   await press(/0 of 9 filled/, 'checkbox');
   await press('Cancel 2 sessions');
-  await fillFields({ 'Reason (optional)': 'Storms.' });
+  await fillFields({ Reason: 'Storms.' });
   await press('Yes, cancel');
 
   await screen.findByRole('tab', { name: /^Calendar/ });

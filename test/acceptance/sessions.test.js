@@ -96,7 +96,7 @@ test('cancelling a session states the consequence and passes the reason on', asy
 
   await press('Cancel session');
   expect(await screen.findByText(/1 booking will be cancelled/)).toBeOnTheScreen();
-  await fillFields({ 'Reason (optional)': 'Storms.' });
+  await fillFields({ Reason: 'Storms.' });
   await press('Yes, cancel');
 
   await screen.findByText('You cancelled this session');

@@ -45,7 +45,7 @@ scene('opening', async ({ app, capture, seed }) => {
   await app.press('Book');
   await capture('sheet');
   await app.press('Add a phone number or note');
-  await app.fill('Phone (optional)', '123');
+  await app.fill('Phone', '123');
   await app.press('Book 2 places');
   await capture('invalid phone');
 });

@@ -7,18 +7,19 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 /**
- * A label above any input, with its error or hint below. `fill` shares a Row with other fields.
+ * A label and its `note` above any input, with the error or hint below. `fill` shares a Row with
+ * other fields.
  *
  * @param {{
  *   label?: string,
  *   error?: string,
  *   hint?: string,
- *   counter?: string,
+ *   note?: string,
  *   fill?: boolean,
  *   children: import('react').ReactNode,
  * }} props
  */
-export function Field({ label, error, hint, counter, fill, children }) {
+export function Field({ label, error, hint, note, fill, children }) {
   return (
     <View style={[styles.field, fill && styles.fill]}>
       {label && (
@@ -26,7 +27,7 @@ export function Field({ label, error, hint, counter, fill, children }) {
           <Text variant="label" style={styles.label}>
             {label}
           </Text>
-          {counter && <Text variant="caption">{counter}</Text>}
+          {note && <Text variant="caption">{note}</Text>}
         </Row>
       )}
       {children}

@@ -19,6 +19,7 @@ const FOCUS_NEXT_PROPS = {
  *   control: import('react-hook-form').Control,
  *   name: string,
  *   hint?: string,
+ *   isOptional?: boolean,
  *   maxLength?: number,
  *   fill?: boolean,
  * }} TextFieldProps
@@ -30,16 +31,26 @@ const FOCUS_NEXT_PROPS = {
  *
  * @param {TextFieldProps} props
  */
-export function TextField({ control, name, label, hint, maxLength, fill, ...inputProps }) {
+export function TextField({
+  control,
+  name,
+  label,
+  hint,
+  isOptional,
+  maxLength,
+  fill,
+  ...inputProps
+}) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
   const text = String(value ?? '');
   const counter = maxLength && `${countCodePoints(text.trim())} / ${maxLength}`;
+  const note = isOptional && text === '' ? 'Optional' : counter;
 
   return (
-    <Field label={label} error={error?.message} hint={hint} counter={counter} fill={fill}>
+    <Field label={label} error={error?.message} hint={hint} note={note} fill={fill}>
       <Input
         ref={ref}
         label={label}

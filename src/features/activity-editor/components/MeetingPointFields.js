@@ -91,8 +91,9 @@ export function MeetingPointFields({ form: { control, setValue } }) {
             multiline
             control={control}
             name="meetingInstructions"
+            isOptional
             label="How to find you"
-            placeholder="Optional: look for the green van by the gate"
+            placeholder="Look for the green van by the gate"
             maxLength={ACTIVITY_LIMITS.meetingInstructions.maxLength}
           />
         </>

@@ -77,8 +77,9 @@ export function AvailabilityForm({ title, availabilityId, defaultValues, onSaved
         multiline
         control={form.control}
         name="note"
+        isOptional
         label="Private note"
-        placeholder="Optional, and only for you"
+        placeholder="Only you see this"
         maxLength={NOTE_MAX_LENGTH}
       />
       <Notice icon="eye-off" message={PRIVACY_STATEMENT} />

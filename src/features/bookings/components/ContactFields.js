@@ -8,7 +8,8 @@ export function ContactFields({ control }) {
       <TextField
         control={control}
         name="phone"
-        label="Phone (optional)"
+        isOptional
+        label="Phone"
         placeholder="With country code"
         inputMode="tel"
         autoComplete="tel"
@@ -18,7 +19,8 @@ export function ContactFields({ control }) {
         multiline
         control={control}
         name="note"
-        label="Note (optional)"
+        isOptional
+        label="Note"
         placeholder="For example, allergies or children's ages"
         hint="Only the organizer sees these."
         maxLength={CONTACT_LIMITS.note.maxLength}

@@ -53,8 +53,9 @@ export function StorefrontFields({ storefront }) {
       <TextField
         control={control}
         name="contactEmail"
+        isOptional
         label="Contact email"
-        hint="Optional. Shown on your storefront and on guests' trips."
+        hint="Shown on your storefront and on guests' trips."
         placeholder="hello@example.com"
         inputMode="email"
         autoCapitalize="none"
@@ -66,6 +67,7 @@ export function StorefrontFields({ storefront }) {
         multiline
         control={control}
         name="about"
+        isOptional
         label="About"
         placeholder="Who you are, and where you take people"
         maxLength={STOREFRONT_LIMITS.about.maxLength}

@@ -56,9 +56,10 @@ export function ReportScreen() {
         multiline
         control={form.control}
         name="details"
+        isOptional
         label="Details"
         placeholder="What should we know?"
-        hint="Optional. Only Wildweek sees your report and who sent it."
+        hint="Only Wildweek sees your report and who sent it."
         maxLength={limits.details.maxLength}
       />
     </FormScreen>

@@ -71,9 +71,10 @@ export function ReviewForm({ booking }) {
         multiline
         control={form.control}
         name="text"
+        isOptional
         label="Your review"
         placeholder="What should the next guest know?"
-        hint="Optional. Others see it with your name and photo."
+        hint="Others see it with your name and photo."
         maxLength={limits.text.maxLength}
       />
       {review && (

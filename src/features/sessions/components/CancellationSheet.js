@@ -52,7 +52,8 @@ export function CancellationSheet({
           multiline
           control={form.control}
           name="reason"
-          label="Reason (optional)"
+          isOptional
+          label="Reason"
           placeholder="For example, a storm warning"
           hint="Your guests will see this."
           maxLength={CANCELLATION_REASON_LIMITS.maxLength}
