@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { createBookingFixture, registerAdventurer } from '../support/builders';
+import {
+  createBooking,
+  createBookingFixture,
+  createSession,
+  getDateInDays,
+  registerAdventurer,
+} from '../support/builders';
 import { fillFields, press } from '../support/interactions';
-import { goOffline } from '../support/network';
+import { dropResponses, goOffline } from '../support/network';
 import { renderApp, restartApp, waitUntilStored } from '../support/renderApp';
 
 function openRoster({ organizer, session }) {
@@ -53,6 +59,39 @@ test('the roster is shared as CSV, also offline', async () => {
 
   const [{ content }] = platform.shareFile.mock.lastCall;
   expect(content).toContain(`"Maya Keller",1,"'+47 912 34 567","'=1+1",45,"EUR"`);
+});
+
+test('offline, a roster shows a booking that was prefetched after its last opening', async () => {
+  const { organizer, activity } = await createBookingFixture();
+  const session = await createSession(organizer, activity, {
+    localStart: `${getDateInDays(1)}T12:00`,
+  });
+  const app = await openRoster({ organizer, session });
+  await waitUntilStored(`detail\\",\\"${session.id}`);
+  await createBooking(await registerAdventurer({ displayName: 'Ola Berg' }), session);
+  await restartApp(app);
+  await waitUntilStored('Ola Berg');
+  await goOffline();
+
+  await restartApp(app, { path: `/sessions/${session.id}` });
+
+  expect(await screen.findByText('Ola Berg')).toBeOnTheScreen();
+});
+
+test('a note that is added before the retry of a timed-out booking is saved', async () => {
+  const fixture = await createBookingFixture();
+  await openContactFields(fixture);
+  const restoreResponses = dropResponses('POST /bookings');
+  await press('Book 1 place');
+  await screen.findByText(/You won't be booked twice/);
+  restoreResponses();
+
+  await fillFields({ Note: 'Nut allergy' });
+  await press('Try again');
+  await screen.findByText('1 place confirmed');
+
+  const { roster } = await fixture.organizer.api.get(`/sessions/${fixture.session.id}`);
+  expect(roster.map(({ note }) => note)).toContain('Nut allergy');
 });
 
 test('an announcement from the roster is readable on the trip after an offline cold start', async () => {

@@ -1,11 +1,11 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
-import { api, fetchJson } from '../../api/client';
-import { findCachedItem } from '../../api/findCachedItem';
+import { api } from '../../api/client';
 import { queryKeys } from '../../api/queryKeys';
 import { useAllPages } from '../../api/useAllPages';
 import { useIdempotencyHeaders } from '../../api/useIdempotencyHeaders';
 import { useInvalidate } from '../../api/useInvalidate';
+import { useItemQuery } from '../../api/useItemQuery';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
@@ -24,18 +24,13 @@ export function useBookingsQuery(filter) {
   return usePagedQuery({ queryKey: [...LISTS_KEY, filter], path: '/bookings', params: filter });
 }
 
-/**
- * Starts from the copy in a cached list, so that a booking opens at once, and also offline.
- *
- * @returns {import('@tanstack/react-query').UseQueryResult<BookingDetails>}
- */
+/** @returns {import('@tanstack/react-query').UseQueryResult<BookingDetails>} */
 export function useBookingQuery(bookingId) {
-  const queryClient = useQueryClient();
-  return useQuery({
+  return useItemQuery({
     queryKey: [...queryKeys.bookings, 'detail', bookingId],
-    queryFn: () => fetchJson(`/bookings/${bookingId}`),
-    staleTime: 0,
-    ...findCachedItem(queryClient, LISTS_KEY, bookingId),
+    path: `/bookings/${bookingId}`,
+    listKey: LISTS_KEY,
+    id: bookingId,
   });
 }
 
@@ -57,11 +52,22 @@ function useInvalidateBookings() {
   );
 }
 
+/** @param {Schemas['UpdateContactRequest']} request */
+async function updateContact(bookingId, request) {
+  return (await api.put(`/bookings/${bookingId}/contact`, request)).data;
+}
+
 export function useCreateBookingMutation() {
   const headers = useIdempotencyHeaders();
   return useMutation({
     /** @param {Schemas['CreateBookingRequest']} request */
-    mutationFn: async (request) => (await api.post('/bookings', request, { headers })).data,
+    async mutationFn(request) {
+      const booking = (await api.post('/bookings', request, { headers })).data;
+      // A retry is answered with the first booking, which lacks what the user has typed since.
+      const { phone, note } = request;
+      const hasSameContact = (booking.phone ?? '') === phone && (booking.note ?? '') === note;
+      return hasSameContact ? booking : updateContact(booking.id, { phone, note });
+    },
     onSettled: useInvalidateBookings(),
   });
 }
@@ -76,8 +82,7 @@ export function useUpdateBookingMutation(bookingId) {
 
 export function useUpdateContactMutation(bookingId) {
   return useMutation({
-    /** @param {Schemas['UpdateContactRequest']} request */
-    mutationFn: async (request) => (await api.put(`/bookings/${bookingId}/contact`, request)).data,
+    mutationFn: (request) => updateContact(bookingId, request),
     onSettled: useInvalidate(queryKeys.bookings),
   });
 }

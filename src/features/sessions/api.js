@@ -1,11 +1,11 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { api, fetchJson } from '../../api/client';
-import { findCachedItem } from '../../api/findCachedItem';
 import { queryKeys } from '../../api/queryKeys';
 import { useAllPages } from '../../api/useAllPages';
 import { useIdempotencyHeaders } from '../../api/useIdempotencyHeaders';
 import { useInvalidate } from '../../api/useInvalidate';
+import { useItemQuery } from '../../api/useItemQuery';
 import { usePagedQuery } from '../../api/usePagedQuery';
 import { getToday, getWeekRange, shiftDate } from '../../lib/calendarDates';
 
@@ -46,12 +46,11 @@ export function usePrefetchedSchedule() {
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<SessionWithRoster>} */
 export function useSessionQuery(sessionId) {
-  const queryClient = useQueryClient();
-  return useQuery({
+  return useItemQuery({
     queryKey: [...queryKeys.sessions, 'detail', sessionId],
-    queryFn: () => fetchJson(`/sessions/${sessionId}`),
-    staleTime: 0,
-    ...findCachedItem(queryClient, ROSTERS_KEY, sessionId),
+    path: `/sessions/${sessionId}`,
+    listKey: ROSTERS_KEY,
+    id: sessionId,
   });
 }
 
@@ -97,7 +96,7 @@ export function useSendAnnouncementMutation(sessionId) {
     /** @param {Schemas['SendAnnouncementRequest']} request */
     mutationFn: async (request) =>
       (await api.post(`/sessions/${sessionId}/announcements`, request)).data,
-    onSuccess: useInvalidate(queryKeys.sessions),
+    onSettled: useInvalidate(queryKeys.sessions),
   });
 }
 
