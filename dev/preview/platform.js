@@ -28,4 +28,5 @@ export const previewPlatform = {
   DateTimePicker: PreviewDateTimePicker,
   addCalendarEvent,
   shareFile,
+  deleteSharedFiles() {},
 };

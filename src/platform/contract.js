@@ -14,6 +14,7 @@
  * @property {(event: CalendarEvent) => Promise<void>} addCalendarEvent Opens the system's event
  *   form, prefilled. Rejects when the form cannot be opened.
  * @property {(file: SharedFile) => Promise<void>} shareFile Opens the system's share sheet.
+ * @property {() => void} deleteSharedFiles Deletes what `shareFile` has written to the phone.
  */
 
 /** @typedef {{ lat: number, lng: number }} Coordinates */

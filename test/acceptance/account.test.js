@@ -86,6 +86,14 @@ test('logging out works offline', async () => {
   await waitFor(async () => expect(await readStorage()).not.toContain(account.user.id));
 });
 
+test('logging out deletes the files that were shared', async () => {
+  const { platform } = await renderApp({ account: await registerOrganizer(), path: '/settings' });
+
+  await logOutFromSettings();
+
+  await waitFor(() => expect(platform.deleteSharedFiles).toHaveBeenCalledTimes(1));
+});
+
 test('the next account on the phone sees nothing of the last one', async () => {
   const { adventurer, activity } = await createBookingFixture();
   const nextAccount = await registerAdventurer({ displayName: 'Noor Haddad' });

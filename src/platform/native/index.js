@@ -7,7 +7,7 @@ import { createMapService } from './map';
 import { createNotificationService } from './notifications';
 import { Pager } from './Pager';
 import { createUploadPart, pickPhotos, scaleToJpeg } from './photos';
-import { shareFile } from './sharing';
+import { deleteSharedFiles, shareFile } from './sharing';
 
 export { defineBackgroundTask } from './backgroundTask';
 
@@ -27,5 +27,6 @@ export function createNativePlatform({ apiUrl, mapboxToken }) {
     DateTimePicker,
     addCalendarEvent,
     shareFile,
+    deleteSharedFiles,
   };
 }

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { shareFile } from './sharing';
+import { deleteSharedFiles, shareFile } from './sharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -20,4 +20,12 @@ test('a slash in the file name does not select a directory', async () => {
   await shareFile({ fileName: 'hike/swim.csv', mimeType: 'text/csv', content: '' });
 
   expect(getSharedFile().name).toBe('hike-swim.csv');
+});
+
+test('deleteSharedFiles removes a shared file', async () => {
+  await shareFile({ fileName: 'roster.csv', mimeType: 'text/csv', content: 'Ana Pérez' });
+
+  deleteSharedFiles();
+
+  expect(getSharedFile().exists).toBe(false);
 });

@@ -24,6 +24,7 @@ export function createFakePlatform(overrides) {
     DateTimePicker: FakeDateTimePicker,
     addCalendarEvent: jest.fn(async () => {}),
     shareFile: jest.fn(async () => {}),
+    deleteSharedFiles: jest.fn(),
     ...overrides,
   };
 }
