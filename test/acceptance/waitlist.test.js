@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { createBookingFixture, registerAdventurer } from '../support/builders';
+import {
+  createBookingFixture,
+  createSession,
+  getDateInDays,
+  registerAdventurer,
+} from '../support/builders';
 import { press } from '../support/interactions';
+import { failRequests } from '../support/network';
 import { renderApp } from '../support/renderApp';
 
 /** A session of 4 places, of which another Adventurer holds `bookedCount`. */
@@ -72,4 +78,28 @@ test('an entry is found on Profile and can be left', async () => {
 
   expect(await screen.findByText('Fully booked')).toBeOnTheScreen();
   expect(await fetchEntries(listing)).toEqual([]);
+});
+
+test('an activity opens on the awaited session, not on an earlier bookable one', async () => {
+  const listing = await createListing(4);
+  const { account, organizer, activity } = listing;
+  await createSession(organizer, activity, { localStart: `${getDateInDays(2)}T09:00` });
+  await joinWaitlist(listing, 2);
+
+  await renderApp({ account, path: `/activities/${activity.id}` });
+
+  expect(await screen.findByRole('button', { name: 'Change or leave' })).toBeOnTheScreen();
+});
+
+test('entries that fail to load can be retried on Profile', async () => {
+  const listing = await createListing(4);
+  await joinWaitlist(listing, 2);
+  const restoreRequests = failRequests('GET /waitlist', { status: 429 });
+  await renderApp({ account: listing.account, path: '/profile' });
+  await screen.findByText(/couldn't load your waitlists/);
+  restoreRequests();
+
+  await press('Retry');
+
+  expect(await screen.findByText('Dawn Ridge Hike')).toBeOnTheScreen();
 });

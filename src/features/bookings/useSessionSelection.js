@@ -37,8 +37,8 @@ function useSessionsWithEntries(activityId, sessionId, canBook) {
 
 /**
  * The state that the session list, booking bar and sheets of one activity share. Until the user, or
- * `sessionId`, picks a session, the first with room for the user's waiting party is selected, or
- * else the first bookable one.
+ * `sessionId`, picks a session, one that the user waits for is selected, preferably with room for
+ * the party, or else the first bookable one.
  *
  * @param {string} activityId
  * @param {{ sessionId?: string, book?: string | boolean }} [routeParams] `book` opens the booking
@@ -54,6 +54,7 @@ export function useSessionSelection(activityId, { sessionId, book } = {}) {
   const session =
     sessions.find(({ id }) => id === selectedId) ??
     sessions.find(hasRoomForWaitingParty) ??
+    sessions.find(({ waitlistEntry }) => waitlistEntry) ??
     sessions.find(isBookable) ??
     sessions[0];
   // A sheet follows refreshes of its session, and keeps it if it drops out of the list.
