@@ -7,6 +7,7 @@ use super::gazetteer::{Region, Town};
 use super::name_index::{NameMatch, find_name_matches, normalize_name};
 
 const MAX_RESULT_COUNT: usize = 10;
+const LEADING_WHOLE_NAME_COUNT: usize = 3;
 
 /// Finds towns by a name or its beginning, optionally followed by a region or a country:
 /// `berg`, `Bergen, Norway`, `bergen vestland`.
@@ -31,16 +32,24 @@ fn split_words(text: &str) -> Vec<String> {
         .collect()
 }
 
-/// Ranks whole names above partial ones, primary names above alternate ones, then by population.
+/// A few whole names lead, primary ones first. The other towns follow by population, so that the
+/// villages named Berg do not crowd out Bergen. Partial alternate names come last.
 fn find_towns(prefix: &str, qualifiers: &[String]) -> Vec<&'static Town> {
     let mut matches: Vec<NameMatch> = find_name_matches(prefix).collect();
     matches.sort_by_key(|name_match| {
         let population = Reverse(name_match.town.population);
-        (name_match.is_partial, name_match.is_alternate, population)
+        (name_match.is_partial && name_match.is_alternate, population)
     });
+    let mut leading_matches: Vec<&NameMatch> = matches
+        .iter()
+        .filter(|name_match| !name_match.is_partial)
+        .filter(|name_match| matches_qualifiers(&name_match.town.region, qualifiers))
+        .collect();
+    leading_matches.sort_by_key(|name_match| name_match.is_alternate);
+    leading_matches.truncate(LEADING_WHOLE_NAME_COUNT);
 
     let mut towns: Vec<&Town> = Vec::new();
-    for NameMatch { town, .. } in matches {
+    for &NameMatch { town, .. } in leading_matches.into_iter().chain(&matches) {
         let is_duplicate = towns.iter().any(|listed| ptr::eq(*listed, town));
         if !is_duplicate && matches_qualifiers(&town.region, qualifiers) {
             towns.push(town);
@@ -114,6 +123,11 @@ mod tests {
     #[test]
     fn whole_name_ranks_above_a_larger_town_that_begins_with_it() {
         assert_eq!(search_labels("voss")[0], "Voss, NO");
+    }
+
+    #[test]
+    fn large_town_is_listed_although_many_villages_have_the_whole_name() {
+        assert!(search_labels("berg").contains(&"Bergen, NO".to_owned()));
     }
 
     #[test]
