@@ -910,7 +910,8 @@ export interface paths {
         put?: never;
         /**
          * Send a message to everyone who is booked on an own session, until it ends.
-         * @description The limits per session are 5 an hour and 20 in all. Repeating the latest text sends nothing.
+         * @description The limits per session are 5 an hour and 20 in all. Repeating the latest text within 10 minutes
+         *     sends nothing.
          */
         post: operations["send_announcement"];
         delete?: never;
@@ -2205,15 +2206,15 @@ export interface components {
             stars: number;
         };
         Statistics: {
-            /** Format: int64 */
-            followCount: number;
-            /** Format: int64 */
-            reviewCount: number;
             /**
              * Format: int64
              * @description Confirmed and completed bookings.
              */
-            tripCount: number;
+            bookingCount: number;
+            /** Format: int64 */
+            followCount: number;
+            /** Format: int64 */
+            reviewCount: number;
         };
         /** @description An absent field keeps its value. */
         UpdateActivityRequest: {
@@ -2330,13 +2331,13 @@ export interface components {
             session: components["schemas"]["Session"];
         };
         WaitlistSize: {
-            /** Format: int64 */
-            partyCount: number;
             /**
              * Format: int64
              * @description The sum of the party sizes.
              */
-            placeCount: number;
+            participantCount: number;
+            /** Format: int64 */
+            partyCount: number;
         };
         /** @description Seats in the week of `today`, Monday to Sunday. */
         WeekOccupancy: {

@@ -11,7 +11,7 @@ use crate::state::AppState;
 #[serde(rename_all = "camelCase")]
 pub struct Statistics {
     /// Confirmed and completed bookings.
-    trip_count: i64,
+    booking_count: i64,
     review_count: i64,
     follow_count: i64,
 }
@@ -26,7 +26,7 @@ pub async fn get_statistics(
     let statistics = sqlx::query_as!(
         Statistics,
         r#"SELECT
-               (SELECT count(*) FROM bookings WHERE user_id = $1 AND status <> 'cancelled') AS "trip_count!",
+               (SELECT count(*) FROM bookings WHERE user_id = $1 AND status <> 'cancelled') AS "booking_count!",
                (SELECT count(*) FROM reviews WHERE user_id = $1) AS "review_count!",
                (SELECT count(*) FROM follows JOIN companies ON companies.id = company_id
                 WHERE user_id = $1 AND NOT is_hidden) AS "follow_count!""#,

@@ -22,7 +22,7 @@ pub struct WaitlistEntry {
 pub struct WaitlistSize {
     party_count: i64,
     /// The sum of the party sizes.
-    place_count: i64,
+    participant_count: i64,
 }
 
 /// Returns the id of the user's entry for the session.
@@ -74,7 +74,7 @@ pub async fn fetch_waitlist_sizes(
     session_ids: &[Uuid],
 ) -> sqlx::Result<HashMap<Uuid, WaitlistSize>> {
     let rows = sqlx::query!(
-        r#"SELECT session_id, count(*) AS "party_count!", sum(participants) AS "place_count!"
+        r#"SELECT session_id, count(*) AS "party_count!", sum(participants) AS "participant_count!"
            FROM waitlist_entries WHERE session_id = ANY($1) GROUP BY session_id"#,
         session_ids,
     )
@@ -83,7 +83,7 @@ pub async fn fetch_waitlist_sizes(
     let sizes = rows.into_iter().map(|row| {
         let size = WaitlistSize {
             party_count: row.party_count,
-            place_count: row.place_count,
+            participant_count: row.participant_count,
         };
         (row.session_id, size)
     });

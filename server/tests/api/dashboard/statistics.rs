@@ -28,7 +28,7 @@ async fn statistics_count_bookings_reviews_and_follows() {
 
     assert_eq!(
         statistics,
-        json!({ "tripCount": 2, "reviewCount": 1, "followCount": 1 })
+        json!({ "bookingCount": 2, "reviewCount": 1, "followCount": 1 })
     );
 }
 
@@ -51,5 +51,5 @@ async fn cancelled_booking_is_not_counted() {
 
     let statistics = adventurer.get("/me/statistics").await.expect_status(200);
 
-    assert_eq!(statistics["tripCount"], 0);
+    assert_eq!(statistics["bookingCount"], 0);
 }

@@ -149,6 +149,6 @@ async fn roster_counts_the_waiting_parties_and_places() {
 
     assert_eq!(
         session["waitlist"],
-        json!({ "partyCount": 2, "placeCount": 5 })
+        json!({ "partyCount": 2, "participantCount": 5 })
     );
 }

@@ -7,10 +7,10 @@ import { SettingsButton } from './SettingsButton';
 const AVATAR_SIZE = 68;
 const MAX_LARGE_NAME_LENGTH = 20;
 
-function formatStatistics({ tripCount, reviewCount, followCount }) {
-  if (tripCount + reviewCount + followCount === 0) return 'Adventurer';
+function formatStatistics({ bookingCount, reviewCount, followCount }) {
+  if (bookingCount + reviewCount + followCount === 0) return 'Adventurer';
   return joinDetails(
-    formatCount(tripCount, 'trip'),
+    formatCount(bookingCount, 'trip'),
     formatCount(reviewCount, 'review'),
     `following\u00A0${followCount}`,
   );

@@ -12,9 +12,9 @@ function describeState(session) {
   return formatRemainingCapacity(session.remainingCapacity);
 }
 
-function describeWaitlist({ partyCount, placeCount }) {
+function describeWaitlist({ partyCount, participantCount }) {
   const parties = formatCount(partyCount, 'party', 'parties');
-  return `${parties} on the waitlist, for ${formatCount(placeCount, 'place')}`;
+  return `${parties} on the waitlist, for ${formatCount(participantCount, 'place')}`;
 }
 
 /** @param {{ session: import('../api').SessionWithRoster }} props */
