@@ -52,12 +52,18 @@ pub async fn insert_announcement(
     .await
 }
 
+/// Also deletes their notifications, which quote the text.
 pub async fn delete_company_announcements(
     connection: &mut PgConnection,
     company_id: Uuid,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "DELETE FROM announcements USING sessions WHERE sessions.id = session_id AND company_id = $1",
+        "WITH deleted_notifications AS (
+             DELETE FROM notifications USING bookings
+             WHERE company_id = $1 AND notifications.user_id = bookings.user_id
+               AND target_id = bookings.id AND kind = 'announcement'
+         )
+         DELETE FROM announcements USING sessions WHERE sessions.id = session_id AND company_id = $1",
         company_id,
     )
     .execute(connection)

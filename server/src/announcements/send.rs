@@ -1,5 +1,6 @@
 use actix_web::web::{Data, Path};
 use actix_web::{HttpResponse, post};
+use chrono::{TimeDelta, Utc};
 use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -17,6 +18,8 @@ use crate::state::AppState;
 
 /// Bounds the list that every trip and roster embeds.
 const MAX_ANNOUNCEMENT_COUNT: usize = 20;
+/// Within it, a repeat of the latest text counts as a retry.
+const RETRY_PERIOD: TimeDelta = TimeDelta::minutes(10);
 const SESSION_RATE_LIMIT: RateLimit = RateLimit {
     name: "announcement",
     max_attempt_count: 5,
@@ -32,7 +35,8 @@ struct SendAnnouncementRequest {
 
 /// Send a message to everyone who is booked on an own session, until it ends.
 ///
-/// The limits per session are 5 an hour and 20 in all. Repeating the latest text sends nothing.
+/// The limits per session are 5 an hour and 20 in all. Repeating the latest text within 10 minutes
+/// sends nothing.
 #[utoipa::path(
     tag = "sessions",
     request_body = SendAnnouncementRequest,
@@ -52,7 +56,10 @@ pub async fn send_announcement(
         .await?
         .remove(&session.id)
         .unwrap_or_default();
-    if let Some(latest) = previous.first().filter(|latest| latest.text == text) {
+    if let Some(latest) = previous.first()
+        && latest.text == text
+        && Utc::now() - latest.created_at < RETRY_PERIOD
+    {
         return Ok(HttpResponse::Created().json(latest));
     }
     session.check_active()?;

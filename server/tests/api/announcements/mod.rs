@@ -1,5 +1,6 @@
 use serde_json::json;
 
+use crate::accounts::delete_account;
 use crate::bookings::fixture::SessionFixture;
 use crate::builders::announcements::{request_announcement, send_announcement};
 use crate::builders::bookings::{fetch_booking, request_cancellation};
@@ -85,6 +86,34 @@ async fn repeated_text_is_sent_once() {
             .len(),
         1
     );
+}
+
+#[tokio::test]
+async fn text_that_is_repeated_an_hour_later_is_sent_again() {
+    let fixture = SessionFixture::with_capacity(4).await;
+    fixture.create_booking(1).await;
+    send_announcement(&fixture.organizer, &fixture.session, TEXT).await;
+    sqlx::query("UPDATE announcements SET created_at = now() - interval '1 hour'")
+        .execute(&fixture.app.pool)
+        .await
+        .unwrap();
+
+    send_announcement(&fixture.organizer, &fixture.session, TEXT).await;
+
+    let bodies = fixture.fetch_notification_bodies("announcement").await;
+    assert_eq!(bodies.len(), 2);
+}
+
+#[tokio::test]
+async fn deleting_the_organizer_deletes_the_notifications_of_announcements() {
+    let fixture = SessionFixture::with_capacity(4).await;
+    fixture.create_booking(1).await;
+    send_announcement(&fixture.organizer, &fixture.session, TEXT).await;
+
+    delete_account(&fixture.organizer).await;
+
+    let bodies = fixture.fetch_notification_bodies("announcement").await;
+    assert_eq!(bodies, Vec::<String>::new());
 }
 
 #[tokio::test]

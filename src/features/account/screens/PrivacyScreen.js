@@ -13,7 +13,7 @@ const SECTIONS = [
       {
         icon: 'bookmark',
         title: 'What you do here',
-        text: "Your trips, waitlists, reviews, follows and notifications. For an Organizer: the company's storefront, activities, sessions and photos.",
+        text: "Your trips, waitlists, reviews, follows and notifications. For an Organizer: the company's storefront, activities, sessions, photos, announcements and replies to reviews.",
       },
       {
         icon: 'flag',
@@ -68,7 +68,7 @@ const SECTIONS = [
       {
         icon: 'trash-2',
         title: 'Delete your account in Settings',
-        text: 'Your details, phone numbers, notes, waitlists, free days, follows, blocks and notifications are erased at once, and your photos within an hour. Reviews, reports and past trips stay without your name. A company keeps its name and activities on past trips.',
+        text: 'Your details, phone numbers, notes, waitlists, free days, follows, blocks, notifications, announcements and replies are erased at once, and your photos within an hour. Reviews, reports and past trips stay without your name. A company keeps its name and activities on past trips.',
       },
     ],
   },
