@@ -70,6 +70,19 @@ test('the notification of a reply opens the reply', async () => {
   expect(await screen.findByText(REPLY_TEXT)).toBeOnTheScreen();
 });
 
+test("a review's author can report its reply", async () => {
+  const { adventurer, review } = await createAnsweredReview();
+  await renderApp({ account: adventurer, path: `/reviews/${review.id}` });
+
+  await press(/Report the reply/);
+  await press(/Unsafe or illegal/, 'radio');
+  await press('Send report');
+
+  await screen.findByText(/Thanks for telling us/);
+  const sql = 'SELECT target_type FROM reports WHERE target_id = $1';
+  expect(await backend.runQuery(sql, [review.id])).toEqual([{ target_type: 'review' }]);
+});
+
 test('a report is stored with its reason and details', async () => {
   const { activity } = await openActivityMenu();
 

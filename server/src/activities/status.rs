@@ -6,6 +6,7 @@ use uuid::Uuid;
 use super::{ActivityStatus, LockedActivity};
 use crate::error::ApiError;
 use crate::matching::{ListingEvent, run_matching};
+use crate::waitlist::notify_activity_openings;
 
 /// Any change is allowed except a return to draft. Setting the current status does nothing.
 pub async fn change_status(
@@ -41,6 +42,7 @@ async fn publish_activity(
     )
     .fetch_one(&mut *connection)
     .await?;
+    notify_activity_openings(connection, &[activity.id]).await?;
     let event = if is_first_publication {
         ListingEvent::FirstPublished
     } else {

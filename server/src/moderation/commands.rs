@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use super::content::{Content, ContentType, Target};
 use super::hiding::set_hidden;
-use super::report_queue::{format_open_reports, resolve_report};
+use super::report_queue::{format_open_reports, resolve_report, resolve_target_reports};
 use crate::mail::Email;
 use crate::state::AppState;
 
@@ -21,6 +21,8 @@ pub enum ModerationCommand {
     Hide(Target),
     /// Show hidden content again and email the owner.
     Restore(Target),
+    /// Delete the Organizer's reply to a review, and close that review's reports.
+    DeleteReply { review_id: Uuid },
 }
 
 /// Returns the text to print.
@@ -33,7 +35,26 @@ pub async fn run_command(state: &AppState, command: ModerationCommand) -> anyhow
         }
         ModerationCommand::Hide(target) => change_visibility(state, target, true).await,
         ModerationCommand::Restore(target) => change_visibility(state, target, false).await,
+        ModerationCommand::DeleteReply { review_id } => delete_reply(state, review_id).await,
     }
+}
+
+async fn delete_reply(state: &AppState, review_id: Uuid) -> anyhow::Result<String> {
+    let mut transaction = state.pool.begin().await?;
+    sqlx::query!(
+        "UPDATE reviews SET reply = NULL WHERE id = $1 RETURNING id",
+        review_id
+    )
+    .fetch_optional(&mut *transaction)
+    .await?
+    .with_context(|| format!("no review has the id {review_id}"))?;
+    let target = Target {
+        content_type: ContentType::Review,
+        id: review_id,
+    };
+    resolve_target_reports(&mut transaction, target).await?;
+    transaction.commit().await?;
+    Ok(format!("The review {review_id} has no reply now."))
 }
 
 async fn change_visibility(

@@ -37,6 +37,7 @@ pub struct Content {
     pub owner_email: Option<String>,
     pub title: String,
     pub is_hidden: bool,
+    pub has_reply: bool,
 }
 
 pub async fn find_content(
@@ -46,7 +47,7 @@ pub async fn find_content(
     sqlx::query_as!(
         Content,
         r#"SELECT company_id AS "company_id!", owner_id, email AS "owner_email?",
-                  title AS "title!", is_hidden AS "is_hidden!"
+                  title AS "title!", is_hidden AS "is_hidden!", reply IS NOT NULL AS "has_reply!"
            FROM user_content LEFT JOIN users ON users.id = owner_id
            WHERE type = $1 AND user_content.id = $2"#,
         target.content_type as ContentType,

@@ -6,8 +6,11 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::content::{Content, ContentType, Target, find_content};
+use super::report_queue::resolve_target_reports;
 use crate::companies::lock_company;
+use crate::matching::{ListingEvent, run_matching};
 use crate::reviews::set_review_hidden;
+use crate::waitlist::notify_activity_openings;
 
 /// Returns the content as it was before the change.
 pub async fn set_hidden(
@@ -102,26 +105,19 @@ async fn republish_restored_activities(
     connection: &mut PgConnection,
     company_id: Uuid,
 ) -> sqlx::Result<()> {
-    sqlx::query!(
+    let activity_ids = sqlx::query_scalar!(
         "UPDATE activities SET status = 'published', is_archived_by_operator = false
          FROM companies
          WHERE company_id = $1 AND companies.id = $1 AND is_archived_by_operator
-           AND NOT activities.is_hidden AND NOT companies.is_hidden AND deleted_at IS NULL",
+           AND NOT activities.is_hidden AND NOT companies.is_hidden AND deleted_at IS NULL
+         RETURNING activities.id",
         company_id,
     )
-    .execute(connection)
+    .fetch_all(&mut *connection)
     .await?;
-    Ok(())
-}
-
-async fn resolve_target_reports(connection: &mut PgConnection, target: Target) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE reports SET resolved_at = now()
-         WHERE target_type = $1 AND target_id = $2 AND resolved_at IS NULL",
-        target.content_type as ContentType,
-        target.id,
-    )
-    .execute(connection)
-    .await?;
+    notify_activity_openings(connection, &activity_ids).await?;
+    for activity_id in activity_ids {
+        run_matching(connection, activity_id, ListingEvent::Changed).await?;
+    }
     Ok(())
 }

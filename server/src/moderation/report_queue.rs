@@ -2,10 +2,10 @@
 
 use anyhow::Context;
 use chrono::{DateTime, Utc};
-use sqlx::PgPool;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
-use super::content::ContentType;
+use super::content::{ContentType, Target};
 
 struct OpenReport {
     id: Uuid,
@@ -38,6 +38,21 @@ pub async fn resolve_report(pool: &PgPool, id: Uuid) -> anyhow::Result<()> {
     .await?
     .map(|_| ())
     .with_context(|| format!("no report has the id {id}"))
+}
+
+pub async fn resolve_target_reports(
+    connection: &mut PgConnection,
+    target: Target,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE reports SET resolved_at = now()
+         WHERE target_type = $1 AND target_id = $2 AND resolved_at IS NULL",
+        target.content_type as ContentType,
+        target.id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }
 
 /// Users' text is printed with `Debug`, which escapes line breaks, terminal control sequences and

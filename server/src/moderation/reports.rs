@@ -89,7 +89,7 @@ pub async fn create_report(
     Ok(HttpResponse::Created().json(report))
 }
 
-/// Fails unless `caller` can see `target` and does not own it.
+/// Fails unless `caller` can see `target` and someone else wrote some of it, such as its reply.
 async fn require_reportable(
     connection: &mut PgConnection,
     caller: AuthenticatedUser,
@@ -98,7 +98,7 @@ async fn require_reportable(
     let content = find_content(connection, target)
         .await?
         .ok_or(ApiError::NotFound)?;
-    if content.owner_id == Some(caller.user_id) {
+    if content.owner_id == Some(caller.user_id) && !content.has_reply {
         return Err(ApiError::conflict(
             "own_content",
             "You can't report something that you posted.",

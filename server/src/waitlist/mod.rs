@@ -5,7 +5,7 @@ mod handlers;
 mod notify;
 mod queries;
 
-pub use notify::{close_waitlists, notify_opening};
+pub use notify::{close_waitlists, notify_activity_openings, notify_opening};
 pub use queries::{
     WaitlistSize, delete_user_waitlist_entries, fetch_waitlist_sizes, leave_company_waitlists,
 };

@@ -50,6 +50,27 @@ pub async fn notify_opening(
     .await
 }
 
+/// Call this when activities are published again: places may have been freed while nobody could
+/// book them. It locks the sessions that have entries.
+pub async fn notify_activity_openings(
+    connection: &mut PgConnection,
+    activity_ids: &[Uuid],
+) -> sqlx::Result<()> {
+    let sessions = sqlx::query!(
+        r#"SELECT id, capacity - booked AS "remaining_capacity!" FROM sessions
+           WHERE activity_id = ANY($1) AND status = 'scheduled'
+             AND EXISTS (SELECT FROM waitlist_entries WHERE session_id = sessions.id)
+           ORDER BY id FOR NO KEY UPDATE"#,
+        activity_ids,
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    for session in sessions {
+        notify_opening(connection, session.id, session.remaining_capacity).await?;
+    }
+    Ok(())
+}
+
 /// Deletes the entries of sessions that are being cancelled, and notifies their users.
 pub async fn close_waitlists(
     connection: &mut PgConnection,

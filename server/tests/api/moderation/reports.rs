@@ -1,10 +1,10 @@
-use serde_json::json;
+use serde_json::{Value, json};
 use uuid::Uuid;
 use wildweek_server::moderation::{ContentType, ModerationCommand, run_command};
 
 use crate::builders::activities::{create_draft, publish_activity};
 use crate::builders::moderation::{hide_content, list_reports, request_report};
-use crate::builders::reviews::get_review_path;
+use crate::builders::reviews::{get_review_path, request_reply};
 use crate::reviews::fixture::Fixture;
 use crate::support::{TestResponse, parse_uuid};
 
@@ -127,4 +127,42 @@ async fn report_outlives_a_deleted_review() {
         .expect_status(204);
 
     assert!(list_reports(&fixture.app).await.contains("(deleted)"));
+}
+
+/// Returns a review whose author has reported its reply.
+async fn report_reply(fixture: &Fixture) -> Value {
+    let review = fixture.review_new_booking(1).await;
+    request_reply(&fixture.organizer, &review, "Never come back")
+        .await
+        .expect_status(200);
+    request_report(&fixture.adventurer, "review", &review["id"], "")
+        .await
+        .expect_status(201);
+    review
+}
+
+#[tokio::test]
+async fn operator_sees_a_reply_that_the_review_author_reported() {
+    let fixture = Fixture::create().await;
+
+    report_reply(&fixture).await;
+
+    assert!(list_reports(&fixture.app).await.contains("Never come back"));
+}
+
+#[tokio::test]
+async fn delete_reply_command_keeps_the_review_and_closes_its_reports() {
+    let fixture = Fixture::create().await;
+    let review_id = parse_uuid(&report_reply(&fixture).await["id"]);
+
+    run_command(
+        &fixture.app.state,
+        ModerationCommand::DeleteReply { review_id },
+    )
+    .await
+    .unwrap();
+
+    let reviews = fixture.list_activity_reviews(&fixture.adventurer).await;
+    assert_eq!(reviews[0]["reply"], Value::Null);
+    assert_eq!(list_reports(&fixture.app).await, "No open reports.");
 }

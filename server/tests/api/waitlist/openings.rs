@@ -1,8 +1,10 @@
 use serde_json::json;
+use wildweek_server::moderation::ContentType;
 
 use super::WaitlistFixture;
 use crate::accounts::delete_account;
 use crate::builders::activities::update_activity;
+use crate::builders::moderation::{hide_content, restore_content};
 
 async fn mark_notifications_read(fixture: &WaitlistFixture) {
     let adventurer = &fixture.waiting_adventurer;
@@ -126,4 +128,28 @@ async fn archived_activity_notifies_nobody() {
     fixture.cancel_booking().await;
 
     assert_eq!(fixture.count_opening_notifications().await, 0);
+}
+
+#[tokio::test]
+async fn publishing_again_notifies_of_places_that_were_freed_meanwhile() {
+    let fixture = WaitlistFixture::with_party_size(2).await;
+    let (organizer, activity) = (&fixture.base.organizer, &fixture.base.activity);
+    update_activity(organizer, activity, json!({ "status": "archived" })).await;
+    fixture.cancel_booking().await;
+
+    update_activity(organizer, activity, json!({ "status": "published" })).await;
+
+    assert_eq!(fixture.count_opening_notifications().await, 1);
+}
+
+#[tokio::test]
+async fn restoring_a_hidden_activity_notifies_of_places_that_were_freed_meanwhile() {
+    let fixture = WaitlistFixture::with_party_size(2).await;
+    let (app, id) = (&fixture.base.app, &fixture.base.activity["id"]);
+    hide_content(app, ContentType::Activity, id).await;
+    fixture.cancel_booking().await;
+
+    restore_content(app, ContentType::Activity, id).await;
+
+    assert_eq!(fixture.count_opening_notifications().await, 1);
 }

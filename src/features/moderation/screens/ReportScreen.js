@@ -6,13 +6,7 @@ import { z } from 'zod';
 import constraints from '../../../api/constraints.json';
 import { setServerErrors } from '../../../api/formErrors';
 import { buildTextSchema } from '../../../api/textSchema';
-import {
-  FormScreen,
-  navigateBack,
-  showToast,
-  SubmitButton,
-  TextField,
-} from '../../../components/ui';
+import { FormScreen, leaveForm, SubmitButton, TextField } from '../../../components/ui';
 import { useCreateReportMutation } from '../api';
 import { ReasonField } from '../components/ReasonField';
 import { CONTENT_LABELS } from '../contentLabels';
@@ -24,13 +18,10 @@ const reportSchema = z.object({
   details: buildTextSchema(limits.details),
 });
 
-function leaveForm() {
-  showToast("Thanks for telling us. We'll take a look.");
-  navigateBack();
-}
+const SUCCESS_MESSAGE = "Thanks for telling us. We'll take a look.";
 
 export function ReportScreen() {
-  const { targetType, targetId } = useLocalSearchParams();
+  const { targetType, targetId, subject = targetType } = useLocalSearchParams();
   const mutation = useCreateReportMutation();
   const form = useForm({
     resolver: zodResolver(reportSchema),
@@ -40,13 +31,16 @@ export function ReportScreen() {
   const submit = form.handleSubmit((values) =>
     mutation.mutate(
       { targetType, targetId, ...values },
-      { onSuccess: leaveForm, onError: (error) => setServerErrors(form, error) },
+      {
+        onSuccess: () => leaveForm(SUCCESS_MESSAGE),
+        onError: (error) => setServerErrors(form, error),
+      },
     ),
   );
 
   return (
     <FormScreen
-      title={`Report ${CONTENT_LABELS[targetType] ?? 'content'}`}
+      title={`Report ${CONTENT_LABELS[subject] ?? 'content'}`}
       form={form}
       isSaved={mutation.isSuccess}
       footer={<SubmitButton label="Send report" loading={mutation.isPending} onPress={submit} />}
