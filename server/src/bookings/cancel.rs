@@ -40,23 +40,27 @@ pub async fn cancel_booking(
     Ok(Json(booking))
 }
 
-/// Cancels the future bookings of a locked user who is deleting their account. The sessions that
-/// the user waits for are locked by the same statement, to keep the lock order.
+/// Cancels the future bookings of a locked user who is deleting their account. To keep the lock
+/// order, one statement locks every session that the user has a confirmed booking or an entry for.
 pub async fn cancel_user_bookings(
     connection: &mut PgConnection,
     user_id: Uuid,
 ) -> sqlx::Result<()> {
-    let session_ids = sqlx::query_scalar!(
-        "SELECT id FROM sessions
-         WHERE id IN (SELECT session_id FROM bookings WHERE user_id = $1 AND status = 'confirmed'
-                      UNION SELECT session_id FROM waitlist_entries WHERE user_id = $1)
-           AND starts_at > now()
-         ORDER BY id FOR NO KEY UPDATE",
+    let sessions = sqlx::query!(
+        r#"SELECT id, starts_at > now() AS "is_future!" FROM sessions
+           WHERE id IN (SELECT session_id FROM bookings WHERE user_id = $1 AND status = 'confirmed'
+                        UNION SELECT session_id FROM waitlist_entries WHERE user_id = $1)
+           ORDER BY id FOR NO KEY UPDATE"#,
         user_id,
     )
     .fetch_all(&mut *connection)
     .await?;
-    cancel_confirmed_bookings(connection, user_id, &session_ids).await
+    let future_ids: Vec<Uuid> = sessions
+        .iter()
+        .filter(|session| session.is_future)
+        .map(|session| session.id)
+        .collect();
+    cancel_confirmed_bookings(connection, user_id, &future_ids).await
 }
 
 /// Cancels the user's confirmed booking, of which there is at most one, on each locked session.
