@@ -3,6 +3,7 @@ use actix_web::{HttpResponse, post};
 use rust_decimal::Decimal;
 use serde::Deserialize;
 use sqlx::PgConnection;
+use sqlx::error::DatabaseError;
 use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::Validate;
@@ -16,9 +17,11 @@ use crate::auth::Adventurer;
 use crate::error::ApiError;
 use crate::extract::ValidJson;
 use crate::idempotency::{HEADER_NAME, IdempotencyKey};
-use crate::notifications::{NotificationKind, insert_notifications};
+use crate::notifications::NotificationKind;
 use crate::sessions::Session;
 use crate::state::AppState;
+
+const SERIALIZATION_FAILURE: &str = "40001";
 
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -51,41 +54,32 @@ pub async fn create_booking(
     IdempotencyKey(key): IdempotencyKey,
     ValidJson(request): ValidJson<CreateBookingRequest>,
 ) -> Result<HttpResponse, ApiError> {
-    let mut transaction = state.pool.begin().await?;
-    lock_user(&mut transaction, user_id).await?;
-    let offer = fetch_offer(
-        &mut transaction,
-        user_id,
-        request.session_id,
-        key.as_deref(),
-    )
-    .await?;
+    let connection = &mut *state.pool.acquire().await?;
+    let key = key.as_deref();
+
+    let offer = fetch_offer(connection, user_id, request.session_id, key).await?;
     if let Some(booking_id) = offer.previous_booking_id {
-        let booking = fetch_booking(&mut transaction, user_id, booking_id).await?;
-        return replay_booking(booking, &request);
+        return replay_booking(connection, user_id, booking_id, request.session_id).await;
     }
     offer.check_bookable(request.participants, request.expected_price_per_person)?;
 
     let booking = offer
         .build_booking(user_id, request.participants)
         .with_contact(request.note, request.phone);
-    let kind = NotificationKind::BookingConfirmed;
-    let notification = booking.build_notification(kind, "Booking confirmed", &offer.session);
-    insert_notifications(&mut transaction, &[notification]).await?;
-    // Competing requests queue on the session's row from here to the commit, so this comes last.
-    if !try_insert_booking(&mut transaction, &booking, &offer.session, key.as_deref()).await? {
-        return Err(explain_lost_race(&mut transaction, &booking).await);
+    if !try_insert_booking(connection, &booking, &offer.session, key).await? {
+        return resolve_lost_race(connection, &booking, key).await;
     }
-    transaction.commit().await?;
-
     Ok(HttpResponse::Created().json(booking))
 }
 
-fn replay_booking(
-    booking: Booking,
-    request: &CreateBookingRequest,
+async fn replay_booking(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    booking_id: Uuid,
+    session_id: Uuid,
 ) -> Result<HttpResponse, ApiError> {
-    if booking.session_id != request.session_id {
+    let booking = fetch_booking(connection, user_id, booking_id).await?;
+    if booking.session_id != session_id {
         return Err(ApiError::invalid_field(
             HEADER_NAME,
             "This key was already used to book another session.",
@@ -94,52 +88,59 @@ fn replay_booking(
     Ok(HttpResponse::Created().json(booking))
 }
 
-/// Takes the places, ends the user's waitlist entry and inserts `booking`. Returns false if
-/// `session` has filled up, moved or been cancelled since it was read: PostgreSQL evaluates the
-/// guard again once it holds the row's lock.
+/// Returns false, with nothing written, if a concurrent request has invalidated the offer.
 async fn try_insert_booking(
     connection: &mut PgConnection,
     booking: &Booking,
     session: &Session,
     idempotency_key: Option<&str>,
 ) -> sqlx::Result<bool> {
+    let kind = NotificationKind::BookingConfirmed;
+    let notification = booking.build_notification(kind, "Booking confirmed", session);
     let result = sqlx::query!(
-        "WITH reserved AS (
-             UPDATE sessions SET booked = booked + $3
-             WHERE id = $1 AND starts_at = $2 AND status = 'scheduled' AND booked + $3 <= capacity
-             RETURNING company_id
-         ),
-         ended_entry AS (DELETE FROM waitlist_entries WHERE session_id = $1 AND user_id = $5)
-         INSERT INTO bookings (session_id, participants, id, user_id, price_per_person, currency,
-                               created_at, note, phone, idempotency_key, company_id)
-         SELECT $1, $3, $4, $5, $6, $7, $8, $9, $10, $11, company_id FROM reserved",
-        session.id,
-        session.start,
-        booking.participants,
+        "SELECT FROM insert_booking($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)",
         booking.id,
+        booking.session_id,
         booking.user_id,
+        booking.participants,
         booking.price_per_person,
         booking.currency,
-        booking.created_at,
         booking.note,
         booking.phone,
         idempotency_key,
+        booking.created_at,
+        session.start,
+        notification.title,
+        notification.body,
     )
     .execute(connection)
-    .await?;
-    Ok(result.rows_affected() == 1)
+    .await;
+    match result {
+        Ok(_) => Ok(true),
+        Err(sqlx::Error::Database(error)) if is_lost_race(&*error) => Ok(false),
+        Err(error) => Err(error),
+    }
 }
 
-/// Reads the session again, to report why it can no longer take `booking`.
-async fn explain_lost_race(connection: &mut PgConnection, booking: &Booking) -> ApiError {
-    fetch_offer(connection, booking.user_id, booking.session_id, None)
-        .await
-        .and_then(|offer| offer.check_bookable(booking.participants, None))
-        .err()
-        .unwrap_or_else(|| {
-            ApiError::conflict(
-                "session_changed",
-                "This session just changed. Check it and try again.",
-            )
-        })
+fn is_lost_race(error: &dyn DatabaseError) -> bool {
+    error.is_unique_violation() || error.code().as_deref() == Some(SERIALIZATION_FAILURE)
+}
+
+/// Reads the account and the session again, to answer for a `booking` that was not inserted.
+async fn resolve_lost_race(
+    connection: &mut PgConnection,
+    booking: &Booking,
+    idempotency_key: Option<&str>,
+) -> Result<HttpResponse, ApiError> {
+    let (user_id, session_id) = (booking.user_id, booking.session_id);
+    lock_user(connection, user_id).await?;
+    let offer = fetch_offer(connection, user_id, session_id, idempotency_key).await?;
+    if let Some(booking_id) = offer.previous_booking_id {
+        return replay_booking(connection, user_id, booking_id, session_id).await;
+    }
+    offer.check_bookable(booking.participants, None)?;
+    Err(ApiError::conflict(
+        "session_changed",
+        "This session just changed. Check it and try again.",
+    ))
 }

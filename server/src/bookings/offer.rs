@@ -100,7 +100,7 @@ pub async fn lock_offer(
     fetch_offer(connection, user_id, session_id, None).await
 }
 
-/// Takes no lock. Call it after `lock_user`, so that it sees the user's earlier bookings.
+/// Takes no lock, so a concurrent request can invalidate the offer.
 pub async fn fetch_offer(
     connection: &mut PgConnection,
     user_id: Uuid,

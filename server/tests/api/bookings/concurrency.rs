@@ -83,6 +83,49 @@ async fn booking_that_races_a_new_start_returns_409() {
 }
 
 #[tokio::test]
+async fn booking_that_races_the_deletion_of_its_account_returns_401() {
+    let fixture = SessionFixture::with_capacity(4).await;
+
+    let update_sql = "UPDATE users SET deleted_at = now(), email = NULL, password_hash = NULL
+                      WHERE role = 'adventurer'";
+    let response = book_during_update(&fixture, update_sql).await;
+
+    response.expect_status(401);
+    assert_eq!(fixture.fetch_booked_count().await, 0);
+}
+
+#[tokio::test]
+async fn booking_ends_a_waitlist_entry_that_was_committed_while_it_waited() {
+    let fixture = SessionFixture::with_capacity(4).await;
+
+    let join_sql = "INSERT INTO waitlist_entries (session_id, user_id, participants)
+                    SELECT sessions.id, users.id, 4 FROM sessions, users
+                    WHERE role = 'adventurer' FOR NO KEY UPDATE";
+    book_during_update(&fixture, join_sql)
+        .await
+        .expect_status(201);
+
+    let entries = fixture.adventurer.get("/waitlist").await.expect_items();
+    assert!(entries.is_empty());
+}
+
+#[tokio::test]
+async fn simultaneous_requests_without_a_key_book_once() {
+    let fixture = SessionFixture::with_capacity(20).await;
+
+    let requests = (0..8).map(|_| request_booking(&fixture.adventurer, &fixture.session, 1));
+    let responses = join_all(requests).await;
+
+    for response in responses
+        .into_iter()
+        .filter(|response| response.status != 201)
+    {
+        assert_eq!(response.expect_status(409)["code"], "already_booked");
+    }
+    assert_eq!(fixture.fetch_booked_count().await, 1);
+}
+
+#[tokio::test]
 async fn simultaneous_cancellations_free_the_places_once() {
     let fixture = SessionFixture::with_capacity(8).await;
     fixture.create_other_booking(5).await;
