@@ -66,6 +66,7 @@ export const scene = test.extend({
         await saveImage(name, phone);
       }
       await emulatePhone(LARGE_PHONE);
+      await app.waitUntilSettled();
     });
   },
 });

@@ -51,3 +51,8 @@ export function parsePrice(input, currency) {
   const normalizedWhole = String(BigInt(whole || '0'));
   return fraction ? `${normalizedWhole}.${fraction}` : normalizedWhole;
 }
+
+/** "€90" for two places at €45, or "Free". */
+export function formatTotal({ pricePerPerson, participants, currency }) {
+  return formatPrice(multiplyPrice(pricePerPerson, participants), currency);
+}

@@ -30,6 +30,20 @@ test("set-up takes the phone's currency and leads to the next first step", async
   expect((await fetchCompany(organizer)).currency).toBe('GBP');
 });
 
+test('saving the storefront keeps a field that was changed on another phone', async () => {
+  const organizer = await openStorefrontEditor();
+  await fillFields({ About: 'Guides since 2009.' });
+  await organizer.api.patch(`/companies/${organizer.user.companyId}`, { name: 'Fjord Guides' });
+
+  await press('Save');
+
+  await screen.findByRole('button', { name: 'Edit storefront' });
+  expect(await fetchCompany(organizer)).toMatchObject({
+    name: 'Fjord Guides',
+    about: 'Guides since 2009.',
+  });
+});
+
 test('an edited storefront shows on the public profile', async () => {
   await openStorefrontEditor();
 

@@ -76,6 +76,14 @@ scene('error', async ({ app, seed, capture, page }) => {
   await capture();
 });
 
+scene('pins error', async ({ app, seed, capture, page }) => {
+  await app.network.fail('GET /activities/pins');
+  await app.network.patch('GET /activities', (body) => ({ ...body, nextCursor: 'next' }));
+  await openExplore(app, seed);
+  await page.getByRole('button', { name: 'Retry' }).first().waitFor();
+  await capture();
+});
+
 scene('offline', async ({ app, seed, capture }) => {
   await openExplore(app, seed);
   await app.network.goOffline();

@@ -55,7 +55,7 @@ scene('organizer', async ({ app, capture, page }) => {
     .getByRole('combobox', { name: 'Currency' })
     .selectOption({ label: 'Norwegian krone (NOK)' });
   await app.press('Finish set-up');
-  await capture('1 company');
+  await capture('1 first steps');
   await app.press('Post activity');
   await app.fill('Title', 'Dawn Ridge Hike');
   await page.getByRole('combobox', { name: 'Type' }).selectOption({ label: 'Hiking' });
@@ -68,6 +68,7 @@ scene('organizer', async ({ app, capture, page }) => {
   await app.press('Save session');
   await capture('3 scheduled');
   await app.press('Back');
+  await app.press('Company');
   await deleteAccount(app);
   await capture('4 deleted');
 });

@@ -38,3 +38,10 @@ scene('error', async ({ app, capture, seed, page }) => {
   await page.getByText('Retry').waitFor();
   await capture();
 });
+
+scene('waitlist error', async ({ app, capture, seed, page }) => {
+  await app.network.fail('GET /waitlist');
+  await app.open('/profile', { account: seed.adventurer });
+  await page.getByText('Retry').waitFor();
+  await capture();
+});

@@ -2,7 +2,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { shadows, sizes, spacing } from '../../theme';
+import { colors, shadows, sizes, spacing } from '../../theme';
 import { Notice } from './Notice';
 
 // A toast stays below the header, so that it never covers the back button.
@@ -39,5 +39,12 @@ export function ToastOutlet() {
 }
 
 const styles = StyleSheet.create({
-  toast: { ...shadows.floating, alignSelf: 'stretch', marginHorizontal: spacing.gutter },
+  // The border sets a toast off from a dark tile behind it.
+  toast: {
+    ...shadows.floating,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.gutter,
+  },
 });

@@ -1,13 +1,8 @@
 import { getDatePart } from '../../lib/calendarDates';
 import { formatDaysFromToday, formatForeignTimeZone, formatLocalDateTime } from '../../lib/dates';
-import { formatPrice, multiplyPrice } from '../../lib/money';
+import { formatTotal } from '../../lib/money';
 import { formatCount, joinDetails } from '../../lib/text';
 import { hasEnded, hasStarted } from '../sessions/sessionState';
-
-/** "€90" for two places at €45, or "Free". */
-export function formatTotal({ pricePerPerson, participants, currency }) {
-  return formatPrice(multiplyPrice(pricePerPerson, participants), currency);
-}
 
 /** "Pay €90 to Ridge Trails Co directly" */
 export function describePayment(booking, companyName) {

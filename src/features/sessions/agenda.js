@@ -3,8 +3,8 @@ import { isActive, isCancelled, sumOccupancy } from './sessionState';
 
 /** The local dates on which a session runs, for the dots of a calendar. */
 export function listSessionDates(sessions) {
-  const running = sessions.filter((session) => !isCancelled(session));
-  return [...new Set(running.map((session) => getDatePart(session.localStart)))];
+  const uncancelledSessions = sessions.filter((session) => !isCancelled(session));
+  return [...new Set(uncancelledSessions.map((session) => getDatePart(session.localStart)))];
 }
 
 function buildDayItems(date, sessions, isSelected) {
@@ -28,14 +28,14 @@ function buildDayItems(date, sessions, isSelected) {
  * `firstDate` offers to cancel several at once, which keeps the rest of the list plain.
  */
 export function buildAgendaItems(sessions, firstDate) {
-  const shown = sessions
+  const visibleSessions = sessions
     .filter((session) => getDatePart(session.localStart) >= firstDate)
     .sort((first, second) => first.localStart.localeCompare(second.localStart));
-  const dates = new Set(shown.map((session) => getDatePart(session.localStart)));
+  const dates = new Set(visibleSessions.map((session) => getDatePart(session.localStart)));
   return [...dates].flatMap((date) =>
     buildDayItems(
       date,
-      shown.filter((session) => session.localStart.startsWith(date)),
+      visibleSessions.filter((session) => session.localStart.startsWith(date)),
       date === firstDate,
     ),
   );

@@ -9,14 +9,14 @@ export function countCancellations(sessions) {
   };
 }
 
-function describeLoss({ sessionCount, bookingCount, walkInCount }) {
-  const losses = [
+function describeCancelledRecords({ sessionCount, bookingCount, walkInCount }) {
+  const countLabels = [
     sessionCount > 1 && formatCount(sessionCount, 'session'),
     bookingCount > 0 && formatCount(bookingCount, 'booking'),
   ].filter(Boolean);
   const isEmpty = bookingCount === 0 && walkInCount === 0;
   return [
-    losses.length > 0 && `${losses.join(' and ')} will be cancelled.`,
+    countLabels.length > 0 && `${countLabels.join(' and ')} will be cancelled.`,
     isEmpty && 'Nobody has booked yet.',
   ];
 }
@@ -29,7 +29,7 @@ function describeLoss({ sessionCount, bookingCount, walkInCount }) {
 export function describeCancellation(counts) {
   const { bookingCount, walkInCount } = counts;
   return [
-    ...describeLoss(counts),
+    ...describeCancelledRecords(counts),
     bookingCount > 0 && "We'll tell everyone who booked, in the app and by email.",
     walkInCount > 0 && `Tell your ${formatCount(walkInCount, 'walk-in guest')} yourself.`,
     "This can't be undone.",

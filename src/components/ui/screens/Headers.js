@@ -7,8 +7,6 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useIsNarrowScreen } from '../useScreenSize';
 
-const MAX_LARGE_TITLE_LENGTH = 16;
-
 /** Goes back, or to the home tab when a deep link opened the screen. */
 export function navigateBack() {
   if (router.canGoBack()) router.back();
@@ -42,8 +40,7 @@ export function TabHeader({ eyebrow, title, subtitle, actions }) {
 
 /** The pinned bar of a stack screen. */
 export function StackHeader({ title = '', actions, showBack = true }) {
-  const isCrowded = useIsNarrowScreen() && Boolean(actions);
-  const variant = isCrowded || title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title';
+  const variant = useIsNarrowScreen() ? 'section' : 'title';
   return (
     <Row gap="md" style={styles.stackHeader}>
       {showBack && <BackButton />}

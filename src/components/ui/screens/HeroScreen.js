@@ -55,7 +55,15 @@ function TopBar({ title, actions, isSolid, isHeroLight }) {
   );
 }
 
-function HeroContent({ query, onRefresh = query.refetch, hero, footer, children, ...barProps }) {
+function HeroContent({
+  query,
+  onRefresh = query.refetch,
+  hero,
+  intro,
+  footer,
+  children,
+  ...barProps
+}) {
   const insets = useSafeAreaInsets();
   const padding = useContentPadding({ footer });
   const refreshControl = useRefreshControl(onRefresh);
@@ -74,6 +82,7 @@ function HeroContent({ query, onRefresh = query.refetch, hero, footer, children,
       <ScrollView onScroll={handleScroll} scrollEventThrottle={32} refreshControl={refreshControl}>
         <View style={{ height: heroHeight }}>{hero}</View>
         <Column gap="md" style={[padding, styles.panel]}>
+          {intro}
           <OfflineBanner updatedAt={query.dataUpdatedAt} />
           {children}
         </Column>
@@ -88,11 +97,13 @@ function HeroContent({ query, onRefresh = query.refetch, hero, footer, children,
  * A stack screen that opens with a picture under the status bar. `hero` fills its box, and the
  * content overlaps its lower edge. `title` appears in the top bar once the hero has scrolled away.
  * Until the query has content, it shows the states of QueryView and mounts neither `hero` nor
- * `footer`. `isHeroLight` keeps the status bar dark, for a drawn scene.
+ * `footer`. `isHeroLight` keeps the status bar dark, for a drawn scene. `intro` stays at the
+ * hero's edge, above the offline banner.
  *
  * @param {Parameters<typeof QueryView>[0] & {
  *   title?: string,
  *   hero: import('react').ReactNode,
+ *   intro?: import('react').ReactNode,
  *   isHeroLight?: boolean,
  *   actions?: import('react').ReactNode,
  *   footer?: import('react').ReactNode,
@@ -105,7 +116,7 @@ export function HeroScreen({ subject, gone, skeleton = SKELETON, children, ...co
     return <HeroContent {...contentProps}>{children(query.data)}</HeroContent>;
   return (
     <StackScreen>
-      <QueryView query={query} subject={subject} gone={gone} skeleton={skeleton} />
+      <QueryView isPage query={query} subject={subject} gone={gone} skeleton={skeleton} />
     </StackScreen>
   );
 }

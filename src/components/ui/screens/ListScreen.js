@@ -85,7 +85,7 @@ export function ListScreen({
           </Column>
         }
         ListEmptyComponent={
-          <QueryView query={query} subject={subject} skeleton={skeleton}>
+          <QueryView isPage={!isTab} query={query} subject={subject} skeleton={skeleton}>
             {() => empty}
           </QueryView>
         }

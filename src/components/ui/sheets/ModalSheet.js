@@ -66,13 +66,14 @@ function SheetContent({ title, footer, bottomInset, onClose, children }) {
         </Column>
       </BottomSheetScrollView>
       {isFooterPinned && (
-        <Column
-          gap="sm"
+        <View
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={[styles.content, styles.pinnedFooter, { paddingBottom }]}
+          style={styles.pinnedFooter}
         >
-          {footer}
-        </Column>
+          <Column gap="sm" style={[styles.content, { paddingBottom }]}>
+            {footer}
+          </Column>
+        </View>
       )}
     </View>
   );
@@ -159,7 +160,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     left: 0,
-    paddingTop: spacing.md,
+    paddingTop: spacing.lg,
     backgroundColor: colors.background,
   },
 });

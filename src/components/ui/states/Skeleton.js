@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { colors, radii } from '../../../theme';
+import { colors, radii, sizes } from '../../../theme';
 import { Card } from '../Card';
 import { Column, Row } from '../Flex';
 
@@ -77,6 +77,20 @@ export function CardSkeleton({ count = 1 }) {
             </Column>
           </Row>
         </Card>
+      ))}
+    </Column>
+  );
+}
+
+/** The shape of a form with four labelled fields. `firstHeight` is for a photo or a calendar. */
+export function FormSkeleton({ firstHeight = sizes.input }) {
+  return (
+    <Column gap="lg">
+      {repeatElement(4, (index) => (
+        <Column key={index} gap="sm">
+          <Skeleton width={96} height={12} />
+          <Skeleton height={index === 0 ? firstHeight : sizes.input} radius="input" />
+        </Column>
       ))}
     </Column>
   );

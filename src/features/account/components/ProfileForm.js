@@ -4,10 +4,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { setServerErrors } from '../../../api/formErrors';
 import {
   FormScreen,
+  leaveForm,
   ListItem,
-  navigateBack,
   RowGroup,
-  showToast,
   SubmitButton,
   TextField,
 } from '../../../components/ui';
@@ -35,8 +34,7 @@ export function ProfileForm({ user }) {
   const displayName = useWatch({ control: form.control, name: 'displayName' });
 
   function returnToSettings() {
-    showToast(avatar.failedCount > 0 ? 'Saved without the new photo' : 'Profile saved');
-    navigateBack();
+    leaveForm(avatar.failedCount > 0 ? 'Saved without the new photo' : 'Profile saved');
   }
 
   const submit = form.handleSubmit((values) => {

@@ -2,22 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { setServerErrors } from '../../../api/formErrors';
-import {
-  FormScreen,
-  navigateBack,
-  Notice,
-  PasswordField,
-  showToast,
-  SubmitButton,
-} from '../../../components/ui';
+import { FormScreen, leaveForm, Notice, PasswordField, SubmitButton } from '../../../components/ui';
 import { NewPasswordField } from '../../auth/components/NewPasswordField';
 import { useChangePasswordMutation } from '../api';
 import { changePasswordSchema } from '../schemas';
-
-function returnToSettings() {
-  showToast('Password changed');
-  navigateBack();
-}
 
 export function PasswordChangeScreen() {
   const changePassword = useChangePasswordMutation();
@@ -28,7 +16,7 @@ export function PasswordChangeScreen() {
 
   const submit = form.handleSubmit((values) =>
     changePassword.mutate(values, {
-      onSuccess: returnToSettings,
+      onSuccess: () => leaveForm('Password changed'),
       onError: (error) => setServerErrors(form, error),
     }),
   );

@@ -20,7 +20,7 @@ export function ProfileEditScreen() {
 
   return (
     <StackScreen title="Edit profile" query={meQuery}>
-      <QueryView query={meQuery} subject="your profile" skeleton={<ProfileFormSkeleton />} />
+      <QueryView isPage query={meQuery} subject="your profile" skeleton={<ProfileFormSkeleton />} />
     </StackScreen>
   );
 }

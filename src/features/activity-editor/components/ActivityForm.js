@@ -73,6 +73,7 @@ export function ActivityForm({ editor, title, isDraft, banner, footerNotice, chi
       <TextField
         multiline
         control={control}
+        isOptional
         name="description"
         label="Description"
         placeholder="What you'll do and what to bring"

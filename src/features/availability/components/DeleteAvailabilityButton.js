@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ConfirmSheet, IconButton, navigateBack, showToast } from '../../../components/ui';
+import { ConfirmSheet, IconButton, leaveForm } from '../../../components/ui';
 import { useDeleteAvailabilityMutation } from '../api';
 
 export function DeleteAvailabilityButton({ availabilityId }) {
@@ -14,8 +14,7 @@ export function DeleteAvailabilityButton({ availabilityId }) {
 
   function leaveScreen() {
     setIsConfirming(false);
-    showToast('Availability deleted');
-    navigateBack();
+    leaveForm('Availability deleted');
   }
 
   return (

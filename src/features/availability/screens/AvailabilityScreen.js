@@ -39,6 +39,7 @@ export function AvailabilityScreen() {
     return (
       <StackScreen title={TITLE} onRefresh={refetchAll}>
         <QueryView
+          isPage
           query={{ ...windowQuery, refetch: refetchAll }}
           subject="this availability"
           skeleton={SKELETON}

@@ -1,12 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import {
+  FormSkeleton,
   hasQueryContent,
-  navigateBack,
+  leaveForm,
   QueryView,
-  RowsSkeleton,
-  showToast,
-  Skeleton,
   StackScreen,
 } from '../../../components/ui';
 import { useAvailabilityQuery } from '../api';
@@ -16,18 +14,6 @@ import { AVAILABILITY_GONE } from '../goneState';
 
 const TITLE = 'Edit availability';
 
-const SKELETON = (
-  <>
-    <Skeleton height={320} />
-    <RowsSkeleton count={2} />
-  </>
-);
-
-function closeForm() {
-  showToast('Availability saved');
-  navigateBack();
-}
-
 export function EditAvailabilityScreen() {
   const { id } = useLocalSearchParams();
   const query = useAvailabilityQuery(id);
@@ -36,9 +22,10 @@ export function EditAvailabilityScreen() {
     return (
       <StackScreen title={TITLE} query={query}>
         <QueryView
+          isPage
           query={query}
           subject="this availability"
-          skeleton={SKELETON}
+          skeleton={<FormSkeleton firstHeight={320} />}
           gone={AVAILABILITY_GONE}
         />
       </StackScreen>
@@ -49,7 +36,7 @@ export function EditAvailabilityScreen() {
       title={TITLE}
       availabilityId={id}
       defaultValues={toAvailabilityValues(query.data)}
-      onSaved={closeForm}
+      onSaved={() => leaveForm('Availability saved')}
     />
   );
 }

@@ -12,7 +12,10 @@ import {
   Notice,
   PagingFooter,
   QueryView,
+  Row,
   RowsSkeleton,
+  Text,
+  useIsNarrowScreen,
 } from '../../../components/ui';
 import {
   formatForeignTimeZone,
@@ -41,6 +44,8 @@ function getBadge(session) {
 function SessionOption({ session, isSelected, onSelect }) {
   const { localStart, localEnd, timeZone } = session;
   const badge = getBadge(session);
+  const isNarrow = useIsNarrowScreen();
+  const month = joinDetails(formatMonth(localStart), formatForeignTimeZone(timeZone));
   return (
     <ListItem
       role="radio"
@@ -48,11 +53,19 @@ function SessionOption({ session, isSelected, onSelect }) {
       aria-label={joinDetails(formatLongDate(localStart), formatSessionTime(session), badge.label)}
       leading={<DateTile date={localStart} tone={isSelected ? 'accent' : 'page'} />}
       title={formatTimeRange(localStart, localEnd)}
-      subtitle={joinDetails(formatMonth(localStart), formatForeignTimeZone(timeZone))}
-      trailing={<Badge {...badge} />}
+      subtitle={!isNarrow && month}
+      trailing={!isNarrow && <Badge {...badge} />}
+      showChevron={false}
       onPress={onSelect}
       style={styles.option}
-    />
+    >
+      {isNarrow && (
+        <Row wrap justify="space-between">
+          <Text variant="caption">{month}</Text>
+          <Badge {...badge} />
+        </Row>
+      )}
+    </ListItem>
   );
 }
 

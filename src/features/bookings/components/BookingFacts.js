@@ -3,10 +3,11 @@ import { useState } from 'react';
 
 import { ListItem, RowGroup, Stars, WriteButton } from '../../../components/ui';
 import { formatLongDate } from '../../../lib/dates';
+import { formatTotal } from '../../../lib/money';
 import { formatCount } from '../../../lib/text';
 import { formatSessionTime } from '../../sessions/sessionText';
 import { isChangeable } from '../bookingState';
-import { describePayment, formatTotal } from '../bookingText';
+import { describePayment } from '../bookingText';
 import { AddToCalendarRow } from './AddToCalendarRow';
 import { BookingContactRow } from './BookingContactRow';
 import { PartySizeSheet } from './PartySizeSheet';
@@ -23,6 +24,7 @@ export function BookingFacts({ booking }) {
       onPress={() => setIsChangingParty(true)}
     />
   );
+  const hasContactRow = booking.status === 'confirmed' || Boolean(booking.phone || booking.note);
   const payment = {
     confirmed: describePayment(booking, booking.company.name),
     completed: formatTotal(booking),
@@ -42,7 +44,7 @@ export function BookingFacts({ booking }) {
           subtitle={payment[booking.status]}
           action={changeButton}
         />
-        {isChangeable(booking) && <BookingContactRow booking={booking} />}
+        {hasContactRow && <BookingContactRow booking={booking} />}
         {isChangeable(booking) && (
           <AddToCalendarRow activity={booking.activity} session={booking.session} />
         )}
@@ -50,7 +52,7 @@ export function BookingFacts({ booking }) {
           <ListItem
             icon="star"
             title="Your review"
-            onPress={() => router.push(`/bookings/${booking.id}/review`)}
+            onPress={() => router.push(`/reviews/${booking.review.id}`)}
           >
             <Stars value={booking.review.stars} />
           </ListItem>

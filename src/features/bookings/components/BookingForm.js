@@ -74,14 +74,9 @@ export function BookingForm({ activity, session, attempt, onJoinWaitlist }) {
           />
         )}
       </ParticipantsPicker>
-      {hasContactFields && <ContactFields control={contactForm.control} />}
-      <PriceSummary
-        participants={participants}
-        pricePerPerson={attempt.pricePerPerson}
-        currency={activity.currency}
-        companyName={activity.company.name}
-      />
-      {!hasContactFields && (
+      {hasContactFields ? (
+        <ContactFields control={contactForm.control} />
+      ) : (
         <Button
           label="Add a phone number or note"
           icon="plus"
@@ -90,6 +85,12 @@ export function BookingForm({ activity, session, attempt, onJoinWaitlist }) {
           onPress={() => setHasContactFields(true)}
         />
       )}
+      <PriceSummary
+        participants={participants}
+        pricePerPerson={attempt.pricePerPerson}
+        currency={activity.currency}
+        companyName={activity.company.name}
+      />
     </>
   );
 }

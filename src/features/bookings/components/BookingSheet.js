@@ -46,7 +46,7 @@ function renderOutcome({ activity, session, attempt, onJoinWaitlist, onClose }) 
           icon="users"
           iconTone="warning"
           title="This session just filled up"
-          message="Join the waitlist, and we'll tell you if places free up."
+          message="Join the waitlist to hear if places free up."
           actions={[
             { label: 'Join waitlist', onPress: onJoinWaitlist },
             { label: 'Other dates', onPress: onClose },

@@ -1,5 +1,5 @@
 import { Card, Divider, Row, Text } from '../../../components/ui';
-import { formatPrice, multiplyPrice } from '../../../lib/money';
+import { formatPrice, formatTotal } from '../../../lib/money';
 import { formatCount } from '../../../lib/text';
 
 const CANCELLATION_TERMS = 'Cancel any time before the start.';
@@ -11,7 +11,7 @@ const CANCELLATION_TERMS = 'Cancel any time before the start.';
  */
 export function PriceSummary({ participants, pricePerPerson, currency, companyName }) {
   const isFree = Number(pricePerPerson) === 0;
-  const total = formatPrice(multiplyPrice(pricePerPerson, participants), currency);
+  const total = formatTotal({ pricePerPerson, participants, currency });
   return (
     <Card>
       <Row wrap justify="space-between">

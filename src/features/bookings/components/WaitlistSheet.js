@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { ModalSheet, Notice, showToast, SubmitButton, WriteButton } from '../../../components/ui';
-import { formatCount } from '../../../lib/text';
 import { useNotificationPrompt } from '../../notifications/useNotificationPrompt';
 import { SessionSummary } from '../../sessions/components/SessionSummary';
+import { formatRemainingCapacity } from '../../sessions/sessionText';
 import { useJoinWaitlistMutation, useLeaveWaitlistMutation } from '../api';
 import { FIRST_TO_BOOK_RULE } from '../waitlist';
 import { ParticipantsPicker } from './ParticipantsPicker';
@@ -50,7 +50,7 @@ function OpenWaitlistSheet({ session, onClose }) {
         value={participants}
         min={minParticipants}
         max={session.capacity}
-        hint={`${formatCount(session.remainingCapacity, 'place')} left`}
+        hint={formatRemainingCapacity(session.remainingCapacity)}
         onChange={setParticipants}
       />
       <Notice

@@ -3,14 +3,12 @@ import { useState } from 'react';
 import {
   Button,
   FormScreen,
+  FormSkeleton,
   hasQueryContent,
-  navigateBack,
+  leaveForm,
   OfflineHint,
   QueryView,
   Row,
-  RowsSkeleton,
-  showToast,
-  Skeleton,
   StackScreen,
   WriteButton,
 } from '../../../components/ui';
@@ -21,20 +19,8 @@ import { useStorefrontForm } from '../useStorefrontForm';
 
 const TITLE = 'Edit storefront';
 
-const SKELETON = (
-  <>
-    <Skeleton height={150} />
-    <RowsSkeleton />
-  </>
-);
-
-function leaveSavedForm() {
-  showToast('Storefront saved');
-  navigateBack();
-}
-
 function StorefrontEditor({ company }) {
-  const storefront = useStorefrontForm(company, leaveSavedForm);
+  const storefront = useStorefrontForm(company, () => leaveForm('Storefront saved'));
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const footer = (
     <>
@@ -70,7 +56,12 @@ export function CompanyEditScreen() {
   if (hasQueryContent(query)) return <StorefrontEditor company={query.data} />;
   return (
     <StackScreen title={TITLE}>
-      <QueryView query={query} subject="your storefront" skeleton={SKELETON} />
+      <QueryView
+        isPage
+        query={query}
+        subject="your storefront"
+        skeleton={<FormSkeleton firstHeight={150} />}
+      />
     </StackScreen>
   );
 }

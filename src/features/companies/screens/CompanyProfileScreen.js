@@ -75,13 +75,12 @@ export function CompanyProfileScreen() {
         )
       }
       hero={<CompanyCover company={company} style={StyleSheet.absoluteFill} />}
+      intro={
+        <CompanyIntro company={company} action={canFollow && <FollowAction company={company} />} />
+      }
     >
       {() => (
         <>
-          <CompanyIntro
-            company={company}
-            action={canFollow && <FollowAction company={company} />}
-          />
           {isOwner && <OwnerNotice company={company} />}
           {company.blockId && BLOCKED_NOTICE}
           <CompanyAbout company={company} />

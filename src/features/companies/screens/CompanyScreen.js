@@ -35,7 +35,7 @@ export function CompanyScreen() {
   if (!hasQueryContent(query)) {
     return (
       <TabScreen header={HEADER} query={query}>
-        <QueryView query={query} subject="your company" skeleton={SKELETON} />
+        <QueryView isPage query={query} subject="your company" skeleton={SKELETON} />
       </TabScreen>
     );
   }

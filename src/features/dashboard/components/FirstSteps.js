@@ -74,6 +74,11 @@ export function FirstSteps({ firstSteps }) {
           </Text>
         </Column>
         <ProgressBar value={doneCount} max={STEPS.length} color="accent" style={styles.track} />
+        <Button
+          label={nextStep.action}
+          trailingIcon="arrow-right"
+          onPress={() => router.push(nextStep.href)}
+        />
       </Card>
       <RowGroup>
         {STEPS.map((step) => (
@@ -85,11 +90,6 @@ export function FirstSteps({ firstSteps }) {
           />
         ))}
       </RowGroup>
-      <Button
-        label={nextStep.action}
-        trailingIcon="arrow-right"
-        onPress={() => router.push(nextStep.href)}
-      />
       <RowGroup tone="accentMuted">
         <ListItem
           icon="trending-up"

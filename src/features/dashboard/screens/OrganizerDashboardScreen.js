@@ -76,7 +76,7 @@ export function OrganizerDashboardScreen() {
       title={dashboard?.companyName ?? 'Dashboard'}
       subtitle={dashboard && getSubtitle(dashboard)}
     >
-      <QueryView query={query} subject="your dashboard" skeleton={SKELETON}>
+      <QueryView isPage query={query} subject="your dashboard" skeleton={SKELETON}>
         {({ firstSteps }) =>
           isNewCompany(firstSteps) ? (
             <FirstSteps firstSteps={firstSteps} />

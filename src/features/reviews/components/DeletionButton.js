@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { ConfirmSheet, WriteButton } from '../../../components/ui';
-import { leaveForm } from '../leaveForm';
+import { ConfirmSheet, leaveForm, WriteButton } from '../../../components/ui';
 
 const SUCCESS_MESSAGES = { review: 'Review deleted', reply: 'Reply deleted' };
 

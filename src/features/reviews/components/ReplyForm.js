@@ -5,9 +5,8 @@ import { z } from 'zod';
 import constraints from '../../../api/constraints.json';
 import { setServerErrors } from '../../../api/formErrors';
 import { buildTextSchema } from '../../../api/textSchema';
-import { FormScreen, SubmitButton, TextField } from '../../../components/ui';
+import { FormScreen, leaveForm, SubmitButton, TextField } from '../../../components/ui';
 import { useDeleteReplyMutation, useSaveReplyMutation } from '../api';
-import { leaveForm } from '../leaveForm';
 import { DeletionButton } from './DeletionButton';
 import { ReviewCard } from './ReviewCard';
 
@@ -22,8 +21,8 @@ const replySchema = z.object({ text: buildTextSchema(limits.text, 'Write your re
  */
 export function ReplyForm({ review }) {
   const { id, reply } = review;
-  const save = useSaveReplyMutation(id);
-  const deletion = useDeleteReplyMutation(id);
+  const saveMutation = useSaveReplyMutation(id);
+  const deleteMutation = useDeleteReplyMutation(id);
   const form = useForm({
     resolver: zodResolver(replySchema),
     values: { text: reply ?? '' },
@@ -31,7 +30,7 @@ export function ReplyForm({ review }) {
   });
 
   const submit = form.handleSubmit((values) =>
-    save.mutate(values, {
+    saveMutation.mutate(values, {
       onSuccess: () => leaveForm(reply ? 'Reply updated' : 'Reply posted'),
       onError: (error) => setServerErrors(form, error),
     }),
@@ -41,11 +40,11 @@ export function ReplyForm({ review }) {
     <FormScreen
       title={reply ? 'Edit reply' : 'Reply'}
       form={form}
-      isSaved={save.isSuccess || deletion.isSuccess}
+      isSaved={saveMutation.isSuccess || deleteMutation.isSuccess}
       footer={
         <SubmitButton
           label={reply ? 'Save changes' : 'Post reply'}
-          loading={save.isPending}
+          loading={saveMutation.isPending}
           onPress={submit}
         />
       }
@@ -64,7 +63,7 @@ export function ReplyForm({ review }) {
         <DeletionButton
           subject="reply"
           consequence="The review stays. You can write a new reply later."
-          mutation={deletion}
+          mutation={deleteMutation}
         />
       )}
     </FormScreen>

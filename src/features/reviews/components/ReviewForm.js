@@ -5,12 +5,18 @@ import { z } from 'zod';
 import constraints from '../../../api/constraints.json';
 import { setServerErrors } from '../../../api/formErrors';
 import { buildTextSchema } from '../../../api/textSchema';
-import { FormScreen, ListItem, RowGroup, SubmitButton, TextField } from '../../../components/ui';
+import {
+  FormScreen,
+  leaveForm,
+  ListItem,
+  RowGroup,
+  SubmitButton,
+  TextField,
+} from '../../../components/ui';
 import { formatDayMonth } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
 import { ActivityPhoto } from '../../activities/components/ActivityPhoto';
 import { useDeleteReviewMutation, useSaveReviewMutation } from '../api';
-import { leaveForm } from '../leaveForm';
 import { DeletionButton } from './DeletionButton';
 import { StarsField } from './StarsField';
 
@@ -36,8 +42,8 @@ function BookingHeading({ booking: { activity, company, session } }) {
 /** Writes the review of a completed booking, or edits the one that it has. */
 export function ReviewForm({ booking }) {
   const { review } = booking;
-  const save = useSaveReviewMutation(booking);
-  const deletion = useDeleteReviewMutation(review?.id);
+  const saveMutation = useSaveReviewMutation(booking);
+  const deleteMutation = useDeleteReviewMutation(review?.id);
   // The booking can come from a stale cached list, so untouched fields follow its refresh.
   const form = useForm({
     resolver: zodResolver(reviewSchema),
@@ -46,7 +52,7 @@ export function ReviewForm({ booking }) {
   });
 
   const submit = form.handleSubmit((values) =>
-    save.mutate(values, {
+    saveMutation.mutate(values, {
       onSuccess: () => leaveForm(review ? 'Review updated' : 'Thanks for your review'),
       onError: (error) => setServerErrors(form, error),
     }),
@@ -56,11 +62,11 @@ export function ReviewForm({ booking }) {
     <FormScreen
       title={review ? 'Edit review' : 'Write review'}
       form={form}
-      isSaved={save.isSuccess || deletion.isSuccess}
+      isSaved={saveMutation.isSuccess || deleteMutation.isSuccess}
       footer={
         <SubmitButton
           label={review ? 'Save changes' : 'Post review'}
-          loading={save.isPending}
+          loading={saveMutation.isPending}
           onPress={submit}
         />
       }
@@ -81,7 +87,7 @@ export function ReviewForm({ booking }) {
         <DeletionButton
           subject="review"
           consequence="It will no longer count towards the rating. You can write a new one for this trip."
-          mutation={deletion}
+          mutation={deleteMutation}
         />
       )}
     </FormScreen>

@@ -7,7 +7,7 @@ import { useReviewQuery } from '../api';
 import { ReviewCard } from '../components/ReviewCard';
 import { ReviewSkeleton } from '../components/ReviewSkeleton';
 
-function ReviewLinks({ review: { bookingId, companyId, reply } }) {
+function ReviewLinks({ review: { id, bookingId, reply } }) {
   return (
     <RowGroup>
       <ListItem
@@ -19,8 +19,8 @@ function ReviewLinks({ review: { bookingId, companyId, reply } }) {
         <ListItem
           icon="flag"
           iconTone="muted"
-          title="Report this organizer"
-          onPress={() => openReportForm({ type: 'company', id: companyId })}
+          title="Report the reply"
+          onPress={() => openReportForm({ type: 'review', id, subject: 'reply' })}
         />
       )}
     </RowGroup>
@@ -32,7 +32,7 @@ export function OwnReviewScreen() {
   const query = useReviewQuery(useLocalSearchParams().id);
   return (
     <StackScreen title="Your review" query={query}>
-      <QueryView query={query} subject="your review" skeleton={<ReviewSkeleton count={1} />}>
+      <QueryView isPage query={query} subject="your review" skeleton={<ReviewSkeleton count={1} />}>
         {(review) => (
           <>
             {review.isHidden && <HiddenNotice type="review" />}

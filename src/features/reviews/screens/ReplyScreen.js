@@ -10,7 +10,12 @@ export function ReplyScreen() {
   if (hasQueryContent(query)) return <ReplyForm review={query.data} />;
   return (
     <StackScreen title="Reply" query={query}>
-      <QueryView query={query} subject="this review" skeleton={<ReviewSkeleton count={1} />} />
+      <QueryView
+        isPage
+        query={query}
+        subject="this review"
+        skeleton={<ReviewSkeleton count={1} />}
+      />
     </StackScreen>
   );
 }

@@ -27,7 +27,7 @@ export function ReviewScreen() {
   }
   return (
     <StackScreen title="Review" query={query}>
-      <QueryView query={query} subject="this trip" skeleton={SKELETON}>
+      <QueryView isPage query={query} subject="this trip" skeleton={SKELETON}>
         {() => (
           <EmptyCard
             hasScene

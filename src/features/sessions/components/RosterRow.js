@@ -1,7 +1,7 @@
 import { Linking, StyleSheet } from 'react-native';
 
 import { Avatar, IconButton, ListItem, showErrorToast, Text } from '../../../components/ui';
-import { formatPrice, multiplyPrice } from '../../../lib/money';
+import { formatTotal } from '../../../lib/money';
 import { buildTelUrl } from '../../../lib/phone';
 import { formatCount, joinDetails } from '../../../lib/text';
 import { spacing } from '../../../theme';
@@ -19,7 +19,7 @@ function CallButton({ name, phone }) {
 /** @param {{ entry: import('../api').Schemas['RosterEntry'] }} props */
 export function RosterRow({ entry }) {
   const { displayName, participants, phone, note } = entry;
-  const total = formatPrice(multiplyPrice(entry.pricePerPerson, participants), entry.currency);
+  const total = formatTotal(entry);
   return (
     <ListItem
       leading={<Avatar name={displayName} url={entry.avatarUrl} />}

@@ -35,9 +35,9 @@ function formatEnd({ localStart, localEnd }) {
 export function SessionRow({ session, showDate = false }) {
   const title = showDate ? formatShortDate(session.localStart) : session.activityTitle;
   const zone = formatForeignTimeZone(session.timeZone);
-  const cancelled = isCancelled(session);
-  const color = cancelled ? 'textSecondary' : 'textPrimary';
-  const fill =
+  const isSessionCancelled = isCancelled(session);
+  const color = isSessionCancelled ? 'textSecondary' : 'textPrimary';
+  const occupancyText =
     session.remainingCapacity === 0 ? 'Full' : `${session.booked} of ${session.capacity}`;
 
   return (
@@ -45,7 +45,7 @@ export function SessionRow({ session, showDate = false }) {
       aria-label={joinDetails(
         title,
         formatSessionTime(session),
-        cancelled ? 'Cancelled' : formatOccupancy(session),
+        isSessionCancelled ? 'Cancelled' : formatOccupancy(session),
       )}
       onPress={() => router.push(`/sessions/${session.id}`)}
       style={styles.row}
@@ -66,11 +66,15 @@ export function SessionRow({ session, showDate = false }) {
             </Text>
             {zone && <Text variant="caption">{zone}</Text>}
           </Column>
-          {cancelled ? <Badge label="Cancelled" /> : <Text variant="caption">{fill}</Text>}
+          {isSessionCancelled ? (
+            <Badge label="Cancelled" />
+          ) : (
+            <Text variant="caption">{occupancyText}</Text>
+          )}
         </AdaptiveRow>
-        {!cancelled && <ProgressBar value={session.booked} max={session.capacity} />}
+        {!isSessionCancelled && <ProgressBar value={session.booked} max={session.capacity} />}
       </Column>
-      {!cancelled && <Icon name="chevron-right" />}
+      {!isSessionCancelled && <Icon name="chevron-right" />}
     </Touchable>
   );
 }

@@ -8,10 +8,10 @@ import { useAllPages } from '../../../api/useAllPages';
 import {
   EmptyCard,
   FormScreen,
-  navigateBack,
+  FormSkeleton,
+  leaveForm,
   QueryView,
   SelectField,
-  showToast,
   StackScreen,
   SubmitButton,
 } from '../../../components/ui';
@@ -81,10 +81,7 @@ function AddSessionForm({ activities, cell, params }) {
         demandKey: params.demandKey,
       },
       {
-        onSuccess: (session) => {
-          showToast(describeSaved(session, dates.length));
-          navigateBack();
-        },
+        onSuccess: (session) => leaveForm(describeSaved(session, dates.length)),
         onError: (error) => setServerErrors(form, toSessionFormError(error)),
       },
     ),
@@ -155,7 +152,12 @@ export function AddSessionScreen() {
   }
   return (
     <StackScreen title={TITLE}>
-      <QueryView query={isCellPending ? cellQuery : query} subject="your activities">
+      <QueryView
+        isPage
+        query={isCellPending ? cellQuery : query}
+        subject="your activities"
+        skeleton={<FormSkeleton />}
+      >
         {() => <NoActivitiesCard />}
       </QueryView>
     </StackScreen>

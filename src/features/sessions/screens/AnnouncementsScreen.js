@@ -8,6 +8,7 @@ import { setServerErrors } from '../../../api/formErrors';
 import { buildTextSchema } from '../../../api/textSchema';
 import {
   FormScreen,
+  FormSkeleton,
   GroupLabel,
   hasQueryContent,
   Notice,
@@ -86,7 +87,12 @@ export function AnnouncementsScreen() {
   }
   return (
     <StackScreen title={TITLE}>
-      <QueryView query={query} subject="this session">
+      <QueryView
+        isPage
+        query={query}
+        subject="this session"
+        skeleton={<FormSkeleton firstHeight={120} />}
+      >
         {(session) => (
           <>
             <SessionSummary session={session} />

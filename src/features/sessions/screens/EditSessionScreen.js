@@ -6,11 +6,11 @@ import { setServerErrors } from '../../../api/formErrors';
 import { pickChangedFields } from '../../../api/pickChangedFields';
 import {
   FormScreen,
+  FormSkeleton,
   hasQueryContent,
-  navigateBack,
+  leaveForm,
   Notice,
   QueryView,
-  showToast,
   StackScreen,
   SubmitButton,
 } from '../../../components/ui';
@@ -39,10 +39,7 @@ function EditSessionForm({ session }) {
   const originalRequest = toSessionRequest(form.formState.defaultValues);
   const submit = form.handleSubmit((values) =>
     mutation.mutate(pickChangedFields(toSessionRequest(values), originalRequest), {
-      onSuccess: () => {
-        showToast('Session saved');
-        navigateBack();
-      },
+      onSuccess: () => leaveForm('Session saved'),
       onError: (error) => setServerErrors(form, toSessionFormError(error)),
     }),
   );
@@ -86,7 +83,7 @@ export function EditSessionScreen() {
   if (hasQueryContent(query)) return <EditSessionForm session={query.data} />;
   return (
     <StackScreen title={TITLE}>
-      <QueryView query={query} subject="this session" />
+      <QueryView isPage query={query} subject="this session" skeleton={<FormSkeleton />} />
     </StackScreen>
   );
 }
