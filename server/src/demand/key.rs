@@ -57,8 +57,12 @@ impl DemandKey {
     ) -> bool {
         activity_type == self.activity_type
             && (self.week_start..=self.week_end()).contains(&local_date)
-            && compute_distance_km(self.area.center(), meeting_point) <= COVERAGE_RADIUS_KM
+            && is_within_coverage_radius(self.area, meeting_point)
     }
+}
+
+pub fn is_within_coverage_radius(area: Area, meeting_point: Point) -> bool {
+    compute_distance_km(area.center(), meeting_point) <= COVERAGE_RADIUS_KM
 }
 
 fn is_valid_week_start(date: &NaiveDate) -> bool {
