@@ -14,7 +14,8 @@ use crate::state::AppState;
 /// Includes the time that a phone needs to send the file.
 const UPLOAD_TIMEOUT: Duration = Duration::from_secs(120);
 
-/// Dropping the handler rolls its transaction back, unless the commit has already been sent.
+/// Dropping the handler rolls its transaction back, unless the commit, or a statement that commits
+/// by itself, has already been sent.
 pub async fn enforce_deadline(
     state: Data<AppState>,
     request: ServiceRequest,

@@ -29,9 +29,15 @@ async function startProxiedServer(context) {
   return { deployment, proxy, server };
 }
 
-/** Stalls every connection of the pool in the middle of a booking's transaction. */
-async function stallBookings({ deployment, proxy, server }) {
-  const bookings = await startBlockedBookings(deployment, server, POOL_SIZE);
+/** Unlike a booking, this holds the session's lock across round trips. */
+function sendWaitlistEntry(server, { token }, session) {
+  const body = { sessionId: session.id, participants: 1 };
+  return sendRequest(server, '/waitlist', { token, body });
+}
+
+/** Stalls every connection of the pool in the middle of a query. */
+async function stallRequests({ deployment, proxy, server }, send) {
+  const bookings = await startBlockedBookings(deployment, server, POOL_SIZE, send);
   proxy.stall();
   await bookings.releaseLock();
   return { ...bookings, responses: await bookings.responses };
@@ -59,7 +65,7 @@ describe('database faults', { concurrency: 3 }, () => {
   test('a stall in the middle of a query gets 503, and the pool recovers', async (context) => {
     const fixture = await startProxiedServer(context);
 
-    const { responses } = await stallBookings(fixture);
+    const { responses } = await stallRequests(fixture);
     fixture.proxy.restore();
 
     assert.deepEqual(new Set(responses.map(({ status }) => status)), new Set([503]));
@@ -68,7 +74,7 @@ describe('database faults', { concurrency: 3 }, () => {
 
   test('a stalled instance does not keep a session locked', async (context) => {
     const fixture = await startProxiedServer(context);
-    const { adventurers, session } = await stallBookings(fixture);
+    const { adventurers, session } = await stallRequests(fixture, sendWaitlistEntry);
 
     const response = await retryBooking(fixture.deployment, adventurers[0], session);
 

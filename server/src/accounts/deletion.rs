@@ -76,6 +76,9 @@ pub async fn delete_account(
     // It also waits for such inserts, so the next step sees their notifications.
     erase_user(&mut transaction, user_id).await?;
     notifications::delete_user_notifications(&mut transaction, user_id).await?;
+    if let Some(company_id) = caller.company_id {
+        announcements::delete_company_announcements(&mut transaction, company_id).await?;
+    }
     transaction.commit().await?;
 
     Ok(HttpResponse::NoContent().finish())
@@ -85,7 +88,6 @@ pub async fn delete_account(
 async fn close_company(connection: &mut PgConnection, company_id: Uuid) -> Result<(), ApiError> {
     companies::lock_company(connection, company_id).await?;
     activities::archive_company_activities(connection, company_id).await?;
-    announcements::delete_company_announcements(connection, company_id).await?;
     sessions::cancel_company_sessions(connection, company_id).await?;
     reviews::delete_company_replies(connection, company_id).await?;
     Ok(companies::erase_company(connection, company_id).await?)

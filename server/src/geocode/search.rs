@@ -32,8 +32,8 @@ fn split_words(text: &str) -> Vec<String> {
         .collect()
 }
 
-/// A few whole names lead, primary ones first. The other towns follow by population, so that the
-/// villages named Berg do not crowd out Bergen. Partial alternate names come last.
+/// A few whole names lead, primary ones first. The other towns follow by population, so that
+/// `berg` finds Bergen although many villages are named Berg. Partial alternate names come last.
 fn find_towns(prefix: &str, qualifiers: &[String]) -> Vec<&'static Town> {
     let mut matches: Vec<NameMatch> = find_name_matches(prefix).collect();
     matches.sort_by_key(|name_match| {

@@ -6,6 +6,7 @@ use super::content::{Content, ContentType, Target};
 use super::hiding::set_hidden;
 use super::report_queue::{format_open_reports, resolve_report, resolve_target_reports};
 use crate::mail::Email;
+use crate::matching::{ListingEvent, run_matching};
 use crate::state::AppState;
 
 #[derive(Subcommand)]
@@ -63,9 +64,16 @@ async fn change_visibility(
     is_hidden: bool,
 ) -> anyhow::Result<String> {
     let mut transaction = state.pool.begin().await?;
-    let previous = set_hidden(&mut transaction, target, is_hidden).await?;
+    let change = set_hidden(&mut transaction, target, is_hidden).await?;
     transaction.commit().await?;
+    // One transaction for all activities would lock availability windows out of order.
+    for activity_id in change.republished_activity_ids {
+        let mut transaction = state.pool.begin().await?;
+        run_matching(&mut transaction, activity_id, ListingEvent::Changed).await?;
+        transaction.commit().await?;
+    }
 
+    let previous = change.previous_content;
     let subject = format!("The {} {}", target.content_type.get_name(), target.id);
     let visibility = if is_hidden { "hidden" } else { "visible" };
     if previous.is_hidden == is_hidden {

@@ -8,30 +8,38 @@ use uuid::Uuid;
 use super::content::{Content, ContentType, Target, find_content};
 use super::report_queue::resolve_target_reports;
 use crate::companies::lock_company;
-use crate::matching::{ListingEvent, run_matching};
 use crate::reviews::set_review_hidden;
 use crate::waitlist::notify_activity_openings;
 
-/// Returns the content as it was before the change.
+pub struct VisibilityChange {
+    pub previous_content: Content,
+    pub republished_activity_ids: Vec<Uuid>,
+}
+
 pub async fn set_hidden(
     connection: &mut PgConnection,
     target: Target,
     is_hidden: bool,
-) -> anyhow::Result<Content> {
+) -> anyhow::Result<VisibilityChange> {
     let content = lock_content(connection, target).await?;
+    let mut republished_activity_ids = Vec::new();
     match target.content_type {
         ContentType::Review => set_review_hidden(connection, target.id, is_hidden).await?,
         ContentType::Activity | ContentType::Company => {
             lock_company_activities(connection, content.company_id).await?;
             save_hidden_flag(connection, target, is_hidden).await?;
             archive_hidden_activities(connection, content.company_id).await?;
-            republish_restored_activities(connection, content.company_id).await?;
+            republished_activity_ids =
+                republish_restored_activities(connection, content.company_id).await?;
         }
     }
     if is_hidden {
         resolve_target_reports(connection, target).await?;
     }
-    Ok(content)
+    Ok(VisibilityChange {
+        previous_content: content,
+        republished_activity_ids,
+    })
 }
 
 /// Locks the company of `target`, then reads the content again.
@@ -104,7 +112,7 @@ async fn archive_hidden_activities(
 async fn republish_restored_activities(
     connection: &mut PgConnection,
     company_id: Uuid,
-) -> sqlx::Result<()> {
+) -> sqlx::Result<Vec<Uuid>> {
     let activity_ids = sqlx::query_scalar!(
         "UPDATE activities SET status = 'published', is_archived_by_operator = false
          FROM companies
@@ -116,8 +124,5 @@ async fn republish_restored_activities(
     .fetch_all(&mut *connection)
     .await?;
     notify_activity_openings(connection, &activity_ids).await?;
-    for activity_id in activity_ids {
-        run_matching(connection, activity_id, ListingEvent::Changed).await?;
-    }
-    Ok(())
+    Ok(activity_ids)
 }

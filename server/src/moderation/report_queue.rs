@@ -18,6 +18,8 @@ struct OpenReport {
     title: Option<String>,
     text: Option<String>,
     reply: Option<String>,
+    /// The review's author sent the report, so it is about the reply.
+    is_about_reply: bool,
 }
 
 pub async fn format_open_reports(pool: &PgPool, limit: u32) -> anyhow::Result<String> {
@@ -63,7 +65,12 @@ fn format_report(report: &OpenReport) -> String {
         format!("created  {}", report.created_at.format("%F %R UTC")),
         format!("reason   {}", report.reason),
         format!(
-            "target   {} {}{}",
+            "target   {}{} {}{}",
+            if report.is_about_reply {
+                "reply to "
+            } else {
+                ""
+            },
             report.target_type.get_name(),
             report.target_id,
             report.title.as_ref().map_or(" (deleted)", |_| ""),
@@ -87,7 +94,8 @@ async fn fetch_open_reports(pool: &PgPool, limit: u32) -> sqlx::Result<Vec<OpenR
         OpenReport,
         r#"SELECT reports.id, created_at, target_type AS "target_type: _", target_id,
                   reason::text AS "reason!", nullif(details, '') AS details,
-                  title AS "title?", nullif(text, '') AS text, reply
+                  title AS "title?", nullif(text, '') AS text, reply,
+                  (reporter_id = owner_id) IS TRUE AS "is_about_reply!"
            FROM reports
            LEFT JOIN LATERAL (
                SELECT * FROM user_content WHERE type = target_type AND id = target_id OFFSET 0

@@ -58,7 +58,7 @@ pub async fn notify_activity_openings(
 ) -> sqlx::Result<()> {
     let sessions = sqlx::query!(
         r#"SELECT id, capacity - booked AS "remaining_capacity!" FROM sessions
-           WHERE activity_id = ANY($1) AND status = 'scheduled'
+           WHERE activity_id = ANY($1) AND status = 'scheduled' AND starts_at > now()
              AND EXISTS (SELECT FROM waitlist_entries WHERE session_id = sessions.id)
            ORDER BY id FOR NO KEY UPDATE"#,
         activity_ids,

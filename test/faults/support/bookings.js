@@ -70,9 +70,10 @@ async function assertRunIsConsistent(deployment, { sessions, responses }) {
 
 /**
  * Sends `count` bookings to `server` and holds each in the middle of a query, behind a lock on the
- * session's row, until `releaseLock`. `responses` is a promise.
+ * session's row, until `releaseLock`. `responses` is a promise. `send` can replace the booking with
+ * another request that locks the session.
  */
-async function startBlockedBookings(deployment, server, count) {
+async function startBlockedBookings(deployment, server, count, send = sendBooking) {
   const adventurers = await registerAdventurers(deployment, count);
   const [session] = await createSessions(deployment);
   const client = new Client(deployment.settings.DATABASE_URL);
@@ -80,9 +81,7 @@ async function startBlockedBookings(deployment, server, count) {
   await client.query('BEGIN');
   await client.query('SELECT FROM sessions WHERE id = $1 FOR UPDATE', [session.id]);
 
-  const responses = Promise.all(
-    adventurers.map((account) => sendBooking(server, account, session)),
-  );
+  const responses = Promise.all(adventurers.map((account) => send(server, account, session)));
   await waitUntil(`${count} bookings wait for the lock`, async () => {
     const rows = await deployment.runQuery(
       `SELECT FROM pg_stat_activity

@@ -6,17 +6,14 @@ mod search_geometry;
 mod status;
 mod update;
 
-use chrono::{Days, NaiveDate, Utc};
+use chrono::NaiveDate;
 use serde_json::{Value, json};
 
 use crate::builders::activities::publish_activity;
+use crate::builders::sessions::get_date_in;
 use crate::support::{TestUser, merge_json};
 
 const SEARCH_BERGEN: &str = "/activities?lat=60.393&lng=5.3242";
-
-fn get_date_in(day_count: u64) -> NaiveDate {
-    Utc::now().date_naive() + Days::new(day_count)
-}
 
 fn build_schedule(date: NaiveDate, time: &str) -> Value {
     json!({ "localStart": format!("{date}T{time}"), "durationMin": 180, "capacity": 4 })

@@ -22,7 +22,7 @@ async fn search_titles(user: &TestUser, filters: &str) -> Vec<String> {
     titles
 }
 
-async fn add_session(organizer: &TestUser, activity: &Value, day_count: u64) -> Value {
+async fn add_session(organizer: &TestUser, activity: &Value, day_count: i64) -> Value {
     let schedule = build_schedule(get_date_in(day_count), "09:00");
     create_session(organizer, activity, schedule).await
 }

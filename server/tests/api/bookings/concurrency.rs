@@ -5,13 +5,10 @@ use super::fixture::SessionFixture;
 use crate::builders::bookings::{get_booking_path, request_booking, request_cancellation};
 use crate::support::{TestResponse, wait_until_blocked};
 
-/// Commits `update_sql` after the booking has read the session, and before it takes its place.
-async fn book_during_update(fixture: &SessionFixture, update_sql: &'static str) -> TestResponse {
+/// Commits `sql` after the booking has read the session, and before it takes its place.
+async fn book_during_transaction(fixture: &SessionFixture, sql: &'static str) -> TestResponse {
     let mut transaction = fixture.app.pool.begin().await.unwrap();
-    sqlx::query(update_sql)
-        .execute(&mut *transaction)
-        .await
-        .unwrap();
+    sqlx::query(sql).execute(&mut *transaction).await.unwrap();
     let commit = async {
         wait_until_blocked(&fixture.app, 1).await;
         transaction.commit().await.unwrap();
@@ -51,7 +48,7 @@ async fn exactly_5_of_50_racing_clients_get_the_5_places() {
 async fn rolled_back_booking_leaves_no_notification_and_no_outbox_row() {
     let fixture = SessionFixture::with_capacity(1).await;
 
-    let response = book_during_update(&fixture, "UPDATE sessions SET booked = capacity").await;
+    let response = book_during_transaction(&fixture, "UPDATE sessions SET booked = capacity").await;
 
     assert_eq!(response.expect_status(409)["code"], "session_full");
     assert!(
@@ -67,7 +64,8 @@ async fn rolled_back_booking_leaves_no_notification_and_no_outbox_row() {
 async fn booking_that_races_the_cancellation_of_its_session_returns_409() {
     let fixture = SessionFixture::with_capacity(4).await;
 
-    let response = book_during_update(&fixture, "UPDATE sessions SET status = 'cancelled'").await;
+    let response =
+        book_during_transaction(&fixture, "UPDATE sessions SET status = 'cancelled'").await;
 
     assert_eq!(response.expect_status(409)["code"], "session_cancelled");
 }
@@ -76,8 +74,8 @@ async fn booking_that_races_the_cancellation_of_its_session_returns_409() {
 async fn booking_that_races_a_new_start_returns_409() {
     let fixture = SessionFixture::with_capacity(4).await;
 
-    let update_sql = "UPDATE sessions SET starts_at = starts_at + interval '1 hour'";
-    let response = book_during_update(&fixture, update_sql).await;
+    let sql = "UPDATE sessions SET starts_at = starts_at + interval '1 hour'";
+    let response = book_during_transaction(&fixture, sql).await;
 
     assert_eq!(response.expect_status(409)["code"], "session_changed");
 }
@@ -86,9 +84,9 @@ async fn booking_that_races_a_new_start_returns_409() {
 async fn booking_that_races_the_deletion_of_its_account_returns_401() {
     let fixture = SessionFixture::with_capacity(4).await;
 
-    let update_sql = "UPDATE users SET deleted_at = now(), email = NULL, password_hash = NULL
+    let sql = "UPDATE users SET deleted_at = now(), email = NULL, password_hash = NULL
                       WHERE role = 'adventurer'";
-    let response = book_during_update(&fixture, update_sql).await;
+    let response = book_during_transaction(&fixture, sql).await;
 
     response.expect_status(401);
     assert_eq!(fixture.fetch_booked_count().await, 0);
@@ -98,10 +96,10 @@ async fn booking_that_races_the_deletion_of_its_account_returns_401() {
 async fn booking_ends_a_waitlist_entry_that_was_committed_while_it_waited() {
     let fixture = SessionFixture::with_capacity(4).await;
 
-    let join_sql = "INSERT INTO waitlist_entries (session_id, user_id, participants)
+    let sql = "INSERT INTO waitlist_entries (session_id, user_id, participants)
                     SELECT sessions.id, users.id, 4 FROM sessions, users
                     WHERE role = 'adventurer' FOR NO KEY UPDATE";
-    book_during_update(&fixture, join_sql)
+    book_during_transaction(&fixture, sql)
         .await
         .expect_status(201);
 

@@ -1,13 +1,17 @@
-use chrono::{TimeDelta, Utc};
+use chrono::{NaiveDate, TimeDelta, Utc};
 use serde_json::{Value, json};
 
 use super::activities::publish_activity;
 use crate::support::{TestApp, TestResponse, TestUser, merge_json, parse_uuid};
 
+/// Returns the UTC date that is `day_offset` days from today.
+pub fn get_date_in(day_offset: i64) -> NaiveDate {
+    Utc::now().date_naive() + TimeDelta::days(day_offset)
+}
+
 /// Returns the `localStart` at `time` (`HH:MM`) on the day that is `day_offset` days from today.
 pub fn format_local_start(day_offset: i64, time: &str) -> String {
-    let date = Utc::now().date_naive() + TimeDelta::days(day_offset);
-    format!("{date}T{time}")
+    format!("{}T{time}", get_date_in(day_offset))
 }
 
 /// Returns a valid body for `POST /sessions`: four places for four hours, a week from today.
@@ -64,7 +68,7 @@ pub fn get_session_path(session: &Value) -> String {
 
 /// Returns the overrides for a series at 09:00 on `day_count` consecutive days, from a week ahead.
 pub fn build_daily_repeat(day_count: i64) -> Value {
-    let end_date = Utc::now().date_naive() + TimeDelta::days(7 + day_count - 1);
+    let end_date = get_date_in(7 + day_count - 1);
     let weekdays = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"];
     json!({ "repeat": { "weekdays": weekdays, "endDate": end_date } })
 }

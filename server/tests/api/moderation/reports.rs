@@ -142,12 +142,16 @@ async fn report_reply(fixture: &Fixture) -> Value {
 }
 
 #[tokio::test]
-async fn operator_sees_a_reply_that_the_review_author_reported() {
+async fn report_by_the_review_author_is_listed_as_about_the_reply() {
     let fixture = Fixture::create().await;
 
     report_reply(&fixture).await;
 
-    assert!(list_reports(&fixture.app).await.contains("Never come back"));
+    assert!(
+        list_reports(&fixture.app)
+            .await
+            .contains("target   reply to review")
+    );
 }
 
 #[tokio::test]
