@@ -28,6 +28,9 @@ scene('booking', async ({ app, capture, seed, backend }) => {
   await capture('activity', { isTall: true });
   await app.press('Book');
   await capture('sheet', { isTall: true });
+  await app.network.fail('POST /bookings');
+  await app.press('Book 1 place');
+  await capture('sheet error');
 });
 
 scene('organizer', async ({ app, capture, seed }) => {

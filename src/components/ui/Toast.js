@@ -39,7 +39,7 @@ export function ToastOutlet() {
 }
 
 const styles = StyleSheet.create({
-  // The border sets a toast off from a dark tile behind it.
+  // The border separates a toast from a dark tile behind it.
   toast: {
     ...shadows.floating,
     borderWidth: 2,

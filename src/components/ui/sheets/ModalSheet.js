@@ -13,6 +13,7 @@ import { useIsNarrowScreen } from '../useScreenSize';
 import { SheetBackground, SheetHandle } from './SheetParts';
 
 const FULL_HEIGHT_SNAP_POINTS = ['99%'];
+const MAX_PINNED_FOOTER_RATIO = 0.4;
 
 /** True inside a ModalSheet, where text inputs have to report their focus to the sheet. */
 export const IsInSheetContext = createContext(false);
@@ -40,21 +41,36 @@ function ModalContainer({ children }) {
   );
 }
 
-/** The footer is pinned over the content, except while the keyboard leaves no room for both. */
+/** The footer is pinned over the content, unless the keyboard or large text leaves too little room. */
 function SheetContent({ title, footer, bottomInset, onClose, children }) {
   const isNarrow = useIsNarrowScreen();
+  const maxFooterHeight = useWindowDimensions().height * MAX_PINNED_FOOTER_RATIO;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [footerHeight, setFooterHeight] = useState(0);
-  const isFooterPinned = Boolean(footer) && !isKeyboardVisible;
-  const paddingBottom = bottomInset + spacing.lg;
+  const isPinned = Boolean(footer) && !isKeyboardVisible && footerHeight <= maxFooterHeight;
+
+  const measuredFooter = (
+    <View
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      style={isPinned && styles.pinnedFooter}
+    >
+      <Column
+        gap="sm"
+        style={[
+          styles.content,
+          footer && styles.footer,
+          { paddingBottom: bottomInset + spacing.lg },
+        ]}
+      >
+        {footer}
+      </Column>
+    </View>
+  );
 
   return (
     <View role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={styles.dialog}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column
-          gap="md"
-          style={[styles.content, { paddingBottom: isFooterPinned ? footerHeight : paddingBottom }]}
-        >
+        <Column gap="md" style={styles.content}>
           <Row>
             <Text variant={isNarrow ? 'section' : 'title'} role="heading" style={styles.title}>
               {title}
@@ -62,19 +78,10 @@ function SheetContent({ title, footer, bottomInset, onClose, children }) {
             <IconButton icon="x" label="Close" onPress={onClose} />
           </Row>
           <IsInSheetContext value>{children}</IsInSheetContext>
-          {!isFooterPinned && footer}
         </Column>
+        {isPinned ? <View style={{ height: footerHeight }} /> : measuredFooter}
       </BottomSheetScrollView>
-      {isFooterPinned && (
-        <View
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={styles.pinnedFooter}
-        >
-          <Column gap="sm" style={[styles.content, { paddingBottom }]}>
-            {footer}
-          </Column>
-        </View>
-      )}
+      {isPinned && measuredFooter}
     </View>
   );
 }
@@ -132,7 +139,7 @@ function OpenSheet({
  * Children mount on each opening, in a portal: contexts from the screen (FormProvider, the route)
  * do not reach them, and the state of a text input belongs in a child. Focus an input in
  * `onOpened`: `autoFocus` would raise the keyboard while the sheet is still moving. `footer` stays
- * in sight when the content scrolls, so it holds the main action and that action's error.
+ * visible when the content scrolls, so it holds the main action and that action's error.
  *
  * @param {{
  *   isOpen: boolean,
@@ -155,12 +162,12 @@ const styles = StyleSheet.create({
   dialog: { flex: 1 },
   content: { paddingHorizontal: spacing.gutter },
   title: { flex: 1, paddingLeft: spacing.xs },
+  footer: { paddingTop: spacing.lg },
   pinnedFooter: {
     position: 'absolute',
     right: 0,
     bottom: 0,
     left: 0,
-    paddingTop: spacing.lg,
     backgroundColor: colors.background,
   },
 });
