@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { getMonthRange, getToday } from '../../src/lib/calendarDates';
 import {
@@ -8,7 +9,7 @@ import {
   registerAdventurer,
 } from '../support/builders';
 import { findSelectedTab, openTab, press } from '../support/interactions';
-import { goOffline, goOnline } from '../support/network';
+import { failRequests, goOffline, goOnline } from '../support/network';
 import { createFakeNotifications } from '../support/platform';
 import { renderApp, restartApp, waitUntilStored } from '../support/renderApp';
 
@@ -82,4 +83,19 @@ test('returning to a tab a minute later shows a booking that was made meanwhile'
   await openTab('Dashboard');
 
   expect(await screen.findByText('Ola Berg · 1 place')).toBeOnTheScreen();
+});
+
+test('a failed pull to refresh says why and keeps the content', async () => {
+  const { organizer } = await createBookingFixture();
+  await renderApp({ account: organizer });
+  await screen.findByText('Maya Keller · 1 place');
+  failRequests('GET /dashboard', {
+    status: 429,
+    body: { code: 'rate_limited', detail: 'Too many attempts.' },
+  });
+
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText(/Too many attempts/)).toBeOnTheScreen();
+  expect(screen.getByText('Maya Keller · 1 place')).toBeOnTheScreen();
 });
