@@ -1,3 +1,4 @@
+import { LONG_TITLE } from '../longestText';
 import { scene } from '../scene';
 
 function openActivity(app, seed, account = seed.adventurer) {
@@ -33,7 +34,7 @@ scene('archived, no photo, longest text', async ({ app, seed, capture }) => {
   await patchActivity(app, {
     status: 'archived',
     photos: [],
-    title: 'Midnight Sun Ridge Traverse with Glacier Crossing, Hut Dinner and Sunrise Swim!!',
+    title: LONG_TITLE,
     placeName: 'The upper car park behind the old Haukeland cable car station, Bergen',
   });
   await openActivity(app, seed);

@@ -1,7 +1,5 @@
+import { LONG_TITLE } from '../longestText';
 import { scene } from '../scene';
-
-const LONG_TITLE =
-  'Three Days Across the Hardangervidda Plateau, Hut to Hut with Reindeer Tracking!';
 
 const getListingPath = (seed, title) => `/listings/${seed.activityIds[title]}`;
 

@@ -1,8 +1,7 @@
+import { LONG_TITLE } from '../longestText';
 import { scene } from '../scene';
 
 const HIKE = 'Ulriken Sunrise Hike';
-const LONG_TITLE =
-  'Midnight Sun Glacier Crossing with Ice Cave Descent and Fjord Kayak Return Trip!';
 
 function buildSheetPath(seed, sessionName) {
   return `/activities/${seed.activityIds[HIKE]}?sessionId=${seed.sessionIds[sessionName]}&book=1`;

@@ -1,7 +1,5 @@
+import { LONG_COMPANY_NAME } from '../longestText';
 import { scene } from '../scene';
-
-const LONGEST_NAME =
-  'Vestlandets Fjell- og Fjordføring for Store og Små Eventyrere fra Hele Verden AS';
 
 const getProfileRoute = (organizer) => `/companies/${organizer.user.companyId}`;
 
@@ -30,7 +28,7 @@ scene('tab loading', async ({ app, capture, seed }) => {
 });
 
 scene('longest name without photos', async ({ app, capture, backend }) => {
-  const account = await backend.register({ role: 'organizer', companyName: LONGEST_NAME });
+  const account = await backend.register({ role: 'organizer', companyName: LONG_COMPANY_NAME });
   await account.api.patch(getProfileRoute(account), { currency: 'NOK' });
   await app.open('/company', { account });
   await capture('tab');

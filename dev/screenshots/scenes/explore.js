@@ -1,3 +1,4 @@
+import { LONG_TITLE } from '../longestText';
 import { scene } from '../scene';
 
 const LOCATION_STATUSES = [
@@ -8,8 +9,6 @@ const LOCATION_STATUSES = [
   'timeout',
   'pending',
 ];
-const LONG_TITLE =
-  'Midnight Sun Ridge Traverse with Glacier Crossing, Hut Dinner and Sunrise Swim!!';
 
 const openExplore = (app, seed, settings) =>
   app.open('/explore', { account: seed.adventurer, settings });

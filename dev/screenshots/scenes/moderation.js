@@ -1,7 +1,5 @@
+import { LONG_COMPANY_NAME } from '../longestText';
 import { scene } from '../scene';
-
-const LONGEST_NAME =
-  'Vestlandets Fjell- og Fjordføring for Store og Små Eventyrere fra Hele Verden AS';
 
 const getCompanyRoute = (seed) => `/companies/${seed.organizer.user.companyId}`;
 const markHidden = (record) => ({ ...record, isHidden: true });
@@ -22,7 +20,7 @@ scene('report', async ({ app, capture, seed }) => {
 });
 
 scene('block', async ({ app, capture, backend }) => {
-  const organizer = await backend.register({ role: 'organizer', companyName: LONGEST_NAME });
+  const organizer = await backend.register({ role: 'organizer', companyName: LONG_COMPANY_NAME });
   const account = await backend.register({ role: 'adventurer' });
   await app.open(`/companies/${organizer.user.companyId}`, { account });
   await app.press('Report or block');

@@ -1,7 +1,5 @@
+import { LONG_TITLE } from '../longestText';
 import { scene } from '../scene';
-
-const LONG_TITLE =
-  'Three-Day Hardangervidda Plateau Crossing with Mountain Huts and Reindeer Safari';
 
 /** Kind, title, body, age and whether it has been read. */
 const EVENTS = [

@@ -1,8 +1,7 @@
 import { getDate, getDateInWeek } from '../../seed/dates';
+import { LONG_TITLE } from '../longestText';
 import { scene } from '../scene';
 
-const LONG_TITLE =
-  'Midnight Sun Glacier Crossing with Ice Cave Descent and Fjord Kayak Return Trip!';
 // Seven Peaks Guides runs several sessions on every Thursday.
 const BUSY_DATE = getDateInWeek(1, 4);
 const BUSY_DAY_PATH = `/sessions/cancel?date=${BUSY_DATE}`;

@@ -1,7 +1,5 @@
+import { LONG_TITLE } from '../longestText';
 import { scene } from '../scene';
-
-const LONG_TITLE =
-  'Midnight Sun Glacier Crossing with Ice Cave Descent and Fjord Kayak Return Trip!';
 
 scene('calendar', async ({ app, capture, seed }) => {
   await app.open('/schedule', { account: seed.organizer });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { colors } from '../../../theme';
-import { Bird, Pine, Trail } from './shapes';
+import { Bird, Pine, Ridges, Trail } from './shapes';
 
 function FjordScene() {
   return (
@@ -59,22 +59,12 @@ function TrailScene() {
   return (
     <>
       <Circle cx={272} cy={190} r={62} fill={colors.accent} />
-      <Path
-        d="M0 274 58 208 88 234 150 144 202 218 228 198 288 270 332 222 390 274V520H0Z"
-        fill={colors.ridgeFar}
-      />
-      <Path d="M150 144 180 187 162 179 152 198 140 180 119 189Z" fill={colors.surface} />
-      <Path
-        d="M0 312 48 278 118 328 192 256 268 322 320 292 390 336V520H0Z"
-        fill={colors.ridgeMiddle}
-      />
-      <Path
-        d="M0 378C70 340 130 338 200 364 270 390 330 388 390 356V520H0Z"
-        fill={colors.ridgeNear}
-      />
-      <Path
-        d="M0 432C90 406 170 408 250 430 310 446 350 440 390 426V520H0Z"
-        fill={colors.surfaceInverse}
+      <Ridges
+        far="M0 274 58 208 88 234 150 144 202 218 228 198 288 270 332 222 390 274V520H0Z"
+        snow="M150 144 180 187 162 179 152 198 140 180 119 189Z"
+        middle="M0 312 48 278 118 328 192 256 268 322 320 292 390 336V520H0Z"
+        near="M0 378C70 340 130 338 200 364 270 390 330 388 390 356V520H0Z"
+        ground="M0 432C90 406 170 408 250 430 310 446 350 440 390 426V520H0Z"
       />
       <Pine x={36} y={422} height={88} />
       <Pine x={76} y={416} height={54} />
@@ -90,22 +80,12 @@ function CampScene() {
     <>
       <Circle cx={104} cy={218} r={60} fill={colors.accent} />
       <Bird x={206} y={160} scale={0.8} />
-      <Path
-        d="M0 262 40 232 104 276 170 214 200 238 276 140 336 226 358 210 390 244V520H0Z"
-        fill={colors.ridgeFar}
-      />
-      <Path d="M276 140 309 187 290 179 279 200 264 180 241 185Z" fill={colors.surface} />
-      <Path
-        d="M0 318 70 280 146 326 222 282 296 322 346 290 390 312V520H0Z"
-        fill={colors.ridgeMiddle}
-      />
-      <Path
-        d="M0 352C70 372 130 372 200 354 270 336 330 342 390 366V520H0Z"
-        fill={colors.ridgeNear}
-      />
-      <Path
-        d="M0 428C80 440 130 416 220 416 300 416 340 432 390 424V520H0Z"
-        fill={colors.surfaceInverse}
+      <Ridges
+        far="M0 262 40 232 104 276 170 214 200 238 276 140 336 226 358 210 390 244V520H0Z"
+        snow="M276 140 309 187 290 179 279 200 264 180 241 185Z"
+        middle="M0 318 70 280 146 326 222 282 296 322 346 290 390 312V520H0Z"
+        near="M0 352C70 372 130 372 200 354 270 336 330 342 390 366V520H0Z"
+        ground="M0 428C80 440 130 416 220 416 300 416 340 432 390 424V520H0Z"
       />
       <Path d="M204 352H258L302 430H246Z" fill={colors.accentMuted} />
       <Path d="M204 352 248 430H158Z" fill={colors.accent} />

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 
 import { colors } from '../../../theme';
 import { IconCircle } from '../IconCircle';
-import { Pine } from './shapes';
+import { Pine, Ridges } from './shapes';
 
 /**
  * The landscape drawn in place of a missing photo, with an optional icon at its centre.
@@ -22,22 +22,12 @@ export function RidgeScene({ icon, iconSize = 40, isBanner, style }) {
         style={StyleSheet.absoluteFill}
       >
         <Circle cx={272} cy={92} r={44} fill={colors.accent} />
-        <Path
-          d="M0 150 48 104 76 126 128 56 184 128 216 106 280 156 334 108 390 152V280H0Z"
-          fill={colors.ridgeFar}
-        />
-        <Path d="M128 56 152 87 138 82 130 96 120 82 104 88Z" fill={colors.surface} />
-        <Path
-          d="M0 184 56 154 120 190 196 142 264 188 324 162 390 194V280H0Z"
-          fill={colors.ridgeMiddle}
-        />
-        <Path
-          d="M0 218C70 192 130 192 200 210 270 228 330 226 390 202V280H0Z"
-          fill={colors.ridgeNear}
-        />
-        <Path
-          d="M0 250C90 232 170 234 250 248 310 258 350 256 390 246V280H0Z"
-          fill={colors.surfaceInverse}
+        <Ridges
+          far="M0 150 48 104 76 126 128 56 184 128 216 106 280 156 334 108 390 152V280H0Z"
+          snow="M128 56 152 87 138 82 130 96 120 82 104 88Z"
+          middle="M0 184 56 154 120 190 196 142 264 188 324 162 390 194V280H0Z"
+          near="M0 218C70 192 130 192 200 210 270 228 330 226 390 202V280H0Z"
+          ground="M0 250C90 232 170 234 250 248 310 258 350 256 390 246V280H0Z"
         />
         <Pine x={34} y={244} height={66} />
         <Pine x={84} y={240} height={44} />

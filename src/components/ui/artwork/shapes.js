@@ -38,3 +38,16 @@ export function Bird({ x, y, scale = 1 }) {
     />
   );
 }
+
+/** A mountain landscape from back to front. Each prop is the path of one layer. */
+export function Ridges({ far, snow, middle, near, ground }) {
+  return (
+    <>
+      <Path d={far} fill={colors.ridgeFar} />
+      <Path d={snow} fill={colors.surface} />
+      <Path d={middle} fill={colors.ridgeMiddle} />
+      <Path d={near} fill={colors.ridgeNear} />
+      <Path d={ground} fill={colors.surfaceInverse} />
+    </>
+  );
+}
