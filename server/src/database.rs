@@ -24,6 +24,8 @@ pub fn create_pool(config: &Config) -> PgPool {
         ("idle_in_transaction_session_timeout", &request_timeout),
         // JIT compilation takes longer than any query here runs.
         ("jit", "off"),
+        // The default assumes spinning disks, and gives Explore a slower bitmap scan.
+        ("random_page_cost", "1.1"),
     ];
     PgPoolOptions::new()
         .max_connections(config.database_max_connections)
