@@ -33,7 +33,6 @@ scene('respond', async ({ app, capture, seed }) => {
   await capture('activities');
   await app.press(/Isdalen Gorge Walk/);
   await app.press(/8 places/);
-  await app.scrollTo('Capacity');
   await capture('schedule');
 });
 

@@ -13,7 +13,7 @@ import { useIsNarrowScreen } from '../useScreenSize';
 import { SheetBackground, SheetHandle } from './SheetParts';
 
 const FULL_HEIGHT_SNAP_POINTS = ['99%'];
-const MAX_PINNED_FOOTER_RATIO = 0.4;
+const MAX_PINNED_FOOTER_RATIO = 0.6;
 
 /** True inside a ModalSheet, where text inputs have to report their focus to the sheet. */
 export const IsInSheetContext = createContext(false);

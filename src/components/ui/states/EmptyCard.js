@@ -61,5 +61,5 @@ export function EmptyCard({ icon, iconTone, hasScene, title, message, actions = 
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
   scene: { height: 190, borderRadius: radii.photo },
-  text: { maxWidth: 290 },
+  text: { maxWidth: 320 },
 });

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { ModalSheet, Notice, showToast, SubmitButton, WriteButton } from '../../../components/ui';
 import { useNotificationPrompt } from '../../notifications/useNotificationPrompt';
 import { SessionSummary } from '../../sessions/components/SessionSummary';
-import { formatRemainingCapacity } from '../../sessions/sessionText';
 import { useJoinWaitlistMutation, useLeaveWaitlistMutation } from '../api';
 import { FIRST_TO_BOOK_RULE } from '../waitlist';
 import { ParticipantsPicker } from './ParticipantsPicker';
@@ -50,7 +49,7 @@ function OpenWaitlistSheet({ session, onClose }) {
         value={participants}
         min={minParticipants}
         max={session.capacity}
-        hint={formatRemainingCapacity(session.remainingCapacity)}
+        hint="Including you"
         onChange={setParticipants}
       />
       <Notice
