@@ -17,7 +17,6 @@ use crate::auth::Adventurer;
 use crate::error::ApiError;
 use crate::extract::ValidJson;
 use crate::idempotency::{HEADER_NAME, IdempotencyKey};
-use crate::notifications::NotificationKind;
 use crate::sessions::Session;
 use crate::state::AppState;
 
@@ -95,8 +94,6 @@ async fn try_insert_booking(
     session: &Session,
     idempotency_key: Option<&str>,
 ) -> sqlx::Result<bool> {
-    let kind = NotificationKind::BookingConfirmed;
-    let notification = booking.build_notification(kind, "Booking confirmed", session);
     let result = sqlx::query!(
         "SELECT FROM insert_booking($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)",
         booking.id,
@@ -110,8 +107,8 @@ async fn try_insert_booking(
         idempotency_key,
         booking.created_at,
         session.start,
-        notification.title,
-        notification.body,
+        "Booking confirmed",
+        booking.describe(session),
     )
     .execute(connection)
     .await;

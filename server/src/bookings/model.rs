@@ -46,22 +46,27 @@ impl Booking {
         }
     }
 
+    /// The body of a notification: "Dawn Ridge Hike, Sun 21 Mar, 09:00, 2 places".
+    pub fn describe(&self, session: &Session) -> String {
+        let party_size_text = match self.participants {
+            1 => "1 place".to_owned(),
+            count => format!("{count} places"),
+        };
+        format!("{}, {party_size_text}", session.describe())
+    }
+
     pub fn build_notification(
         &self,
         kind: NotificationKind,
         title: &str,
         session: &Session,
     ) -> NewNotification {
-        let places = match self.participants {
-            1 => "1 place".to_owned(),
-            count => format!("{count} places"),
-        };
         NewNotification {
             user_id: self.user_id,
             kind,
             target_id: self.id,
             title: title.to_owned(),
-            body: format!("{}, {places}", session.describe()),
+            body: self.describe(session),
         }
     }
 }
