@@ -6,7 +6,7 @@ export { Badge } from './Badge';
 export { BarChartTile } from './BarChartTile';
 export { Button } from './Button';
 export { DateRangeSheet } from './calendar/DateRangeSheet';
-export { extendDateRange } from './calendar/dayMarkings';
+export { completeDateRange, extendDateRange } from './calendar/dayMarkings';
 export { MonthGrid } from './calendar/MonthGrid';
 export { WeekStrip } from './calendar/WeekStrip';
 export { Card } from './Card';

@@ -5,7 +5,7 @@ import { Button } from '../Button';
 import { Row } from '../Flex';
 import { ModalSheet } from '../sheets/ModalSheet';
 import { Text } from '../Text';
-import { extendDateRange } from './dayMarkings';
+import { completeDateRange, extendDateRange } from './dayMarkings';
 import { MonthGrid } from './MonthGrid';
 
 function describeRange(range) {
@@ -50,7 +50,7 @@ export function DateRangeSheet({
         fill
         label="Apply"
         disabled={!range}
-        onPress={() => applyRange({ from: range.from, to: range.to ?? range.from })}
+        onPress={() => applyRange(completeDateRange(range))}
       />
     </Row>
   );

@@ -15,6 +15,15 @@ export function extendDateRange(range, date) {
   return isEnd ? { from: range.from, to: date } : { from: date, to: null };
 }
 
+/**
+ * A range whose last day has not been picked becomes a range of one day.
+ *
+ * @param {DateRange} range
+ */
+export function completeDateRange({ from, to }) {
+  return { from, to: to ?? from };
+}
+
 /** How each day of `month` is drawn, by date. Bands merge where they touch and round off at row ends. */
 export function buildDayMarkings({
   month,

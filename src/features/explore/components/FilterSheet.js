@@ -4,6 +4,7 @@ import {
   Button,
   Chip,
   ChipRow,
+  completeDateRange,
   extendDateRange,
   Field,
   ModalSheet,
@@ -34,7 +35,7 @@ export function FilterSheet({ search, onClose }) {
     onClose();
   }
 
-  const dateRange = range && { from: range.from, to: range.to ?? range.from };
+  const dateRange = range && completeDateRange(range);
   const footer = (
     <Row>
       <Button variant="muted" label="Reset" onPress={() => applyFilters(DEFAULT_FILTERS)} />
